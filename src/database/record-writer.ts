@@ -1,0 +1,146 @@
+import { deleteRows, loadRows, replaceRows } from './bulk-rows';
+import {
+  getFieldNames,
+  recordSchemas,
+  type RecordData,
+  type RecordInput,
+  type RecordType,
+} from './record-types';
+import type { Database, TableName } from './tables';
+
+export interface SaveOptions {
+  /**
+   * For a generated record with a deterministic id: a live version on the server then stays.
+   * It has no effect on a record that this device has stored or deleted before.
+   */
+  isCreateOnly?: boolean;
+}
+
+export type UndoStep = (writer: RecordWriter) => Promise<void>;
+
+interface Stamp {
+  id: string;
+  updatedAt: string;
+}
+
+export class MissingRecordError extends Error {
+  constructor(type: RecordType, id: string) {
+    super(`${type} ${id} does not exist`);
+  }
+}
+
+/**
+ * The only way that an action changes records. Each method validates, stamps, and writes rows
+ * and outbox entries with a fixed number of statements, so pass many records to one call.
+ */
+export class RecordWriter {
+  readonly changedTables = new Set<TableName>();
+  readonly undoSteps: UndoStep[] = [];
+
+  constructor(
+    /** The open transaction. Using the store's own database inside an action deadlocks. */
+    readonly database: Database,
+    readonly now: Date,
+    private readonly clockOffsetMs: number,
+  ) {}
+
+  /** Creates or replaces whole records. An omitted nullable field becomes `null`. */
+  async save<Type extends RecordType>(
+    type: Type,
+    records: readonly RecordInput<Type>[],
+    options: SaveOptions = {},
+  ): Promise<void> {
+    await this.saveRecords(type, records, options);
+  }
+
+  /** Sets `changes` on existing records. Throws `MissingRecordError` for an unknown id. */
+  async update<Type extends RecordType>(
+    type: Type,
+    ids: readonly string[],
+    changes: Partial<RecordData<Type>>,
+  ): Promise<void> {
+    const rowsById = indexById(await this.loadStamped(type, ids));
+    const records = ids.map((id) => {
+      const row = rowsById.get(id);
+      if (!row) throw new MissingRecordError(type, id);
+      return { ...row, ...changes };
+    });
+    await this.saveRecords(type, records);
+  }
+
+  /** Replaces records with tombstones. Ids without a row are ignored. */
+  async remove(type: RecordType, ids: readonly string[]): Promise<void> {
+    const previousRows = await this.loadStamped(type, ids);
+    if (previousRows.length === 0) return;
+
+    const tombstones = previousRows.map((row) => ({
+      id: row.id,
+      type,
+      updatedAt: this.createStamp(row.updatedAt),
+    }));
+    await deleteRows(this.database, type, ids);
+    await replaceRows(this.database, 'tombstone', tombstones);
+    await this.enqueue(type, tombstones, () => false);
+    this.undoSteps.push((writer) => writer.saveRecords(type, previousRows));
+  }
+
+  private async saveRecords(
+    type: RecordType,
+    records: readonly { id: string }[],
+    { isCreateOnly = false }: SaveOptions = {},
+  ): Promise<void> {
+    if (records.length === 0) return;
+    const ids = records.map((record) => record.id);
+    const previousRows = await this.loadStamped(type, ids);
+    const tombstones = await loadRows(this.database, 'tombstone', ids);
+    const previousStamps = indexById([...previousRows, ...tombstones]);
+
+    const nullFields = Object.fromEntries(getFieldNames(type).map((name) => [name, null]));
+    const rows = records.map((record) => ({
+      ...recordSchemas[type].parse({ ...nullFields, ...record }),
+      id: record.id,
+      updatedAt: this.createStamp(previousStamps.get(record.id)?.updatedAt),
+    }));
+    await replaceRows(this.database, type, rows);
+    await deleteRows(this.database, 'tombstone', [...indexById(tombstones).keys()]);
+    await this.enqueue(type, rows, (id) => isCreateOnly && !previousStamps.has(id));
+
+    this.undoSteps.push(async (writer) => {
+      const previousIds = indexById(previousRows);
+      await writer.remove(
+        type,
+        ids.filter((id) => !previousIds.has(id)),
+      );
+      await writer.saveRecords(type, previousRows);
+    });
+  }
+
+  private loadStamped(type: RecordType, ids: readonly string[]): Promise<Stamp[]> {
+    return loadRows(this.database, type, ids);
+  }
+
+  /** Later than the previous version even if the device clock went back. */
+  private createStamp(previousStamp: string | undefined): string {
+    const earliestTime = previousStamp ? Date.parse(previousStamp) + 1 : 0;
+    return new Date(Math.max(this.now.getTime() + this.clockOffsetMs, earliestTime)).toISOString();
+  }
+
+  private async enqueue(
+    type: RecordType,
+    stamps: Stamp[],
+    isCreateOnly: (id: string) => boolean,
+  ): Promise<void> {
+    const entries = stamps.map(({ id, updatedAt }) => ({
+      id,
+      updatedAt,
+      type,
+      isCreateOnly: isCreateOnly(id),
+    }));
+    await replaceRows(this.database, 'outbox', entries);
+    this.changedTables.add(type).add('outbox');
+  }
+}
+
+function indexById(rows: readonly Stamp[]): Map<string, Stamp> {
+  return new Map(rows.map((row) => [row.id, row]));
+}

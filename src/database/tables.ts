@@ -1,0 +1,47 @@
+import type { Kysely, SqlBool } from 'kysely';
+
+import type { RecordType, Row } from './record-types';
+
+/** The stamp of a deleted record. Its row is gone, so no query filters for deletion. */
+export interface Tombstone {
+  id: string;
+  type: RecordType;
+  updatedAt: string;
+}
+
+/** A record version that the server has not acknowledged. */
+export interface OutboxEntry {
+  id: string;
+  type: RecordType;
+  updatedAt: string;
+  isCreateOnly: SqlBool;
+  rejectionReason: string | null;
+}
+
+/** The only row of its table. */
+export interface SyncState {
+  cursor: number;
+  /** Server time minus device time. */
+  clockOffsetMs: number;
+  lastSyncedAt: string | null;
+}
+
+/** A file in the account's media directory. */
+export interface MediaFile {
+  assetId: string;
+  fileName: string;
+  contentType: string;
+  isUploaded: SqlBool;
+}
+
+export type Tables = { [Type in RecordType]: Row<Type> } & {
+  tombstone: Tombstone;
+  outbox: OutboxEntry;
+  syncState: SyncState;
+  mediaFile: MediaFile;
+};
+
+export type TableName = keyof Tables;
+
+/** The database or a transaction on it. Queries take either. */
+export type Database = Kysely<Tables>;
