@@ -1,0 +1,49 @@
+import type { RecordData, RecordInput } from '@/database/record-types';
+import type { RecordWriter } from '@/database/record-writer';
+import type { CalendarDate } from '@/utils/calendar-date';
+import { createId } from '@/utils/id';
+
+export type AnimalInput = Partial<RecordData<'animal'>> & { name: string };
+export type AnimalStatus = RecordData<'animal'>['status'];
+
+/** A complete record from the fields that are known. Only the name is required. */
+export function buildAnimal(id: string, input: AnimalInput, now: Date): RecordInput<'animal'> {
+  return {
+    speciesName: '',
+    sex: 'unknown',
+    status: 'active',
+    createdAt: now.toISOString(),
+    ...input,
+    id,
+  };
+}
+
+export async function createAnimal(writer: RecordWriter, input: AnimalInput): Promise<string> {
+  const id = createId();
+  await writer.save('animal', [buildAnimal(id, input, writer.now)]);
+  return id;
+}
+
+export async function archiveAnimals(writer: RecordWriter, animalIds: string[]): Promise<void> {
+  await writer.update('animal', animalIds, { status: 'archived' });
+}
+
+export async function reactivateAnimal(writer: RecordWriter, animalId: string): Promise<void> {
+  await writer.update('animal', [animalId], { status: 'active', deceasedOn: null });
+}
+
+export async function markAnimalDeceased(
+  writer: RecordWriter,
+  animalId: string,
+  deceasedOn: CalendarDate,
+): Promise<void> {
+  await writer.update('animal', [animalId], { status: 'deceased', deceasedOn });
+}
+
+export async function moveAnimals(
+  writer: RecordWriter,
+  animalIds: string[],
+  enclosureId: string | null,
+): Promise<void> {
+  await writer.update('animal', animalIds, { enclosureId });
+}

@@ -1,0 +1,12 @@
+import type { ParseKeys } from 'i18next';
+
+/** An action that the product's rules refuse. The transaction rolls back and screens explain. */
+export class RuleError extends Error {
+  constructor(
+    /** The translation key of the explanation. */
+    readonly messageKey: ParseKeys,
+    readonly values: Record<string, string | number> = {},
+  ) {
+    super(`Rule violated: ${messageKey}`);
+  }
+}
