@@ -8,6 +8,7 @@ import { openNodeSqlConnection } from './node-sql-connection';
 export interface TestStore extends RecordStore {
   /** Sets the clock that actions read, from a local date and time such as `2027-05-09T07:00`. */
   setNow(localTime: string): void;
+  getNow(): Date;
   /** Runs an action and returns its result. */
   run<Result>(action: Action<Result>): Promise<Result>;
   /** Stores one record without any domain rule and returns its id. */
@@ -24,6 +25,7 @@ export async function openTestStore(localTime = '2027-05-09T12:00'): Promise<Tes
   return {
     ...store,
     run,
+    getNow: () => now,
     setNow: (nextLocalTime) => {
       now = new Date(nextLocalTime);
     },

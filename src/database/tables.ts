@@ -23,6 +23,8 @@ export interface SyncState {
   cursor: number;
   /** Server time minus device time. */
   clockOffsetMs: number;
+  /** The latest `updatedAt` known to be stored on the server, in epoch milliseconds. */
+  latestStampMs: number;
   lastSyncedAt: string | null;
 }
 
@@ -31,7 +33,12 @@ export interface MediaFile {
   assetId: string;
   fileName: string;
   contentType: string;
+  byteCount: number;
   isUploaded: SqlBool;
+  /** Why the upload was refused. It is not retried until the keeper asks. */
+  rejectionReason: string | null;
+  /** When a cleanup first found no record that refers to the file. */
+  orphanedAt: string | null;
 }
 
 export type Tables = { [Type in RecordType]: Row<Type> } & {

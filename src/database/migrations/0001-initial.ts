@@ -136,10 +136,12 @@ const syncStatements = [
   `create table outbox (id text primary key, type text not null, updatedAt text not null,
     isCreateOnly integer not null, rejectionReason text) strict`,
   `create table syncState (cursor integer not null, clockOffsetMs integer not null,
-    lastSyncedAt text) strict`,
-  'insert into syncState values (0, 0, null)',
+    latestStampMs integer not null, lastSyncedAt text) strict`,
+  'insert into syncState values (0, 0, 0, null)',
   `create table mediaFile (assetId text primary key, fileName text not null,
-    contentType text not null, isUploaded integer not null) strict`,
+    contentType text not null, byteCount integer not null, isUploaded integer not null,
+    rejectionReason text, orphanedAt text) strict`,
+  'create index mediaFileByUploadState on mediaFile (isUploaded)',
 ];
 
 export const initialMigration = [
