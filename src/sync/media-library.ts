@@ -75,7 +75,7 @@ export class MediaLibrary {
       fileName,
       contentType,
       byteCount,
-      isUploaded: Number(isUploaded),
+      isUploaded: isUploaded ? 1 : 0,
     });
   }
 
