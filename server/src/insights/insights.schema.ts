@@ -14,7 +14,7 @@ const countRangeSchema = z
   ])
   .meta({ id: 'CountRange' });
 
-const speciesGroupSchema = z
+export const speciesGroupSchema = z
   .enum([
     'bird',
     'caecilian',

@@ -1,0 +1,19 @@
+import { addAnimals } from './animals.js';
+import type { DemoContext } from './demo-context.js';
+import { addEnclosures } from './enclosures.js';
+import { addFeedings } from './feedings.js';
+import { addHealthEvents } from './health-events.js';
+import { addNotes } from './notes.js';
+import { addSheds } from './sheds.js';
+import { addWeights } from './weights.js';
+
+/** Areas share one seeded random generator, so a new area goes last to keep the others' values. */
+export const demoAreas: ((demo: DemoContext) => void | Promise<void>)[] = [
+  addEnclosures,
+  addAnimals,
+  addFeedings,
+  addWeights,
+  addSheds,
+  addHealthEvents,
+  addNotes,
+];

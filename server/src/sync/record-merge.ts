@@ -1,0 +1,75 @@
+import type { RecordType } from '../records/record-data.schema.js';
+import type { IndexedRecord } from './record-validation.js';
+import type { Rejection, SyncRecord } from './sync.schema.js';
+
+export interface StoredRecord {
+  id: string;
+  type: RecordType;
+  updatedAt: Date;
+  isDeleted: boolean;
+  /** Kept for a while after a delete, so that an undo by an older app loses no newer field. */
+  data: Record<string, unknown> | null;
+  byteCount: number;
+}
+
+export interface MergeResult {
+  /** One for each id that changed. */
+  writes: StoredRecord[];
+  superseded: StoredRecord[];
+  rejected: Rejection[];
+  byteCountDelta: number;
+}
+
+export const MAX_DATA_BYTE_COUNT = 128 * 1024;
+
+/** What a row and its index entries count against the storage limit, besides `data`. */
+export const ROW_OVERHEAD_BYTE_COUNT = 200;
+
+function isSuperseded(record: SyncRecord, stored: StoredRecord): boolean {
+  if (record.isCreateOnly && !stored.isDeleted) return true;
+  return new Date(record.updatedAt) <= stored.updatedAt;
+}
+
+function mergeRecord(record: SyncRecord, stored?: StoredRecord): StoredRecord {
+  const data = stored?.data ? { ...stored.data, ...record.data } : record.data;
+  return {
+    id: record.id,
+    type: record.type,
+    updatedAt: new Date(record.updatedAt),
+    isDeleted: record.data === null,
+    data,
+    byteCount: ROW_OVERHEAD_BYTE_COUNT + (data ? Buffer.byteLength(JSON.stringify(data)) : 0),
+  };
+}
+
+/** Applies `batch` in order, so an id that appears twice behaves as in two pushes. */
+export function mergeBatch(batch: IndexedRecord[], storedRecords: StoredRecord[]): MergeResult {
+  const currentById = new Map(storedRecords.map((stored) => [stored.id, stored]));
+  const writeById = new Map<string, StoredRecord>();
+  const supersededIds = new Set<string>();
+  const rejected: Rejection[] = [];
+  let byteCountDelta = 0;
+
+  for (const { index, record } of batch) {
+    const current = currentById.get(record.id);
+    if (current && current.type !== record.type) {
+      rejected.push({ index, reason: `type: this id is stored as ${current.type}` });
+      continue;
+    }
+    if (current && isSuperseded(record, current)) {
+      supersededIds.add(record.id);
+      continue;
+    }
+    const merged = mergeRecord(record, current);
+    if (merged.byteCount - ROW_OVERHEAD_BYTE_COUNT > MAX_DATA_BYTE_COUNT) {
+      rejected.push({ index, reason: `data: larger than ${MAX_DATA_BYTE_COUNT} bytes` });
+      continue;
+    }
+    byteCountDelta += merged.byteCount - (current?.byteCount ?? 0);
+    currentById.set(record.id, merged);
+    writeById.set(record.id, merged);
+  }
+
+  const superseded = [...supersededIds].flatMap((id) => currentById.get(id) ?? []);
+  return { writes: [...writeById.values()], superseded, rejected, byteCountDelta };
+}
