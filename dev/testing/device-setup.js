@@ -1,0 +1,20 @@
+/* global jest */
+// Replaces the native code that jest-expo does not, with each library's own mock where it has one.
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// MMKV keeps its values in memory under Jest, but still imports this native module.
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('expo-crypto', () => {
+  const { webcrypto } = require('node:crypto');
+  return { getRandomValues: (array) => webcrypto.getRandomValues(array) };
+});
+
+// The Android preset has no mock of this native function.
+globalThis.expo.modules.ExpoUI.getMaterialColors = () => ({});
