@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { runWithConnection } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrations.js';
 import { getRootCause } from '../src/errors/error-cause.js';
@@ -11,10 +11,33 @@ export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-export function replaceDatabaseName(databaseUrl: string, name: string): string {
+function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = name;
   return url.href;
+}
+
+export function appendDatabaseName(databaseUrl: string, suffix: string): string {
+  return replaceDatabaseName(databaseUrl, getDatabaseName(databaseUrl) + suffix);
+}
+
+/** Runs `statement` in the `postgres` database on the server of `databaseUrl`. */
+export async function runOnServer(databaseUrl: string, statement: SQL): Promise<void> {
+  await runWithConnection(replaceDatabaseName(databaseUrl, 'postgres'), (executor) =>
+    executor.execute(statement),
+  );
+}
+
+export function createDatabase(databaseUrl: string): Promise<void> {
+  return runOnServer(
+    databaseUrl,
+    sql`create database ${sql.identifier(getDatabaseName(databaseUrl))}`,
+  );
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  const name = sql.identifier(getDatabaseName(databaseUrl));
+  return runOnServer(databaseUrl, sql`drop database if exists ${name}`);
 }
 
 async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
@@ -22,9 +45,7 @@ async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
     await runWithConnection(databaseUrl, (executor) => executor.execute(sql`select 1`));
   } catch (error) {
     if (getRootCause(error).code !== MISSING_DATABASE_SQLSTATE) throw error;
-    await runWithConnection(replaceDatabaseName(databaseUrl, 'postgres'), (executor) =>
-      executor.execute(sql`create database ${sql.identifier(getDatabaseName(databaseUrl))}`),
-    );
+    await createDatabase(databaseUrl);
   }
 }
 

@@ -75,8 +75,13 @@ export interface PushReply {
   superseded: SyncRecord[];
 }
 
+/** `z.coerce` would also read an empty string as 0 and `0x10` as 16. */
+function parseDigits(value: unknown): unknown {
+  return typeof value === 'string' && /^\d+$/.test(value) ? Number(value) : value;
+}
+
 export const pullQuerySchema = z.object({
-  since: z.coerce.number().int().min(0).describe('The last `cursor`; 0 at first.'),
+  since: z.preprocess(parseDigits, z.int().min(0)).describe('The last `cursor`; 0 at first.'),
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 
