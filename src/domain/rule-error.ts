@@ -6,6 +6,8 @@ export class RuleError extends Error {
     /** The translation key of the explanation. */
     readonly messageKey: ParseKeys,
     readonly values: Record<string, string | number> = {},
+    /** A form shows the explanation at its field of this name. */
+    readonly fieldName?: string,
   ) {
     super(`Rule violated: ${messageKey}`);
   }

@@ -47,3 +47,12 @@ export async function moveAnimals(
 ): Promise<void> {
   await writer.update('animal', animalIds, { enclosureId });
 }
+
+/** Changes only the given fields, so an edit keeps what sync changed while the form was open. */
+export async function updateAnimal(
+  writer: RecordWriter,
+  animalId: string,
+  changes: Partial<AnimalInput>,
+): Promise<void> {
+  await writer.update('animal', [animalId], changes);
+}
