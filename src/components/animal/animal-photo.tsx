@@ -1,0 +1,81 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
+
+import { coverColors, fonts, lightColors } from '@/constants/theme';
+import type { AnimalSummary } from '@/domain/animals/animal-queries';
+import { useMediaUri } from '@/hooks/use-media-uri';
+
+import { createScalePath } from '../scale-pattern';
+
+export type AnimalCover = Pick<AnimalSummary, 'id' | 'name' | 'coverAssetId'>;
+
+interface CoverStyle {
+  scalePath: string;
+  initialSize: number;
+  initialBaseline: number;
+}
+
+/** In a view box of 100 by 100. A large cover leaves room for text below its initial. */
+const COVER_STYLES = {
+  small: { scalePath: createScalePath(100, 100, 44), initialSize: 50, initialBaseline: 67 },
+  large: { scalePath: createScalePath(100, 100, 16), initialSize: 30, initialBaseline: 54 },
+} satisfies Record<string, CoverStyle>;
+
+interface AnimalPhotoProps {
+  animal: AnimalCover;
+  size?: keyof typeof COVER_STYLES;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The animal's cover photo, or its initial on a scale pattern until there is one. */
+export function AnimalPhoto({ animal, size = 'large', style }: AnimalPhotoProps): ReactNode {
+  const uri = useMediaUri(animal.coverAssetId);
+  const { scalePath, initialSize, initialBaseline } = COVER_STYLES[size];
+  const colorIndex = parseInt(animal.id.slice(-4), 16) % coverColors.length;
+  const [initial = ''] = animal.name.trim();
+
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: coverColors[colorIndex] }, style]}>
+      {uri ? (
+        <Image source={uri} recyclingKey={animal.id} alt="" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="xMidYMid slice">
+          <Path
+            d={scalePath}
+            fill="none"
+            stroke={lightColors.onPhoto}
+            strokeWidth={size === 'small' ? 2 : 0.6}
+            opacity={0.2}
+          />
+          <SvgText
+            x={50}
+            y={initialBaseline}
+            textAnchor="middle"
+            fontFamily={fonts.display}
+            fontSize={initialSize}
+            fill={lightColors.onPhoto}
+          >
+            {initial.toLocaleUpperCase()}
+          </SvgText>
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+interface AnimalAvatarProps {
+  animal: AnimalCover;
+  size?: number;
+  isRound?: boolean;
+}
+
+export function AnimalAvatar({ animal, size = 42, isRound }: AnimalAvatarProps): ReactNode {
+  const borderRadius = isRound ? size / 2 : size * 0.27;
+  return (
+    <AnimalPhoto animal={animal} size="small" style={{ width: size, height: size, borderRadius }} />
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { describeAnimal } from '@/domain/animals/animal-caption';
+import {
+  loadAnimalSummaries,
+  loadAnimalSummary,
+  type AnimalSummary,
+} from '@/domain/animals/animal-queries';
+import { useRecordQuery } from '@/hooks/use-record-query';
+import { joinCaption } from '@/utils/text';
+
+import { EmptyState } from '../empty-state';
+import type { FieldProps } from '../form/field-row';
+import { PickerRow } from '../form/picker-row';
+import { PickerSheet, type PickerOption } from '../picker-sheet';
+import { AnimalAvatar } from './animal-photo';
+
+export type AnimalPredicate = (animal: AnimalSummary) => boolean;
+
+const isActive: AnimalPredicate = (animal) => animal.status === 'active';
+
+/** The animals to choose from, by name. Only active ones, unless `isEligible` says otherwise. */
+export function useAnimalOptions(isEligible = isActive): PickerOption<string>[] | undefined {
+  const { data: animals } = useRecordQuery(loadAnimalSummaries);
+  return animals?.filter(isEligible).map((animal) => ({
+    value: animal.id,
+    label: animal.name,
+    caption: describeAnimal(animal),
+    keywords: joinCaption(animal.referenceCode, animal.speciesName),
+    leading: <AnimalAvatar animal={animal} />,
+  }));
+}
+
+interface AnimalPickerProps {
+  title: string;
+  selectedId?: string | null;
+  isEligible?: AnimalPredicate;
+  /** Adds a first option with this text, which selects `null`. */
+  noneLabel?: string;
+  onSelect(animalId: string | null): void;
+  onClose(): void;
+}
+
+export function AnimalPicker(props: AnimalPickerProps): ReactNode {
+  const { title, selectedId = null, isEligible, noneLabel, onSelect, onClose } = props;
+  const { t } = useTranslation();
+  const options = useAnimalOptions(isEligible);
+
+  return (
+    <PickerSheet<string | null>
+      title={title}
+      options={options && noneLabel ? [{ value: null, label: noneLabel }, ...options] : options}
+      selectedValues={[selectedId]}
+      emptyState={
+        <EmptyState
+          icon="animal"
+          title={t('animals.picker.emptyTitle')}
+          hint={t('animals.picker.emptyHint')}
+        />
+      }
+      onSelect={(animalId) => {
+        onClose();
+        onSelect(animalId);
+      }}
+      onClose={onClose}
+    />
+  );
+}
+
+type AnimalFieldProps<Values extends FieldValues> = FieldProps<Values, string | null> &
+  Pick<AnimalPickerProps, 'isEligible' | 'noneLabel'>;
+
+export function AnimalField<Values extends FieldValues>(
+  props: AnimalFieldProps<Values>,
+): ReactNode {
+  const { control, name, label, hint, ...pickerProps } = props;
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const { data: animal } = useRecordQuery(loadAnimalSummary, value);
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <PickerRow
+        label={label}
+        hint={hint}
+        error={fieldState.error?.message}
+        value={animal?.name}
+        placeholder={pickerProps.noneLabel}
+        leading={animal && <AnimalAvatar animal={animal} size={30} />}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <AnimalPicker
+          {...pickerProps}
+          title={label}
+          selectedId={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getEnclosureLabel } from '@/domain/enclosures/enclosure-label';
+import { loadEnclosures } from '@/domain/enclosures/enclosure-queries';
+import { useRecordQuery } from '@/hooks/use-record-query';
+
+import { Button } from '../button';
+import type { FieldProps } from '../form/field-row';
+import { PickerRow } from '../form/picker-row';
+import { PickerSheet } from '../picker-sheet';
+import { NewEnclosureSheet } from './new-enclosure-sheet';
+
+interface EnclosurePickerProps {
+  title: string;
+  /** Omit it when the animals being moved are in different enclosures. */
+  selectedId?: string | null;
+  onSelect(enclosureId: string | null): void;
+  onClose(): void;
+}
+
+/** Chooses an enclosure, or creates one and chooses it. */
+export function EnclosurePicker({
+  title,
+  selectedId,
+  onSelect,
+  onClose,
+}: EnclosurePickerProps): ReactNode {
+  const { t } = useTranslation();
+  const { data: enclosures } = useRecordQuery(loadEnclosures);
+  const [isCreating, setIsCreating] = useState(false);
+  const options = enclosures && [
+    { value: null, label: t('animals.enclosure.none') },
+    ...enclosures.map((enclosure) => ({
+      value: enclosure.id,
+      label: getEnclosureLabel(enclosure),
+      caption: t(`animals.enclosure.kinds.${enclosure.kind}`),
+    })),
+  ];
+
+  function selectEnclosure(enclosureId: string | null): void {
+    onClose();
+    onSelect(enclosureId);
+  }
+
+  return (
+    <PickerSheet<string | null>
+      title={title}
+      options={options}
+      selectedValues={selectedId === undefined ? [] : [selectedId]}
+      footer={
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('animals.enclosure.new')}
+          onPress={() => setIsCreating(true)}
+        />
+      }
+      onSelect={selectEnclosure}
+      onClose={onClose}
+    >
+      {isCreating && (
+        <NewEnclosureSheet
+          enclosures={enclosures ?? []}
+          onCreate={selectEnclosure}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </PickerSheet>
+  );
+}
+
+export function EnclosureField<Values extends FieldValues>(
+  props: FieldProps<Values, string | null>,
+): ReactNode {
+  const { control, name, label, hint } = props;
+  const { t } = useTranslation();
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const enclosure = useRecordQuery(loadEnclosures).data?.find(({ id }) => id === value);
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <PickerRow
+        label={label}
+        hint={hint}
+        error={fieldState.error?.message}
+        value={enclosure && getEnclosureLabel(enclosure)}
+        placeholder={t('common.form.none')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <EnclosurePicker
+          title={label}
+          selectedId={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { Stack, type NativeStackHeaderItem, type NativeStackNavigationOptions } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { fonts, spacing } from '@/constants/theme';
+
+const VARIANT_OPTIONS = {
+  /** The first screen of an area. Android has no collapsing title, so its title is larger. */
+  large: {
+    headerLargeTitleEnabled: true,
+    ...(Platform.OS === 'android' && {
+      headerTitleStyle: { fontFamily: fonts.display, fontSize: 28 },
+    }),
+  },
+  inline: { headerTransparent: undefined },
+  /** Floats over a photo. */
+  overlay: { headerTransparent: true },
+} satisfies Record<string, NativeStackNavigationOptions>;
+
+interface ScreenHeaderProps {
+  title: string;
+  variant?: keyof typeof VARIANT_OPTIONS;
+  /** Replaces the back button. */
+  leading?: ReactNode;
+  /** Icon and menu buttons. */
+  actions?: ReactNode;
+}
+
+/** Configures the native header of the screen that renders it. */
+export function ScreenHeader(props: ScreenHeaderProps): ReactNode {
+  const { title, variant = 'inline', leading, actions } = props;
+  const left = leading ? <View style={styles.buttons}>{leading}</View> : undefined;
+  const right = actions ? <View style={styles.buttons}>{actions}</View> : undefined;
+
+  return (
+    <Stack.Screen
+      options={{
+        title,
+        ...VARIANT_OPTIONS[variant],
+        headerLeft: left && (() => left),
+        headerRight: right && (() => right),
+        // On iOS these replace the two above, without the glass capsule around our own circles.
+        unstable_headerLeftItems: left && (() => [toHeaderItem(left)]),
+        unstable_headerRightItems: right && (() => [toHeaderItem(right)]),
+      }}
+    />
+  );
+}
+
+function toHeaderItem(element: ReactElement): NativeStackHeaderItem {
+  return { type: 'custom', element, hidesSharedBackground: true };
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,82 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useId } from 'react';
+
+import type { Page } from '@/database/page';
+import type { Database } from '@/database/tables';
+
+import { useAccount } from './use-account';
+
+// A loader is a module-level function. Its identity and its JSON arguments are the cache key.
+// It returns `null`, never `undefined`, for a record that does not exist.
+
+export interface RecordQuery<Data> {
+  /** `undefined` until the first result. */
+  data: Data | undefined;
+  isError: boolean;
+  refetch(): unknown;
+}
+
+/** A read that follows every write. A screen that is not focused catches up when it returns. */
+export function useRecordQuery<Data, Arguments extends unknown[]>(
+  loader: (database: Database, ...loaderArguments: Arguments) => Promise<Data>,
+  ...loaderArguments: Arguments
+): RecordQuery<Data> {
+  const { id, database } = useAccount().queries.getLoaderState(loader);
+  const { data, isError, refetch } = useQuery({
+    queryKey: [id, loaderArguments],
+    queryFn: () => loader(database, ...loaderArguments),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+  return { data, isError, refetch };
+}
+
+/** Like `useRecordQuery`, for a long list. Pass `loadNextPage` to the list's `onEndReached`. */
+export function usePagedRecordQuery<Item, Cursor, Arguments extends unknown[]>(
+  loader: (
+    database: Database,
+    cursor: Cursor | null,
+    ...loaderArguments: Arguments
+  ) => Promise<Page<Item, Cursor>>,
+  ...loaderArguments: Arguments
+): RecordQuery<Item[]> & { loadNextPage(): void } {
+  const { id, database } = useAccount().queries.getLoaderState(loader);
+  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: [id, loaderArguments],
+    queryFn: ({ pageParam }) => loader(database, pageParam as Cursor | null, ...loaderArguments),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: (page: Page<Item, Cursor>) => page.nextCursor,
+    select: flattenPages,
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+
+  function loadNextPage(): void {
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
+  return { data, isError, refetch, loadNextPage };
+}
+
+/** A fresh read that later writes do not change, for the initial values of a form. */
+export function useSnapshotQuery<Data, Arguments extends unknown[]>(
+  loader: (database: Database, ...loaderArguments: Arguments) => Promise<Data>,
+  ...loaderArguments: Arguments
+): RecordQuery<Data> {
+  const { store } = useAccount();
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['snapshot', useId(), loaderArguments],
+    queryFn: () => loader(store.database, ...loaderArguments),
+    gcTime: 0,
+  });
+  return { data, isError, refetch };
+}
+
+function flattenPages<Item>({ pages }: InfiniteData<Page<Item, unknown>, unknown>): Item[] {
+  return pages.flatMap((page) => page.items);
+}

@@ -1,0 +1,7 @@
+import { ServicesContext, type Services } from '@/services/services';
+
+import { useRequiredContext } from './use-required-context';
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

@@ -1,0 +1,35 @@
+import { useValue } from '@legendapp/state/react';
+import {
+  StyleSheet,
+  useColorScheme,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
+
+import { darkColors, lightColors, type Colors } from '@/constants/theme';
+import { preferences$ } from '@/state/preferences';
+
+export function useColorSchemeName(): 'light' | 'dark' {
+  const systemScheme = useColorScheme();
+  const theme = useValue(preferences$.theme);
+  if (theme !== 'system') return theme;
+  return systemScheme === 'dark' ? 'dark' : 'light';
+}
+
+export function useColors(): Colors {
+  return useColorSchemeName() === 'dark' ? darkColors : lightColors;
+}
+
+/** Builds a style sheet once for each theme, and returns the hook that picks between them. */
+export function createThemedStyles<
+  const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
+>(createStyles: (colors: Colors) => Styles): () => Styles {
+  const styleSheets = {
+    light: StyleSheet.create(createStyles(lightColors)),
+    dark: StyleSheet.create(createStyles(darkColors)),
+  };
+  return function useStyles() {
+    return styleSheets[useColorSchemeName()];
+  };
+}

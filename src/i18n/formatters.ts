@@ -1,0 +1,113 @@
+import { t } from 'i18next';
+
+import { countDaysBetween, parseCalendarDate, type CalendarDate } from '@/utils/calendar-date';
+import type { NumberSeparators } from '@/utils/parse-decimal';
+import { convertFromGrams, getWeightFractionDigits, type WeightUnit } from '@/utils/weight-unit';
+
+export interface FormatContext {
+  locale: string;
+  separators: NumberSeparators;
+  today: CalendarDate;
+  weightUnit: WeightUnit;
+}
+
+export interface Formatters extends FormatContext {
+  formatNumber(value: number, maximumFractionDigits?: number): string;
+  /** The text of a number field, which `parseDecimal` reads back. */
+  formatNumberInput(value: number | string | null): string;
+  /** "1,620", in the keeper's unit. */
+  formatWeightValue(grams: number, unit?: WeightUnit): string;
+  /** "1,620 g" */
+  formatWeight(grams: number, unit?: WeightUnit): string;
+  formatDateParts(day: CalendarDate, options: Intl.DateTimeFormatOptions): string;
+  /** "5 Jun", with the year when it is not the current one. */
+  formatDate(day: CalendarDate): string;
+  /** "5 Jun 2027" */
+  formatFullDate(day: CalendarDate): string;
+  /** "Saturday 12 June" */
+  formatWeekdayDate(day: CalendarDate): string;
+  /** "June 2027" */
+  formatMonth(day: CalendarDate): string;
+  /** "Today", "Yesterday", "Tomorrow" or "5 Jun" */
+  formatDay(day: CalendarDate): string;
+  /** "Today", "Yesterday", "Tomorrow", "7 days ago" or "In 7 days" */
+  formatRelativeDay(day: CalendarDate): string;
+  formatTime(instant: string): string;
+}
+
+/** Constructing an Intl formatter costs far more than using it. */
+function cacheByOptions<Options, Format>(
+  createFormat: (options: Options) => Format,
+): (options: Options) => Format {
+  const formats = new Map<string, Format>();
+  return (options) => {
+    const key = JSON.stringify(options);
+    const format = formats.get(key) ?? createFormat(options);
+    formats.set(key, format);
+    return format;
+  };
+}
+
+export function createFormatters(context: FormatContext): Formatters {
+  const { locale, separators, today, weightUnit } = context;
+  const getNumberFormat = cacheByOptions(
+    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
+  );
+  const getDateFormat = cacheByOptions(
+    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options),
+  );
+
+  function formatNumber(value: number, maximumFractionDigits = 2): string {
+    return getNumberFormat({ maximumFractionDigits }).format(value);
+  }
+
+  function formatWeightValue(grams: number, unit = weightUnit): string {
+    const value = convertFromGrams(grams, unit);
+    return getNumberFormat({
+      minimumFractionDigits: unit === 'oz' ? 1 : 0,
+      maximumFractionDigits: getWeightFractionDigits(value, unit),
+    }).format(value);
+  }
+
+  function formatDateParts(day: CalendarDate, options: Intl.DateTimeFormatOptions): string {
+    return getDateFormat(options).format(parseCalendarDate(day));
+  }
+
+  function formatFullDate(day: CalendarDate): string {
+    return formatDateParts(day, { day: 'numeric', month: 'short', year: 'numeric' });
+  }
+
+  function formatDate(day: CalendarDate): string {
+    const isCurrentYear = day.slice(0, 4) === today.slice(0, 4);
+    if (!isCurrentYear) return formatFullDate(day);
+    return formatDateParts(day, { day: 'numeric', month: 'short' });
+  }
+
+  function formatRelativeDay(day: CalendarDate): string {
+    const dayCount = countDaysBetween(today, day);
+    if (dayCount < -1) return t('common.days.ago', { count: -dayCount });
+    if (dayCount > 1) return t('common.days.ahead', { count: dayCount });
+    if (dayCount === 0) return t('common.days.today');
+    return t(dayCount < 0 ? 'common.days.yesterday' : 'common.days.tomorrow');
+  }
+
+  return {
+    ...context,
+    formatNumber,
+    formatNumberInput: (value) => String(value ?? '').replace('.', separators.decimal),
+    formatWeightValue,
+    formatWeight: (grams, unit = weightUnit) =>
+      t(`common.weight.${unit}`, { value: formatWeightValue(grams, unit) }),
+    formatDateParts,
+    formatDate,
+    formatFullDate,
+    formatWeekdayDate: (day) =>
+      formatDateParts(day, { weekday: 'long', day: 'numeric', month: 'long' }),
+    formatMonth: (day) => formatDateParts(day, { month: 'long', year: 'numeric' }),
+    formatDay: (day) =>
+      Math.abs(countDaysBetween(today, day)) <= 1 ? formatRelativeDay(day) : formatDate(day),
+    formatRelativeDay,
+    formatTime: (instant) =>
+      getDateFormat({ hour: 'numeric', minute: '2-digit' }).format(new Date(instant)),
+  };
+}

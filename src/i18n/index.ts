@@ -1,0 +1,18 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+// eslint-disable-next-line import/no-named-as-default-member -- `use` needs the instance as `this`.
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  // React renders text as text. Code that builds HTML escapes the translated string.
+  interpolation: { escapeValue: false },
+});
