@@ -1,0 +1,77 @@
+import type { ExpoConfig } from 'expo/config';
+
+const LIGHT_BACKGROUND = '#F8F4EA';
+const DARK_BACKGROUND = '#10130E';
+const ACCENT = '#2F5D3F';
+
+/** `rootPath` leads from the Expo project to the repository root, which holds the assets. */
+export function createAppConfig(rootPath: string, apiUrl: string | undefined): ExpoConfig {
+  const getImagePath = (name: string): string => `${rootPath}/assets/images/${name}.png`;
+
+  return {
+    name: 'Scutebook',
+    slug: 'scutebook',
+    version: '1.0.0',
+    scheme: 'scutebook',
+    platforms: ['ios', 'android'],
+    orientation: 'default',
+    userInterfaceStyle: 'automatic',
+    backgroundColor: LIGHT_BACKGROUND,
+    icon: getImagePath('icon'),
+    ios: {
+      bundleIdentifier: 'app.scutebook',
+      buildNumber: '1',
+      supportsTablet: true,
+      icon: {
+        light: getImagePath('icon'),
+        dark: getImagePath('icon-dark'),
+        tinted: getImagePath('icon-tinted'),
+      },
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: 'app.scutebook',
+      versionCode: 1,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: getImagePath('adaptive-icon'),
+        monochromeImage: getImagePath('adaptive-icon-monochrome'),
+        backgroundColor: LIGHT_BACKGROUND,
+      },
+    },
+    plugins: [
+      'expo-router',
+      'expo-localization',
+      'expo-sqlite',
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: getImagePath('splash-light'),
+          imageWidth: 160,
+          backgroundColor: LIGHT_BACKGROUND,
+          dark: { image: getImagePath('splash-dark'), backgroundColor: DARK_BACKGROUND },
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: 'Scutebook uses the camera to photograph your animals and documents.',
+          photosPermission: 'Scutebook adds the photos you choose to your records.',
+          microphonePermission: false,
+        },
+      ],
+      ['expo-notifications', { icon: getImagePath('notification-icon'), color: ACCENT }],
+    ],
+    experiments: { typedRoutes: true, reactCompiler: true },
+    extra: { apiUrl },
+  };
+}
+
+export default function createReleaseConfig(): ExpoConfig {
+  const apiUrl = process.env.API_URL;
+  if (!apiUrl?.startsWith('https://')) {
+    throw new Error(`API_URL must be the server's https:// address, but is "${apiUrl ?? ''}"`);
+  }
+  return createAppConfig('.', apiUrl);
+}

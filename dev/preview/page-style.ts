@@ -1,0 +1,13 @@
+/** Set `preview.fontScale` in localStorage and reload, with mobile emulation on. */
+export const previewFontScale = Number(localStorage.getItem('preview.fontScale') ?? 1);
+
+/** Makes the page behave like a phone screen: scaled text, and no focus ring inside fields. */
+export function installPageStyle(): void {
+  const style = document.createElement('style');
+  style.textContent = `
+    html, html * { text-size-adjust: ${previewFontScale * 100}% !important; }
+    html svg, html svg * { text-size-adjust: 100% !important; }
+    input, textarea { outline: none; }
+  `;
+  document.head.append(style);
+}

@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { registerApp } from '@/register-app';
+import { openExpoSqlConnection } from '@/services/device/expo-sql-connection';
+import type { Services } from '@/services/services';
+
+import { installPageStyle, previewFontScale } from './page-style';
+import { PreviewDatePicker } from './preview-date-picker';
+import { PreviewDialogHost, previewDialogs } from './preview-dialogs';
+import { PreviewHeader } from './preview-header';
+import { PreviewMenu } from './preview-menu';
+import { PreviewSheetFrame } from './preview-sheet-frame';
+import { PreviewTabs } from './preview-tabs';
+
+const previewServices: Services = {
+  controls: {
+    Tabs: PreviewTabs,
+    Menu: PreviewMenu,
+    DatePicker: PreviewDatePicker,
+    SheetFrame: PreviewSheetFrame,
+    stackOptions: { header: (props) => <PreviewHeader {...props} /> },
+    sheetOptions: { presentation: 'transparentModal' },
+    modalProps: { transparent: true },
+  },
+  dialogs: previewDialogs,
+  openSqlConnection: openExpoSqlConnection,
+  useFontScale: () => previewFontScale,
+};
+
+function PreviewWrapper({ children }: PropsWithChildren): ReactNode {
+  return (
+    <>
+      {children}
+      <PreviewDialogHost />
+    </>
+  );
+}
+
+installPageStyle();
+registerApp(previewServices, PreviewWrapper);

@@ -1,0 +1,1 @@
+export { EditAnimalScreen as default } from '@/screens/animal-form/animal-form-screen';

@@ -1,0 +1,1 @@
+export { NewAnimalScreen as default } from '@/screens/animal-form/animal-form-screen';

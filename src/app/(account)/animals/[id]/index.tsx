@@ -1,0 +1,1 @@
+export { AnimalDetailScreen as default } from '@/screens/animal-detail/animal-detail-screen';

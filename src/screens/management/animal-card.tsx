@@ -1,0 +1,79 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AnimalPhoto } from '@/components/animal/animal-photo';
+import { SexIcon } from '@/components/animal/sex-icon';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { lightColors, photoScrimGradient, radius, spacing } from '@/constants/theme';
+import type { AnimalGridItem } from '@/domain/animals/animal-queries';
+
+import { useAnimalStatus } from './use-animal-status';
+
+export interface AnimalItemProps {
+  animal: AnimalGridItem;
+  onPress(animalId: string): void;
+}
+
+export function AnimalCard({ animal, onPress }: AnimalItemProps): ReactNode {
+  const { t } = useTranslation();
+  const status = useAnimalStatus(animal);
+  const description = animal.morph || animal.speciesName;
+  const sexLabel = animal.sex !== 'unknown' && t(`animals.sex.${animal.sex}`);
+
+  return (
+    <Touchable
+      aria-label={[animal.name, sexLabel, description, status?.spokenLabel]
+        .filter(Boolean)
+        .join(', ')}
+      style={styles.card}
+      onPress={() => onPress(animal.id)}
+    >
+      <AnimalPhoto animal={animal} style={StyleSheet.absoluteFill} />
+      {status && (
+        <View style={[styles.status, status.isLate && styles.lateStatus]}>
+          {status.icon && <Icon name={status.icon} size={13} color="onPhoto" />}
+          <Text variant="captionStrong" color="onPhoto" numberOfLines={1} style={styles.text}>
+            {status.label}
+          </Text>
+        </View>
+      )}
+      <LinearGradient colors={photoScrimGradient} locations={[0, 0.75]} style={styles.caption}>
+        <View style={styles.nameRow}>
+          <Text variant="heading" color="onPhoto" numberOfLines={2} style={styles.text}>
+            {animal.name}
+          </Text>
+          <SexIcon sex={animal.sex} color="onPhoto" />
+        </View>
+        {description ? (
+          <Text variant="caption" color="onPhoto" numberOfLines={1}>
+            {description}
+          </Text>
+        ) : null}
+      </LinearGradient>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { aspectRatio: 0.84, overflow: 'hidden', borderRadius: radius.card },
+  status: {
+    alignSelf: 'flex-start',
+    maxWidth: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    margin: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: lightColors.scrim,
+  },
+  lateStatus: { backgroundColor: lightColors.danger },
+  caption: { marginTop: 'auto', padding: spacing.md, paddingTop: 44 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,79 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/empty-state';
+import { ListScreen } from '@/components/list-screen';
+import { GroupedRow } from '@/components/row-group';
+import { useContentPadding } from '@/components/use-content-padding';
+import { spacing } from '@/constants/theme';
+import type { AnimalGridItem } from '@/domain/animals/animal-queries';
+import { useIsLargeText } from '@/hooks/use-font-scale';
+
+import { AnimalCard } from './animal-card';
+import { AnimalFilterBar } from './animal-filter-bar';
+import { AnimalListRow } from './animal-list-row';
+import { useAnimalGrid } from './use-animal-grid';
+
+const GRID_MAX_WIDTH = 1100;
+const CARD_GAP = spacing.md;
+const CARD_MIN_WIDTH = 180;
+
+function openAnimal(id: string): void {
+  router.push({ pathname: '/animals/[id]', params: { id } });
+}
+
+export function AnimalGrid({ animals }: { animals: AnimalGridItem[] }): ReactNode {
+  const { t } = useTranslation();
+  const grid = useAnimalGrid(animals);
+  const { contentWidth, onLayout } = useContentPadding(GRID_MAX_WIDTH);
+  const cardColumnCount = useIsLargeText()
+    ? Math.max(1, Math.floor(contentWidth / (2 * CARD_MIN_WIDTH)))
+    : Math.max(2, Math.floor(contentWidth / CARD_MIN_WIDTH));
+  const columnCount = grid.isListView ? 1 : cardColumnCount;
+
+  function renderAnimal({ item, index }: ListRenderItemInfo<AnimalGridItem>): ReactElement {
+    if (grid.isListView) {
+      return (
+        <GroupedRow isFirst={index === 0} isLast={index === grid.visibleAnimals.length - 1}>
+          <AnimalListRow animal={item} onPress={openAnimal} />
+        </GroupedRow>
+      );
+    }
+    // Each column gives up the same total padding, so that all cards have one width.
+    const paddingLeft = ((index % columnCount) * CARD_GAP) / columnCount;
+    const paddingRight = CARD_GAP - CARD_GAP / columnCount - paddingLeft;
+    return (
+      <View style={{ paddingLeft, paddingRight, paddingBottom: CARD_GAP }}>
+        <AnimalCard animal={item} onPress={openAnimal} />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.grid} onLayout={onLayout}>
+      <ListScreen
+        data={grid.visibleAnimals}
+        numColumns={columnCount}
+        maxWidth={grid.isListView ? undefined : GRID_MAX_WIDTH}
+        keyExtractor={(animal) => animal.id}
+        renderItem={renderAnimal}
+        header={
+          <AnimalFilterBar animals={animals} filter={grid.filter} onChange={grid.changeFilter} />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title={t('common.search.noMatchesTitle')}
+            hint={t('animals.grid.noMatchesHint')}
+            action={{ label: t('animals.grid.showAll'), onPress: grid.showAllAnimals }}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { flex: 1 } });

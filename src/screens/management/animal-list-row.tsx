@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { AnimalAvatar } from '@/components/animal/animal-photo';
+import { Badge } from '@/components/badge';
+import { ListRow } from '@/components/list-row';
+import { describeAnimal } from '@/domain/animals/animal-caption';
+
+import type { AnimalItemProps } from './animal-card';
+import { useAnimalStatus } from './use-animal-status';
+
+export function AnimalListRow({ animal, onPress }: AnimalItemProps): ReactNode {
+  const status = useAnimalStatus(animal);
+
+  return (
+    <ListRow
+      leading={<AnimalAvatar animal={animal} />}
+      title={animal.name}
+      subtitle={describeAnimal(animal)}
+      detail={
+        status && (
+          <Badge
+            label={status.label}
+            icon={status.icon}
+            tone={status.isLate ? 'danger' : 'neutral'}
+          />
+        )
+      }
+      indicator={null}
+      onPress={() => onPress(animal.id)}
+    />
+  );
+}

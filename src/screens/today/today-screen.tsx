@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FirstAnimalState } from '@/components/animal/first-animal-state';
+import { ScreenHeader } from '@/components/screen-header';
+import { ScrollScreen } from '@/components/scroll-screen';
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <ScreenHeader variant="large" title={t('common.areas.today')} />
+      <ScrollScreen>
+        <FirstAnimalState />
+      </ScrollScreen>
+    </>
+  );
+}
