@@ -1,49 +1,83 @@
-import type { TableName } from '@/database/tables';
+import type { SyncRecord } from '@/api/generated/types.gen';
+import type { Database, TableName } from '@/database/tables';
 
 import { applyRecords, saveLatestStamp } from './apply-records';
-import { synchronizeClock } from './clock';
+import { synchronizeClock, type ClockSample } from './clock';
 import { loadSyncState, type SyncContext } from './sync-context';
+
+/** A commit rewrites most index pages whatever its size, so a long pull commits several pages. */
+const PAGES_PER_COMMIT = 8;
 
 /** Each notification refetches the visible queries, so a long pull reports at this interval. */
 const NOTIFY_INTERVAL_MS = 3000;
 
-/** Pulls until no page is left. `onPage` receives each stored page's record count. */
+interface Page {
+  records: SyncRecord[];
+  cursor: number;
+  hasMore: boolean;
+  clockSample: ClockSample;
+}
+
+/** Pulls until no page is left. `onPage` receives each page's record count. */
 export async function pullChanges(
-  { store, api, getNow, signal }: SyncContext,
+  context: SyncContext,
   onPage?: (recordCount: number) => void,
 ): Promise<void> {
+  const { store, getNow } = context;
   let { cursor } = await loadSyncState(store.database);
+  const unsavedPages: Page[] = [];
   let changedTables = new Set<TableName>();
   let notifiedAtMs = getNow().getTime();
 
+  async function commitPages(): Promise<void> {
+    const types = await savePages(store.database, unsavedPages.splice(0));
+    types.forEach((type) => changedTables.add(type));
+  }
+
+  function notifyChanges(): void {
+    store.notifyChange(changedTables);
+    changedTables = new Set();
+    notifiedAtMs = getNow().getTime();
+  }
+
   try {
-    for (let hasMore = true; hasMore;) {
-      const sentAtMs = getNow().getTime();
-      const page = await api.pullRecords(cursor, signal);
-      const receivedAtMs = getNow().getTime();
-      const serverTimeMs = Date.parse(page.serverTime);
-
-      const changedTypes = await store.database.transaction().execute(async (transaction) => {
-        await synchronizeClock(transaction, { sentAtMs, serverTimeMs, receivedAtMs });
-        await saveLatestStamp(transaction, page.records);
-        const lastSyncedAt = page.hasMore ? undefined : new Date(receivedAtMs).toISOString();
-        await transaction
-          .updateTable('syncState')
-          .set({ cursor: page.cursor, lastSyncedAt })
-          .execute();
-        return applyRecords(transaction, page.records);
-      });
-
+    for (let hasMore = true; hasMore; ) {
+      const page = await fetchPage(context, cursor);
       ({ cursor, hasMore } = page);
-      changedTypes.forEach((type) => changedTables.add(type));
+      unsavedPages.push(page);
       onPage?.(page.records.length);
-      if (receivedAtMs - notifiedAtMs >= NOTIFY_INTERVAL_MS) {
-        store.notifyChange(changedTables);
-        changedTables = new Set();
-        notifiedAtMs = receivedAtMs;
-      }
+      if (unsavedPages.length === PAGES_PER_COMMIT) await commitPages();
+      if (getNow().getTime() - notifiedAtMs >= NOTIFY_INTERVAL_MS) notifyChanges();
     }
   } finally {
-    store.notifyChange(changedTables);
+    // Also after a failed request, so that an unreliable connection still makes progress.
+    await commitPages().finally(notifyChanges);
   }
+}
+
+async function fetchPage({ api, getNow, signal }: SyncContext, cursor: number): Promise<Page> {
+  const sentAtMs = getNow().getTime();
+  const { serverTime, ...reply } = await api.pullRecords(cursor, signal);
+  const receivedAtMs = getNow().getTime();
+  return { ...reply, clockSample: { sentAtMs, serverTimeMs: Date.parse(serverTime), receivedAtMs } };
+}
+
+/** Commits the pages together with the last one's cursor, and returns the changed tables. */
+async function savePages(database: Database, pages: Page[]): Promise<TableName[]> {
+  const lastPage = pages.at(-1);
+  if (!lastPage) return [];
+  const { cursor, hasMore, clockSample } = lastPage;
+  const lastSyncedAt = hasMore ? undefined : new Date(clockSample.receivedAtMs).toISOString();
+
+  return database.transaction().execute(async (transaction) => {
+    await synchronizeClock(transaction, clockSample);
+    await transaction.updateTable('syncState').set({ cursor, lastSyncedAt }).execute();
+    // One page at a time, so that the JavaScript thread is free between statements.
+    const changedTables: TableName[] = [];
+    for (const { records } of pages) {
+      await saveLatestStamp(transaction, records);
+      changedTables.push(...(await applyRecords(transaction, records)));
+    }
+    return changedTables;
+  });
 }
