@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createApiClient, type ApiClient } from './api-client';
+import { createChangeFeed, type ChangeFeed, type ChangeFeedListener } from './change-feed';
 import { refreshSession, requestCode, signOut, verifyCode } from './generated/sdk.gen';
 
 const REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
@@ -48,14 +49,16 @@ export class SessionManager {
   }
 
   /** Reads the stored session without any request. An unreadable one means signing in again. */
-  async restore(): Promise<void> {
-    try {
-      const json = await this.options.storage.getItemAsync(STORAGE_KEY);
-      this.session = json === null ? null : storedSessionSchema.parse(JSON.parse(json));
-    } catch {
-      this.session = null;
-    }
-    this.publishState();
+  restore(): Promise<void> {
+    return this.serialize(async () => {
+      try {
+        const json = await this.options.storage.getItemAsync(STORAGE_KEY);
+        this.session = json === null ? null : storedSessionSchema.parse(JSON.parse(json));
+      } catch {
+        this.session = null;
+      }
+      this.publishState();
+    });
   }
 
   async requestCode(email: string): Promise<void> {
@@ -80,6 +83,10 @@ export class SessionManager {
       getToken: () => this.getToken(accountId),
       onUnauthorized: (token) => void this.expireToken(token),
     });
+  }
+
+  createChangeFeed(accountId: string, listener: ChangeFeedListener): ChangeFeed {
+    return createChangeFeed(this.options.baseUrl, () => this.getToken(accountId), listener);
   }
 
   /** Rotates the token at most daily. After a failure the current token is still valid. */

@@ -38,6 +38,8 @@ export async function openRecordStore(
   });
   try {
     await connection.query('pragma journal_mode = wal', []);
+    // 32 MB at most. With the default 2 MB, a first sync rereads index pages and is a third slower.
+    await connection.query('pragma cache_size = -32000', []);
     await migrateDatabase(database);
   } catch (error) {
     await connection.close();

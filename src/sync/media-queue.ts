@@ -85,8 +85,9 @@ export class MediaQueue {
   }
 
   private async updateFile(assetId: string, changes: Partial<MediaFile>): Promise<void> {
-    const { database } = this.context.store;
+    const { database, notifyChange } = this.context.store;
     await database.updateTable('mediaFile').set(changes).where('assetId', '=', assetId).execute();
+    notifyChange(new Set(['mediaFile']));
   }
 
   /** Throws when the server is unreachable, after every started transfer has ended. */

@@ -71,12 +71,14 @@ export async function discardRejectedRecord(store: RecordStore, id: string): Pro
 }
 
 /** Queues rejected records and files again, in case the server's answer has changed. */
-export async function requeueRejections({ database }: RecordStore): Promise<void> {
-  for (const table of ['outbox', 'mediaFile'] as const) {
-    await database
+export async function requeueRejections(store: RecordStore): Promise<void> {
+  const tables = ['outbox', 'mediaFile'] as const;
+  for (const table of tables) {
+    await store.database
       .updateTable(table)
       .set({ rejectionReason: null })
       .where('rejectionReason', 'is not', null)
       .execute();
   }
+  store.notifyChange(new Set(tables));
 }

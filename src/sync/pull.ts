@@ -41,7 +41,7 @@ export async function pullChanges(
   }
 
   try {
-    for (let hasMore = true; hasMore; ) {
+    for (let hasMore = true; hasMore;) {
       const page = await fetchPage(context, cursor);
       ({ cursor, hasMore } = page);
       unsavedPages.push(page);
@@ -59,7 +59,10 @@ async function fetchPage({ api, getNow, signal }: SyncContext, cursor: number): 
   const sentAtMs = getNow().getTime();
   const { serverTime, ...reply } = await api.pullRecords(cursor, signal);
   const receivedAtMs = getNow().getTime();
-  return { ...reply, clockSample: { sentAtMs, serverTimeMs: Date.parse(serverTime), receivedAtMs } };
+  return {
+    ...reply,
+    clockSample: { sentAtMs, serverTimeMs: Date.parse(serverTime), receivedAtMs },
+  };
 }
 
 /** Commits the pages together with the last one's cursor, and returns the changed tables. */

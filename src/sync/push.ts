@@ -66,5 +66,6 @@ async function applyReply(
   await saveLatestStamp(transaction, [...storedRecords, ...reply.superseded]);
 
   const discardedRecords = storedRecords.filter(({ updatedAt }) => updatedAt === DISCARD_STAMP);
-  return applyRecords(transaction, [...discardedRecords, ...reply.superseded]);
+  const changedTypes = await applyRecords(transaction, [...discardedRecords, ...reply.superseded]);
+  return rejectedEntries.length > 0 ? [...changedTypes, 'outbox'] : changedTypes;
 }

@@ -72,7 +72,6 @@ export class SyncEngine {
   /** The keeper's "Sync now", which also retries what the server refused. */
   async retryAll(): Promise<void> {
     await requeueRejections(this.options.store);
-    this.statusLoop.trigger();
     this.restart();
   }
 
