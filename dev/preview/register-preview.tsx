@@ -1,9 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { registerApp } from '@/register-app';
-import { openExpoSqlConnection } from '@/services/device/expo-sql-connection';
+import { deleteExpoDatabase, openExpoSqlConnection } from '@/services/device/expo-sql-connection';
 import type { Services } from '@/services/services';
+import { createSessionManager } from '@/state/session';
 
+import { openPreviewMediaDirectory } from './media-directory';
 import { installPageStyle, previewFontScale } from './page-style';
 import { PreviewDatePicker } from './preview-date-picker';
 import { PreviewDialogHost, previewDialogs } from './preview-dialogs';
@@ -11,6 +13,7 @@ import { PreviewHeader } from './preview-header';
 import { PreviewMenu } from './preview-menu';
 import { PreviewSheetFrame } from './preview-sheet-frame';
 import { PreviewTabs } from './preview-tabs';
+import { previewSecureStorage } from './secure-storage';
 
 const previewServices: Services = {
   controls: {
@@ -23,7 +26,10 @@ const previewServices: Services = {
     modalProps: { transparent: true },
   },
   dialogs: previewDialogs,
+  session: createSessionManager(previewSecureStorage),
   openSqlConnection: openExpoSqlConnection,
+  deleteDatabase: deleteExpoDatabase,
+  openMediaDirectory: openPreviewMediaDirectory,
   useFontScale: () => previewFontScale,
 };
 

@@ -3,6 +3,8 @@ import { createContext } from 'react';
 import type { ApiClient } from '@/api/api-client';
 import type { RecordStore } from '@/database/record-store';
 import type { RecordQueries } from '@/state/record-queries';
+import type { MediaLibrary } from '@/sync/media-library';
+import type { SyncEngine } from '@/sync/sync-engine';
 
 import { useRequiredContext } from './use-required-context';
 
@@ -12,6 +14,10 @@ export interface Account {
   client: ApiClient;
   store: RecordStore;
   queries: RecordQueries;
+  media: MediaLibrary;
+  sync: Pick<SyncEngine, 'restart' | 'retryAll'>;
+  /** Stops sync and closes the database. A repeated call awaits the first. */
+  close(): Promise<void>;
 }
 
 export const AccountContext = createContext<Account | null>(null);

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { ToastHost } from '@/components/toast-host';
 import { useServices } from '@/hooks/use-services';
+import { FirstSyncGate } from '@/screens/sync/first-sync-gate';
 import { session$ } from '@/state/session';
 
 import { AccountProvider } from './account-provider';
@@ -12,21 +13,23 @@ import { useStackOptions } from './use-stack-options';
 
 /** The signed-in app: the tabs, with detail screens and sheets stacked above them. */
 export function AccountLayout(): ReactNode {
-  const accountId = useValue(session$.accountId);
+  const session = useValue(session$);
   const stackOptions = useStackOptions();
   const sheetOptions = { headerShown: false, ...useServices().controls.sheetOptions };
-  if (!accountId) return null;
+  if (session.status !== 'signedIn') return null;
 
   return (
-    <AccountProvider key={accountId} accountId={accountId}>
+    <AccountProvider key={session.accountId} accountId={session.accountId}>
       <SettingsProvider>
-        <Stack
-          screenOptions={({ route }) =>
-            route.name.startsWith('(sheets)/') ? sheetOptions : stackOptions
-          }
-        >
-          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-        </Stack>
+        <FirstSyncGate>
+          <Stack
+            screenOptions={({ route }) =>
+              route.name.startsWith('(sheets)/') ? sheetOptions : stackOptions
+            }
+          >
+            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+          </Stack>
+        </FirstSyncGate>
         <ToastHost />
       </SettingsProvider>
     </AccountProvider>

@@ -1,20 +1,24 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { createApiClient } from '@/api/api-client';
-import { openRecordStore } from '@/database/record-store';
 import { AccountContext, type Account } from '@/hooks/use-account';
 import { useServices } from '@/hooks/use-services';
 import type { Services } from '@/services/services';
-import { createRecordQueries } from '@/state/record-queries';
+import { openAccount } from '@/state/open-account';
 
-async function openAccount(services: Services, accountId: string): Promise<Account> {
-  const store = await openRecordStore(await services.openSqlConnection(accountId));
+/** An account opens only after the previous one has closed, so two never sync at once. */
+let lastClosing: Promise<unknown> = Promise.resolve();
+
+function acquireAccount(
+  services: Services,
+  accountId: string,
+): { opening: Promise<Account>; release(): void } {
+  const opening = lastClosing.then(() => openAccount(services, accountId));
   return {
-    accountId,
-    client: createApiClient('http://localhost:3000'),
-    store,
-    queries: createRecordQueries(store),
+    opening,
+    release() {
+      lastClosing = opening.then((account) => account.close()).catch(() => {});
+    },
   };
 }
 
@@ -29,9 +33,9 @@ export function AccountProvider({ accountId, children }: AccountProviderProps): 
   const [openError, setOpenError] = useState<Error | null>(null);
 
   useEffect(() => {
-    const opening = openAccount(services, accountId);
+    const { opening, release } = acquireAccount(services, accountId);
     opening.then(setAccount, setOpenError);
-    return () => void opening.then(({ store }) => store.close(), setOpenError);
+    return release;
   }, [services, accountId]);
 
   if (openError) throw openError;

@@ -10,6 +10,7 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { useServices } from '@/hooks/use-services';
 import { useColors, useColorSchemeName } from '@/hooks/use-theme';
 import { session$ } from '@/state/session';
 import { startDayRollover } from '@/state/today';
@@ -17,14 +18,17 @@ import { startDayRollover } from '@/state/today';
 export function RootLayout(): ReactNode {
   const colors = useColors();
   const isDark = useColorSchemeName() === 'dark';
-  const isSignedIn = useValue(session$.accountId) !== null;
+  const { session } = useServices();
+  const sessionStatus = useValue(session$.status);
+  const isSignedIn = sessionStatus === 'signedIn';
   const [hasFonts, fontError] = useFonts({
     Solway_700Bold,
     Solway_800ExtraBold,
     SpaceMono_700Bold,
   });
-  const isReady = hasFonts || fontError !== null;
+  const isReady = (hasFonts || fontError !== null) && sessionStatus !== 'loading';
 
+  useEffect(() => void session.restore(), [session]);
   useEffect(() => startDayRollover(), []);
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
   useEffect(() => {

@@ -1,6 +1,8 @@
 import { createContext } from 'react';
 
+import type { SessionManager } from '@/api/session-manager';
 import type { SqlConnection } from '@/database/sql-connection';
+import type { MediaDirectory } from '@/sync/media-directory';
 
 import type { Controls } from './controls';
 import type { Dialogs } from './dialogs';
@@ -9,7 +11,11 @@ import type { Dialogs } from './dialogs';
 export interface Services {
   controls: Controls;
   dialogs: Dialogs;
+  session: SessionManager;
   openSqlConnection(accountId: string): Promise<SqlConnection>;
+  /** The account's connection must be closed. */
+  deleteDatabase(accountId: string): Promise<void>;
+  openMediaDirectory(accountId: string): Promise<MediaDirectory>;
   /** A hook that returns the system's text size factor. */
   useFontScale(): number;
 }

@@ -1,9 +1,15 @@
 import { observable } from '@legendapp/state';
+import Constants from 'expo-constants';
 
-import { persistState } from './persistence';
+import { SessionManager, type SecureStorage, type SessionState } from '@/api/session-manager';
 
-export const session$ = observable<{ accountId: string | null }>({
-  accountId: null,
-});
+/** Written only by the session manager. */
+export const session$ = observable<SessionState>({ status: 'loading' });
 
-persistState(session$, 'session');
+export function createSessionManager(storage: SecureStorage): SessionManager {
+  return new SessionManager({
+    baseUrl: Constants.expoConfig?.extra?.apiUrl,
+    storage,
+    onChange: (state) => session$.set(state),
+  });
+}

@@ -1,7 +1,11 @@
 import animals from './animals.json';
 import common from './common.json';
+import signIn from './sign-in.json';
+import sync from './sync.json';
 
 export const en = {
   animals,
   common,
+  signIn,
+  sync,
 };

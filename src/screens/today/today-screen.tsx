@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FirstAnimalState } from '@/components/animal/first-animal-state';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
+import { SyncIndicator } from '@/screens/sync/sync-indicator';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
@@ -12,6 +13,7 @@ export function TodayScreen(): ReactNode {
     <>
       <ScreenHeader variant="large" title={t('common.areas.today')} />
       <ScrollScreen>
+        <SyncIndicator />
         <FirstAnimalState />
       </ScrollScreen>
     </>

@@ -2,10 +2,14 @@ import './random-values';
 
 import { useWindowDimensions } from 'react-native';
 
+import { createSessionManager } from '@/state/session';
+
 import type { Services } from '../services';
 import { deviceControls } from './device-controls';
 import { deviceDialogs } from './device-dialogs';
-import { openExpoSqlConnection } from './expo-sql-connection';
+import { deleteExpoDatabase, openExpoSqlConnection } from './expo-sql-connection';
+import { openMediaDirectory } from './media-directory';
+import { deviceSecureStorage } from './secure-storage';
 
 function useFontScale(): number {
   return useWindowDimensions().fontScale;
@@ -14,6 +18,9 @@ function useFontScale(): number {
 export const deviceServices: Services = {
   controls: deviceControls,
   dialogs: deviceDialogs,
+  session: createSessionManager(deviceSecureStorage),
   openSqlConnection: openExpoSqlConnection,
+  deleteDatabase: deleteExpoDatabase,
+  openMediaDirectory,
   useFontScale,
 };

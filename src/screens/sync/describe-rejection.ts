@@ -1,0 +1,27 @@
+import type { Href } from 'expo-router';
+import { t } from 'i18next';
+
+import { MISSING_FILE_REASON } from '@/sync/media-queue';
+import type { Rejection } from '@/sync/rejections';
+
+/** The server's reason starts with the path of the field, as in `data.hatchDate: Invalid date`. */
+const FIELD_NAME_PATTERN = /^data\.(\w+?)(?:Id)?\b/;
+
+export function describeRejection({ kind, reason }: Rejection): string {
+  if (kind === 'file') {
+    if (reason === 'payload_too_large') return t('sync.rejection.file.tooLarge');
+    if (reason === 'storage_limit_exceeded') return t('sync.rejection.file.storageLimit');
+    if (reason === MISSING_FILE_REASON) return t('sync.rejection.file.missing');
+    return t('sync.rejection.file.unsupported');
+  }
+  const fieldName = FIELD_NAME_PATTERN.exec(reason)?.[1];
+  if (!fieldName) return t('sync.rejection.record');
+  return t('sync.rejection.field', { field: fieldName.replace(/[A-Z]/g, ' $&').toLowerCase() });
+}
+
+/** Where the keeper can correct the record, or `null` for a deletion. */
+export function getFixHref({ type, id, fields }: Rejection): Href | null {
+  if (!fields.id) return null;
+  if (type === 'animal') return `/animals/${id}/edit`;
+  return fields.animalId ? `/animals/${fields.animalId}` : null;
+}

@@ -1,0 +1,81 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+
+import { createSyncApi } from '@/api/sync-api';
+import { openRecordStore, type RecordStore } from '@/database/record-store';
+import type { Account } from '@/hooks/use-account';
+import type { Services } from '@/services/services';
+import { MediaLibrary } from '@/sync/media-library';
+import { SyncEngine } from '@/sync/sync-engine';
+
+import { createRecordQueries } from './record-queries';
+import { syncStatus$ } from './sync-status';
+
+/** Opens an account's own database and files and starts its sync, without awaiting a request. */
+export async function openAccount(services: Services, accountId: string): Promise<Account> {
+  const store = await openRecordStore(await services.openSqlConnection(accountId));
+  try {
+    return await startAccount(services, accountId, store);
+  } catch (error) {
+    await store.close();
+    throw error;
+  }
+}
+
+async function startAccount(
+  { session, openMediaDirectory }: Services,
+  accountId: string,
+  store: RecordStore,
+): Promise<Account> {
+  const client = session.createClient(accountId);
+  const media = await MediaLibrary.open(store.database, await openMediaDirectory(accountId));
+  const sync = new SyncEngine({
+    store,
+    media,
+    api: createSyncApi(client),
+    getNow: () => new Date(),
+    createChangeFeed: (listener) => session.createChangeFeed(accountId, listener),
+    onStatusChange: (status) => syncStatus$.assign(status),
+  });
+  const queries = createRecordQueries(store);
+  await sync.start();
+  void session.refreshIfDue();
+  // A failed cleanup only leaves files for the next launch.
+  const cleanup = media.deleteOrphans(new Date()).catch(() => {});
+
+  const subscriptions = [
+    AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      void session.refreshIfDue();
+      sync.resume();
+    }),
+    watchNetwork(() => sync.restart()),
+  ];
+
+  async function closeAccount(): Promise<void> {
+    subscriptions.forEach((subscription) => subscription.remove());
+    await Promise.all([sync.stop(), cleanup]);
+    await store.close();
+  }
+  let closing: Promise<void> | undefined;
+
+  return {
+    accountId,
+    client,
+    store,
+    queries,
+    media,
+    sync,
+    close: () => (closing ??= closeAccount()),
+  };
+}
+
+/** Android repeats its event for one network, such as when the signal strength changes. */
+function watchNetwork(onChange: () => void): { remove(): void } {
+  let previousState = '';
+  return addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+    const state = [type, isConnected, isInternetReachable].join();
+    if (state !== previousState) onChange();
+    previousState = state;
+  });
+}
