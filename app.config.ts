@@ -36,7 +36,7 @@ export function createAppConfig(rootPath: string, apiUrl: string | undefined): E
       adaptiveIcon: {
         foregroundImage: getImagePath('adaptive-icon'),
         monochromeImage: getImagePath('adaptive-icon-monochrome'),
-        backgroundColor: LIGHT_BACKGROUND,
+        backgroundColor: ACCENT,
       },
     },
     plugins: [
