@@ -6,5 +6,7 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 // expo-sqlite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
+// The preview inlines the app config, which Metro's cache key does not cover.
+if (process.env.API_URL) config.cacheVersion = process.env.API_URL;
 
 module.exports = config;

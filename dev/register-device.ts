@@ -1,4 +1,15 @@
+import Constants from 'expo-constants';
+
 import { registerApp } from '@/register-app';
 import { deviceServices } from '@/services/device/device-services';
+import { deviceSecureStorage } from '@/services/device/secure-storage';
+import { createSessionManager } from '@/state/session';
 
-registerApp(deviceServices);
+import { getDevServerUrl } from './dev-server-url';
+
+const [bundlerHostname = 'localhost'] = Constants.expoConfig?.hostUri?.split(':') ?? [];
+
+registerApp({
+  ...deviceServices,
+  session: createSessionManager(deviceSecureStorage, getDevServerUrl(bundlerHostname)),
+});

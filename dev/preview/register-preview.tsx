@@ -5,6 +5,7 @@ import { deleteExpoDatabase, openExpoSqlConnection } from '@/services/device/exp
 import type { Services } from '@/services/services';
 import { createSessionManager } from '@/state/session';
 
+import { getDevServerUrl } from '../dev-server-url';
 import { openPreviewMediaDirectory } from './media-directory';
 import { installPageStyle, previewFontScale } from './page-style';
 import { PreviewDatePicker } from './preview-date-picker';
@@ -26,7 +27,7 @@ const previewServices: Services = {
     modalProps: { transparent: true },
   },
   dialogs: previewDialogs,
-  session: createSessionManager(previewSecureStorage),
+  session: createSessionManager(previewSecureStorage, getDevServerUrl(location.hostname)),
   openSqlConnection: openExpoSqlConnection,
   deleteDatabase: deleteExpoDatabase,
   openMediaDirectory: openPreviewMediaDirectory,

@@ -63,7 +63,10 @@ async function waitUntilHealthy() {
 
 function startApp() {
   const parameters = ['start', 'dev', '--dev-client', ...process.argv.slice(2)];
-  const app = spawn('node_modules/.bin/expo', parameters, { stdio: 'inherit' });
+  const app = spawn('node_modules/.bin/expo', parameters, {
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_PUBLIC_API_PORT: String(serverPort) },
+  });
   process.on('exit', () => app.kill());
   app.on('exit', (exitCode) => process.exit(exitCode ?? 0));
 }

@@ -1,14 +1,13 @@
 import { observable } from '@legendapp/state';
-import Constants from 'expo-constants';
 
 import { SessionManager, type SecureStorage, type SessionState } from '@/api/session-manager';
 
 /** Written only by the session manager. */
 export const session$ = observable<SessionState>({ status: 'loading' });
 
-export function createSessionManager(storage: SecureStorage): SessionManager {
+export function createSessionManager(storage: SecureStorage, baseUrl: string): SessionManager {
   return new SessionManager({
-    baseUrl: Constants.expoConfig?.extra?.apiUrl,
+    baseUrl,
     storage,
     onChange: (state) => session$.set(state),
   });

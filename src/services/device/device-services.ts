@@ -1,5 +1,6 @@
 import './random-values';
 
+import Constants from 'expo-constants';
 import { useWindowDimensions } from 'react-native';
 
 import { createSessionManager } from '@/state/session';
@@ -18,7 +19,7 @@ function useFontScale(): number {
 export const deviceServices: Services = {
   controls: deviceControls,
   dialogs: deviceDialogs,
-  session: createSessionManager(deviceSecureStorage),
+  session: createSessionManager(deviceSecureStorage, Constants.expoConfig?.extra?.apiUrl),
   openSqlConnection: openExpoSqlConnection,
   deleteDatabase: deleteExpoDatabase,
   openMediaDirectory,
