@@ -1,0 +1,40 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { renderScreen } from '@dev/testing/render-screen';
+import { openTestStore } from '@dev/testing/test-store';
+
+import { EditAnimalScreen, NewAnimalScreen } from '../animal-form-screen';
+
+async function loadAnimalNames(store) {
+  const animals = await store.database.selectFrom('animal').select('name').execute();
+  return animals.map((animal) => animal.name);
+}
+
+test('a name is enough to add an animal', async () => {
+  const { store } = await renderScreen(NewAnimalScreen);
+
+  await userEvent.type(await screen.findByLabelText('Name'), 'Juniper');
+  await userEvent.press(screen.getByRole('button', { name: 'Save animal' }));
+
+  await waitFor(async () => expect(await loadAnimalNames(store)).toEqual(['Juniper']));
+});
+
+test('an empty name gets a message and saves nothing', async () => {
+  const { store } = await renderScreen(NewAnimalScreen);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Save animal' }));
+
+  expect(await screen.findByText('Check the fields marked in red.')).toBeOnTheScreen();
+  expect(await loadAnimalNames(store)).toEqual([]);
+});
+
+test('the form closes after an edit is saved', async () => {
+  const store = await openTestStore();
+  const id = await store.addAnimal({ name: 'Juniper' });
+  const { getPathname } = await renderScreen(EditAnimalScreen, { store, params: { id } });
+
+  await userEvent.type(await screen.findByDisplayValue('Juniper'), ' II');
+  await userEvent.press(screen.getByRole('button', { name: 'Save animal' }));
+
+  await waitFor(() => expect(getPathname()).toBe('/'));
+});
