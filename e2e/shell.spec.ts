@@ -1,0 +1,28 @@
+import { expect, goOffline, test } from './support/fixtures';
+
+test('an unknown link offers a way back to Today', async ({ page }) => {
+  await page.goto('/no-such-screen');
+  await page.getByRole('button', { name: 'Go to Today' }).tap();
+
+  await expect(page).toHaveURL('/');
+});
+
+test('an animal from another device appears without a reload', async ({ secondPage, account }) => {
+  await secondPage.goto('/management');
+  await expect(secondPage.getByText('Add your first animal')).toBeVisible();
+
+  await account.addAnimal({ name: 'Juniper' });
+
+  await expect(secondPage.getByText('Juniper')).toBeVisible();
+});
+
+test('the app opens offline with its records', async ({ page, account }) => {
+  await account.addAnimal({ name: 'Juniper' });
+  await page.goto('/management');
+  await expect(page.getByText('Juniper')).toBeVisible();
+
+  await goOffline(page);
+  await page.reload();
+
+  await expect(page.getByText('Juniper')).toBeVisible();
+});

@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test';
+
+import { PREVIEW_URL } from '../environment';
+import { resolvePreviewFile } from '../servers/preview-files';
+import { createSession, type TestAccount } from './account';
+
+const SESSION_STORAGE_KEY = 'preview.secureStorage.session';
+const FONT_SCALE_STORAGE_KEY = 'preview.fontScale';
+
+/** Writes to the preview's storage from a blank page of its origin, without starting the app. */
+async function setStorageItem(page: Page, key: string, value: string): Promise<void> {
+  const blankUrl = `${PREVIEW_URL}/blank`;
+  await page.route(blankUrl, (route) => route.fulfill({ contentType: 'text/html' }), { times: 1 });
+  await page.goto(blankUrl);
+  await page.evaluate((item) => localStorage.setItem(item.key, item.value), { key, value });
+}
+
+/** Gives the device a session of its own. The next `page.goto` starts the app signed in. */
+export async function signIn(page: Page, { email }: TestAccount): Promise<void> {
+  const { accountId, token } = await createSession(email);
+  const session = { accountId, email, token, refreshedAtMs: Date.now() };
+  await setStorageItem(page, SESSION_STORAGE_KEY, JSON.stringify(session));
+}
+
+/** Takes effect at the next `page.goto`. */
+export async function setFontScale(page: Page, fontScale: number): Promise<void> {
+  await setStorageItem(page, FONT_SCALE_STORAGE_KEY, String(fontScale));
+}
+
+/** Airplane mode. The app's own files still load, as those of an installed app do. */
+export async function goOffline(page: Page): Promise<void> {
+  await page
+    .context()
+    .route(`${PREVIEW_URL}/**`, (route) =>
+      route.fulfill({ path: resolvePreviewFile(route.request().url()) }),
+    );
+  await page.context().setOffline(true);
+}
+
+export async function goOnline(page: Page): Promise<void> {
+  await page.context().setOffline(false);
+  await page.context().unroute(`${PREVIEW_URL}/**`);
+}

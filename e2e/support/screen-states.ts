@@ -1,0 +1,25 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { loadAreaFiles } from '@dev/scripts/load-area-files';
+
+import type { AccountKind, TestAccount } from './account';
+import type { VariantName } from './variants';
+
+/** One screen in one state. Each `e2e/screenshots/<area>.screenshots.ts` exports them as `screens`. */
+export interface ScreenState {
+  name: string;
+  account: AccountKind | 'signedOut';
+  /** For a state that exists only in some variants. The default is all. */
+  variants?: VariantName[];
+  /** Starts with `page.goto`, and ends by waiting for the state's content. */
+  open(page: Page, account: TestAccount): Promise<unknown>;
+}
+
+export function loadScreenStates(areas?: string[]): (ScreenState & { area: string })[] {
+  const directory = path.join(__dirname, '../screenshots');
+  return loadAreaFiles<{ screens: ScreenState[] }>(directory, '.screenshots.ts', areas).flatMap(
+    ({ area, exports }) => exports.screens.map((screen) => ({ ...screen, area })),
+  );
+}
