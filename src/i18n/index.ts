@@ -9,7 +9,6 @@ declare module 'i18next' {
   }
 }
 
-// eslint-disable-next-line import/no-named-as-default-member -- `use` needs the instance as `this`.
 void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
