@@ -2,9 +2,9 @@ import { useValue } from '@legendapp/state/react';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { FirstSyncGate } from '@/components/sync/first-sync-gate';
 import { ToastHost } from '@/components/toast-host';
 import { useServices } from '@/hooks/use-services';
-import { FirstSyncGate } from '@/screens/sync/first-sync-gate';
 import { session$ } from '@/state/session';
 
 import { AccountProvider } from './account-provider';

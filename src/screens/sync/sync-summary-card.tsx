@@ -6,13 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
+import { SUMMARY_STYLES } from '@/components/sync/summary-styles';
 import { Text } from '@/components/text';
 import { radius, spacing, toneColors } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 import { syncStatus$ } from '@/state/sync-status';
 import { getSyncSummary } from '@/sync/sync-status';
-
-import { SUMMARY_STYLES } from './summary-styles';
 
 export function SyncSummaryCard(): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FirstAnimalState } from '@/components/animal/first-animal-state';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
-import { SyncIndicator } from '@/screens/sync/sync-indicator';
+import { SyncIndicator } from '@/components/sync/sync-indicator';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();

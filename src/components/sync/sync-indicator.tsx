@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/components/badge';
-import { Touchable } from '@/components/touchable';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { syncStatus$ } from '@/state/sync-status';
 import { getSyncSummary } from '@/sync/sync-status';
 
+import { Badge } from '../badge';
+import { Touchable } from '../touchable';
 import { SUMMARY_STYLES } from './summary-styles';
 
 /** The sync status as a badge that opens the Sync screen. Always shown, so that no layout jumps. */

@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
-import { EggMark } from '@/components/egg-mark';
-import { ScrollScreen } from '@/components/scroll-screen';
-import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { useAccount } from '@/hooks/use-account';
 import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import { createThemedStyles, useColors } from '@/hooks/use-theme';
 import { syncStatus$ } from '@/state/sync-status';
+
+import { Banner } from '../banner';
+import { Button } from '../button';
+import { EggMark } from '../egg-mark';
+import { ScrollScreen } from '../scroll-screen';
+import { Text } from '../text';
 
 export function FirstSyncScreen({ onSkip }: { onSkip(): void }): ReactNode {
   const { t } = useTranslation();
