@@ -4,7 +4,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 
 const TEST_FILES = ['**/__tests__/**', 'e2e/**/*.spec.ts', 'e2e/screenshots/**'];
 const PLAIN_LAYERS = ['src/domain', 'src/database', 'src/sync'];
-const UI_LAYERS = ['src/app', 'src/screens', 'src/components', 'src/hooks'];
+const UI_LAYERS = ['src/app', 'src/navigation', 'src/screens', 'src/components', 'src/hooks'];
 
 const LAYER_ZONES = [
   {
@@ -13,9 +13,9 @@ const LAYER_ZONES = [
     message: 'Imports point one way: app → screens → domain → database.',
   },
   {
-    target: './src/!(app|screens)/**',
+    target: './src/!(app|navigation|screens)/**',
     from: './src/screens/**',
-    message: 'Only routes and screens import from src/screens.',
+    message: 'Only routes, their layouts and screens import from src/screens.',
   },
   {
     target: './src/database',
