@@ -73,7 +73,10 @@ export const taskSchema = z
     completedAt: instantSchema.nullable(),
     /** 0 is Sunday. */
     repeatWeekdays: z.array(z.int().min(0).max(6)).min(1).max(7).nullish(),
-    predecessorId: idSchema.nullish(),
+    /** The id of the first task of the series. Absent on that first task. */
+    seriesId: idSchema.nullish(),
+    /** The position in the series. Absent means 0. Only the highest one can be open. */
+    seriesIndex: z.int().min(0).max(1_000_000).nullish(),
     healthEventId: idSchema.nullish(),
     pausedAt: instantSchema.nullish(),
   })

@@ -35,10 +35,10 @@ const careStatements = [
     `animalId text, date text, foodLabel text, quantity real, accepted text, inventoryItemId text,
      note text`,
   ),
-  'create index feedingByAnimal on feeding (animalId, date)',
+  'create index feedingByAnimal on feeding (animalId, date, accepted)',
   'create index feedingByDate on feeding (date)',
   defineRecordTable('weight', 'animalId text, date text, grams real, note text'),
-  'create index weightByAnimal on weight (animalId, date)',
+  'create index weightByAnimal on weight (animalId, date, grams)',
   'create index weightByDate on weight (date)',
   defineRecordTable('shed', 'animalId text, date text, quality text, note text'),
   'create index shedByAnimal on shed (animalId, date)',
@@ -59,12 +59,13 @@ const taskStatements = [
   defineRecordTable(
     'task',
     `animalId text, enclosureId text, clutchId text, type text, title text, dueAt text,
-     repeatDays integer, state text, completedAt text, repeatWeekdays text, predecessorId text,
-     healthEventId text, pausedAt text`,
+     repeatDays integer, state text, completedAt text, repeatWeekdays text, seriesId text,
+     seriesIndex integer, healthEventId text, pausedAt text`,
   ),
   'create index taskByState on task (state, dueAt)',
   'create index taskByAnimal on task (animalId, state)',
-  'create index taskByPredecessor on task (predecessorId)',
+  'create index taskBySeries on task (seriesId, seriesIndex)',
+  'create index taskByCompletion on task (completedAt, type, state)',
 ];
 
 const breedingStatements = [

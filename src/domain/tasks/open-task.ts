@@ -2,9 +2,14 @@ import { sql } from 'kysely';
 
 import type { CalendarDate } from '@/utils/calendar-date';
 
-/** A condition on the `task` table. A task with a live successor counts as done. */
+/** A condition on the `task` table. */
+export const hasSuccessor = sql<boolean>`exists (select 1 from task as successor
+  where successor.seriesId = coalesce(task.seriesId, task.id)
+    and successor.seriesIndex > coalesce(task.seriesIndex, 0))`;
+
+/** A task with a live successor counts as done, so a series never has two open tasks. */
 export const isOpenTask = sql<boolean>`(task.state in ('pending', 'snoozed')
-  and not exists (select 1 from task as successor where successor.predecessorId = task.id))`;
+  and not ${hasSuccessor})`;
 
 /** The due day of a `task` row. `dueAt` holds it as noon UTC, so no time zone moves it. */
 export const taskDueOn = sql<CalendarDate>`substr(task.dueAt, 1, 10)`;

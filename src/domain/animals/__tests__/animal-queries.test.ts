@@ -44,8 +44,8 @@ describe('loadAnimalGrid', () => {
 
   test('takes the next meal from the successor of a task that is still pending', async () => {
     const animalId = await store.addAnimal();
-    const predecessorId = await addFeedTask(animalId, '2027-05-01');
-    await addFeedTask(animalId, '2027-05-08', { predecessorId });
+    const seriesId = await addFeedTask(animalId, '2027-05-01');
+    await addFeedTask(animalId, '2027-05-08', { seriesId, seriesIndex: 1 });
 
     expect(await loadAnimalGrid(store.database)).toMatchObject([{ nextFeedingOn: '2027-05-08' }]);
   });
