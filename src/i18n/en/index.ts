@@ -1,10 +1,12 @@
 import animals from './animals.json';
+import care from './care.json';
 import common from './common.json';
 import signIn from './sign-in.json';
 import sync from './sync.json';
 
 export const en = {
   animals,
+  care,
   common,
   signIn,
   sync,
