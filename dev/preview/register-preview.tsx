@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 import { createSessionManager } from '@/state/session';
 
 import { getDevServerUrl } from '../dev-server-url';
+import { createFakeBilling } from '../fake-billing';
 import { openPreviewMediaDirectory } from './media-directory';
 import { installPageStyle, previewFontScale } from './page-style';
 import { PreviewDatePicker } from './preview-date-picker';
@@ -28,6 +29,7 @@ const previewServices: Services = {
   },
   dialogs: previewDialogs,
   session: createSessionManager(previewSecureStorage, getDevServerUrl(location.hostname)),
+  createBilling: createFakeBilling,
   openSqlConnection: openExpoSqlConnection,
   deleteDatabase: deleteExpoDatabase,
   openMediaDirectory: openPreviewMediaDirectory,

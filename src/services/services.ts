@@ -1,9 +1,11 @@
 import { createContext } from 'react';
 
+import type { ApiClient } from '@/api/api-client';
 import type { SessionManager } from '@/api/session-manager';
 import type { SqlConnection } from '@/database/sql-connection';
 import type { MediaDirectory } from '@/sync/media-directory';
 
+import type { Billing } from './billing';
 import type { Controls } from './controls';
 import type { Dialogs } from './dialogs';
 
@@ -12,6 +14,7 @@ export interface Services {
   controls: Controls;
   dialogs: Dialogs;
   session: SessionManager;
+  createBilling(client: ApiClient, accountId: string): Billing;
   openSqlConnection(accountId: string): Promise<SqlConnection>;
   /** The account's connection must be closed. */
   deleteDatabase(accountId: string): Promise<void>;

@@ -2,6 +2,7 @@ import animals from './animals.json';
 import care from './care.json';
 import common from './common.json';
 import signIn from './sign-in.json';
+import subscription from './subscription.json';
 import sync from './sync.json';
 
 export const en = {
@@ -9,5 +10,6 @@ export const en = {
   care,
   common,
   signIn,
+  subscription,
   sync,
 };

@@ -79,6 +79,7 @@ export function AnimalForm({ animal }: { animal: Row<'animal'> | null }): ReactN
           multiline
         />
       </RowGroup>
+      {form.paywall}
     </FormSheet>
   );
 }

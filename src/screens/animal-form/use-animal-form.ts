@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Row } from '@/database/record-types';
 import { createAnimal, updateAnimal } from '@/domain/animals/animal-actions';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
-import { useWrite } from '@/hooks/use-write';
+import { useLimitedWrite, type LimitedWrite } from '@/screens/subscription/use-limited-write';
 import { showToast } from '@/state/toast';
 
 import {
@@ -13,25 +13,29 @@ import {
   type AnimalFormValues,
 } from './animal-form-schema';
 
-export type AnimalFormModel = ValidatedForm<AnimalFormValues, AnimalFormOutput>;
+export type AnimalFormModel = ValidatedForm<AnimalFormValues, AnimalFormOutput> &
+  Pick<LimitedWrite, 'paywall'>;
 
 export function useAnimalForm(animal: Row<'animal'> | null): AnimalFormModel {
   const { t } = useTranslation();
-  const write = useWrite();
+  const { write, paywall } = useLimitedWrite();
 
-  async function saveAnimal(values: AnimalFormOutput): Promise<void> {
-    await write(async (writer) => {
+  async function saveAnimal(values: AnimalFormOutput): Promise<boolean> {
+    const result = await write(async (writer) => {
       if (animal) await updateAnimal(writer, animal.id, values);
       else await createAnimal(writer, values);
     });
+    if (result === false) return false;
     showToast({
       message: t(animal ? 'animals.form.saved' : 'animals.form.added', { name: values.name }),
     });
+    return true;
   }
 
-  return useValidatedForm({
+  const form = useValidatedForm({
     schema: animalFormSchema,
     defaultValues: toAnimalFormValues(animal),
     save: saveAnimal,
   });
+  return { ...form, paywall };
 }

@@ -11,6 +11,7 @@ import { deviceDialogs } from './device-dialogs';
 import { deleteExpoDatabase, openExpoSqlConnection } from './expo-sql-connection';
 import { openMediaDirectory } from './media-directory';
 import { deviceSecureStorage } from './secure-storage';
+import { createServerBilling } from './server-billing';
 
 function useFontScale(): number {
   return useWindowDimensions().fontScale;
@@ -20,6 +21,7 @@ export const deviceServices: Services = {
   controls: deviceControls,
   dialogs: deviceDialogs,
   session: createSessionManager(deviceSecureStorage, Constants.expoConfig?.extra?.apiUrl),
+  createBilling: createServerBilling,
   openSqlConnection: openExpoSqlConnection,
   deleteDatabase: deleteExpoDatabase,
   openMediaDirectory,
