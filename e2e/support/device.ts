@@ -29,6 +29,8 @@ export async function setFontScale(page: Page, fontScale: number): Promise<void>
 
 /** Airplane mode. The app's own files still load, as those of an installed app do. */
 export async function goOffline(page: Page): Promise<void> {
+  // Chromium treats a page that a route served as public, and asks before it may call localhost.
+  await page.context().grantPermissions(['local-network-access'], { origin: PREVIEW_URL });
   await page
     .context()
     .route(`${PREVIEW_URL}/**`, (route) =>
