@@ -1,0 +1,1 @@
+export { FeedingScreen as default } from '@/screens/care/feeding-screen';

@@ -1,0 +1,1 @@
+export { ShedScreen as default } from '@/screens/care/shed-screen';

@@ -1,0 +1,41 @@
+import { loadRow } from '@/database/bulk-rows';
+import type { Database, Tables } from '@/database/tables';
+
+import { getEnclosureLabel } from '../enclosures/enclosure-label';
+import type { CareOwner, CareType } from './care-records';
+import { loadLastMeal, type Meal } from './meals';
+
+/** What a care form is about. Both ids are `null` until the keeper chooses. */
+export interface CareSubject<Type extends CareType> extends Required<CareOwner> {
+  /** The record being edited. */
+  record: Tables[Type] | null;
+  ownerName: string | null;
+  lastMeal: Meal | null;
+}
+
+/** The name of a record's animal, or else of its enclosure. `null` when that was deleted. */
+export async function loadOwnerName(database: Database, owner: CareOwner): Promise<string | null> {
+  if (owner.animalId) return (await loadRow(database, 'animal', owner.animalId))?.name ?? null;
+  if (!owner.enclosureId) return null;
+  const enclosure = await loadRow(database, 'enclosure', owner.enclosureId);
+  return enclosure && getEnclosureLabel(enclosure);
+}
+
+/** `null` when `target` names a record, an animal or an enclosure that does not exist. */
+export async function loadCareSubject<Type extends CareType>(
+  database: Database,
+  type: Type,
+  target: CareOwner & { id?: string },
+): Promise<CareSubject<Type> | null> {
+  const record = target.id ? await loadRow(database, type, target.id) : null;
+  if (target.id && !record) return null;
+
+  const owner: CareOwner = record ?? target;
+  const enclosureId = type === 'note' ? (owner.enclosureId ?? null) : null;
+  const animalId = owner.animalId ?? null;
+  const ownerName = await loadOwnerName(database, { animalId, enclosureId });
+  if ((animalId ?? enclosureId) && ownerName === null) return null;
+
+  const lastMeal = type === 'feeding' ? await loadLastMeal(database, animalId) : null;
+  return { record, animalId, enclosureId, ownerName, lastMeal };
+}

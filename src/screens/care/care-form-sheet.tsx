@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import type { FieldPathByValue } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AnimalField } from '@/components/animal/animal-picker';
+import { CategoryIcon } from '@/components/category-icon';
+import { DateTimeField } from '@/components/form/date-field';
+import { FormSheet } from '@/components/form/form-sheet';
+import { TextField } from '@/components/form/text-field';
+import { RowGroup } from '@/components/row-group';
+
+import type { CareValues } from './care-form-values';
+import type { CareForm } from './use-care-form';
+
+interface CareFormSheetProps<Values extends CareValues> {
+  model: CareForm<Values>;
+  /** Replaces the animal row that shows when the route names no owner. */
+  ownerFields?: ReactNode;
+  /** The value that holds the optional note, for a record that has one. */
+  noteName?: FieldPathByValue<Values, string>;
+  /** A further row below the date. */
+  dateRow?: ReactNode;
+  /** The fields particular to this kind of record. */
+  children: ReactNode;
+}
+
+/** The frame of the five record forms: owner, own fields, date, note, Save and Delete. */
+export function CareFormSheet<Values extends CareValues>(
+  props: CareFormSheetProps<Values>,
+): ReactNode {
+  const { model, ownerFields, noteName, dateRow, children } = props;
+  const { kind, subject, form, deleteRecord } = model;
+  const { record, ownerName } = subject;
+  const { control } = form;
+  const { t } = useTranslation();
+
+  // TypeScript cannot resolve the paths of a generic type. `CareValues` guarantees these two.
+  const animalName = 'animalId' as FieldPathByValue<Values, string | null>;
+  const dateName = 'date' as FieldPathByValue<Values, string>;
+  const animalRow = (
+    <RowGroup>
+      <AnimalField control={control} name={animalName} label={t('care.form.animal')} />
+    </RowGroup>
+  );
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(`care.kinds.${kind}`)}
+      subtitle={ownerName ?? undefined}
+      leading={<CategoryIcon category={kind} />}
+      submitLabel={t(`care.${kind}.save`)}
+      deletion={
+        record ? { label: t(`care.${kind}.delete`), run: () => deleteRecord(record.id) } : undefined
+      }
+    >
+      {ownerName === null && (ownerFields ?? animalRow)}
+      {children}
+      <RowGroup>
+        <DateTimeField control={control} name={dateName} label={t('care.form.date')} />
+        {dateRow}
+        {noteName && (
+          <TextField
+            control={control}
+            name={noteName}
+            label={t('care.form.note')}
+            placeholder={t('common.form.optional')}
+          />
+        )}
+      </RowGroup>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,85 @@
+import { useRef } from 'react';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import type { RecordWriter } from '@/database/record-writer';
+import type { CareOwner, CareType } from '@/domain/care/care-records';
+import { loadOwnerName, type CareSubject } from '@/domain/care/care-subject';
+import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
+import { useWrite } from '@/hooks/use-write';
+
+export const CARE_KINDS = ['feeding', 'weight', 'shed', 'health', 'note'] as const;
+export type CareKind = (typeof CARE_KINDS)[number];
+
+interface CareFormOptions<Values extends FieldValues, Fields> {
+  kind: CareKind;
+  subject: CareSubject<CareType>;
+  /** Its output is the record's fields. */
+  schema: z.ZodType<Fields, Values>;
+  defaultValues: DefaultValues<Values>;
+  /** Runs before a save. Resolving to `false` keeps the form open. */
+  confirm?(fields: Fields): Promise<boolean>;
+  create(writer: RecordWriter, fields: Fields): Promise<unknown>;
+  update(writer: RecordWriter, id: string, changes: Partial<Fields>): Promise<unknown>;
+  remove(writer: RecordWriter, id: string): Promise<void>;
+}
+
+export interface CareForm<Values extends FieldValues, Fields = unknown> extends Pick<
+  CareFormOptions<Values, Fields>,
+  'kind' | 'subject'
+> {
+  form: ValidatedForm<Values, Fields>;
+  deleteRecord(id: string): Promise<unknown>;
+}
+
+function pickChangedFields<Fields extends object>(record: object, fields: Fields): Partial<Fields> {
+  const previousValues = new Map(Object.entries(record));
+  const changes: Partial<Fields> = { ...fields };
+  for (const name in fields) {
+    if (previousValues.get(name) === fields[name]) delete changes[name];
+  }
+  return changes;
+}
+
+/** Creates, edits and deletes one care record, each with Undo. */
+export function useCareForm<Values extends FieldValues, Fields extends CareOwner>(
+  options: CareFormOptions<Values, Fields>,
+): CareForm<Values, Fields> {
+  const { kind, subject, schema, defaultValues, confirm, create, update, remove } = options;
+  const { record } = subject;
+  const { t } = useTranslation();
+  const write = useWrite();
+  // A second deletion would replace the toast with one whose Undo restores nothing.
+  const isDeleting = useRef(false);
+
+  async function saveRecord(fields: Fields): Promise<unknown> {
+    if (confirm && !(await confirm(fields))) return false;
+    if (record) {
+      return write((writer) => update(writer, record.id, pickChangedFields(record, fields)), {
+        undoMessage: t('care.form.saved'),
+      });
+    }
+    return write(
+      async (writer) => {
+        await create(writer, fields);
+        return loadOwnerName(writer.database, fields);
+      },
+      { undoMessage: (name) => t(`care.${kind}.logged`, { name }) },
+    );
+  }
+
+  async function deleteRecord(id: string): Promise<void> {
+    if (isDeleting.current) return;
+    isDeleting.current = true;
+    await write((writer) => remove(writer, id), { undoMessage: t(`care.${kind}.deleted`) }).catch(
+      (error: unknown) => {
+        isDeleting.current = false;
+        throw error;
+      },
+    );
+  }
+
+  const form = useValidatedForm({ schema, defaultValues, save: saveRecord });
+  return { kind, subject, form, deleteRecord };
+}
