@@ -1,0 +1,42 @@
+import type { Row } from '@/database/record-types';
+import { normalizeSearchText } from '@/utils/text';
+
+const IRREGULAR_PLURALS = new Map([
+  ['mice', 'mouse'],
+  ['larvae', 'larva'],
+]);
+
+/** The same stem for both numbers: "pinky", "pinkie" and "pinkies" all give "pink". */
+function toStem(word: string): string {
+  return (IRREGULAR_PLURALS.get(word) ?? word).replace(/(?<=..)(ies|ie|es|[esy])$/, '');
+}
+
+function toStems(text: string): string[] {
+  return normalizeSearchText(text)
+    .split(/[\s,.;:()/-]+/)
+    .filter(Boolean)
+    .map(toStem);
+}
+
+/** The same for "Small rat" and "rats, small". */
+export function getFoodKey(foodLabel: string): string {
+  return toStems(foodLabel).sort().join(' ');
+}
+
+/**
+ * The food item named like `foodLabel`. Failing that, the only one whose name has all its words,
+ * such as "Frozen small rats" for "small rat".
+ */
+export function findItemForFood<Item extends Pick<Row<'inventoryItem'>, 'name' | 'category'>>(
+  items: readonly Item[],
+  foodLabel: string,
+): Item | null {
+  const foodStems = toStems(foodLabel);
+  if (foodStems.length === 0) return null;
+  const candidates = items.filter((item) => {
+    const itemStems = toStems(item.name);
+    return item.category === 'food' && foodStems.every((stem) => itemStems.includes(stem));
+  });
+  const exactMatch = candidates.find((item) => getFoodKey(item.name) === getFoodKey(foodLabel));
+  return exactMatch ?? (candidates.length === 1 ? (candidates[0] ?? null) : null);
+}

@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+
+import { loadRow } from '@/database/bulk-rows';
+import type { Page } from '@/database/page';
+import type { Row } from '@/database/record-types';
+import type { Database } from '@/database/tables';
+
+const PAGE_SIZE = 50;
+
+export interface StockHistoryEntry extends Row<'stockAdjustment'> {
+  /** The animal that was fed. `null` without a feeding, and after the animal was deleted. */
+  animalName: string | null;
+}
+
+type HistoryCursor = Pick<StockHistoryEntry, 'adjustedAt' | 'id'>;
+
+/** An item's adjustments, newest first. */
+export async function loadStockHistoryPage(
+  database: Database,
+  cursor: HistoryCursor | null,
+  itemId: string,
+): Promise<Page<StockHistoryEntry, HistoryCursor>> {
+  let query = database
+    .selectFrom('stockAdjustment')
+    .leftJoin('feeding', 'feeding.id', 'stockAdjustment.feedingId')
+    .leftJoin('animal', 'animal.id', 'feeding.animalId')
+    .selectAll('stockAdjustment')
+    .select('animal.name as animalName')
+    .where('stockAdjustment.inventoryItemId', '=', itemId);
+  if (cursor) {
+    query = query.where(
+      sql<boolean>`(adjustedAt, stockAdjustment.id) < (${cursor.adjustedAt}, ${cursor.id})`,
+    );
+  }
+  const items = await query
+    .orderBy('adjustedAt', 'desc')
+    .orderBy('stockAdjustment.id', 'desc')
+    .limit(PAGE_SIZE)
+    .execute();
+  const last = items[PAGE_SIZE - 1];
+  return { items, nextCursor: last ? { adjustedAt: last.adjustedAt, id: last.id } : null };
+}
+
+export function loadAdjustment(
+  database: Database,
+  adjustmentId: string,
+): Promise<Row<'stockAdjustment'> | null> {
+  return loadRow(database, 'stockAdjustment', adjustmentId);
+}
