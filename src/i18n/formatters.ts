@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import { countDaysBetween, parseCalendarDate, type CalendarDate } from '@/utils/calendar-date';
 import type { NumberSeparators } from '@/utils/parse-decimal';
+import { convertFromCelsius, type TemperatureUnit } from '@/utils/temperature-unit';
 import { convertFromGrams, getWeightFractionDigits, type WeightUnit } from '@/utils/weight-unit';
 
 export interface FormatContext {
@@ -9,6 +10,7 @@ export interface FormatContext {
   separators: NumberSeparators;
   today: CalendarDate;
   weightUnit: WeightUnit;
+  tempUnit: TemperatureUnit;
 }
 
 export interface Formatters extends FormatContext {
@@ -19,6 +21,10 @@ export interface Formatters extends FormatContext {
   formatWeightValue(grams: number, unit?: WeightUnit): string;
   /** "1,620 g" */
   formatWeight(grams: number, unit?: WeightUnit): string;
+  /** "°C" or "°F" */
+  temperatureSymbol: string;
+  /** "31.5 °C", in the keeper's unit. */
+  formatTemperature(celsius: number): string;
   formatDateParts(day: CalendarDate, options: Intl.DateTimeFormatOptions): string;
   /** "5 Jun", with the year when it is not the current one. */
   formatDate(day: CalendarDate): string;
@@ -49,7 +55,7 @@ function cacheByOptions<Options, Format>(
 }
 
 export function createFormatters(context: FormatContext): Formatters {
-  const { locale, separators, today, weightUnit } = context;
+  const { locale, separators, today, weightUnit, tempUnit } = context;
   const getNumberFormat = cacheByOptions(
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
   );
@@ -98,6 +104,11 @@ export function createFormatters(context: FormatContext): Formatters {
     formatWeightValue,
     formatWeight: (grams, unit = weightUnit) =>
       t(`common.weight.${unit}`, { value: formatWeightValue(grams, unit) }),
+    temperatureSymbol: t(`common.temperature.${tempUnit}`, { value: '' }).trim(),
+    formatTemperature: (celsius) =>
+      t(`common.temperature.${tempUnit}`, {
+        value: formatNumber(convertFromCelsius(celsius, tempUnit)),
+      }),
     formatDateParts,
     formatDate,
     formatFullDate,

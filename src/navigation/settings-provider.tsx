@@ -35,6 +35,7 @@ function LocaleProvider(props: { settings: Settings; children: ReactNode }): Rea
     },
     today: useValue(today$),
     weightUnit: settings.weightUnit,
+    tempUnit: resolvedSettings.tempUnit,
   });
 
   return (

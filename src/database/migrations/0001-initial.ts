@@ -100,7 +100,7 @@ const enclosureStatements = [
     'envReading',
     'enclosureId text, at text, tempC real, humidity real, source text',
   ),
-  'create index envReadingByEnclosure on envReading (enclosureId, at)',
+  'create index envReadingByEnclosure on envReading (enclosureId, at, tempC, humidity)',
 ];
 
 const inventoryStatements = [
@@ -113,7 +113,11 @@ const inventoryStatements = [
     `inventoryItemId text, adjustedAt text, quantityDelta real, countedQuantity real,
      feedingId text`,
   ),
-  'create index stockAdjustmentByItem on stockAdjustment (inventoryItemId, adjustedAt)',
+  `create index stockAdjustmentByItem on stockAdjustment
+    (inventoryItemId, adjustedAt, quantityDelta)`,
+  `create index stockSupplyByItem on stockAdjustment
+    (inventoryItemId, adjustedAt, countedQuantity, quantityDelta)
+    where countedQuantity is not null or quantityDelta > 0`,
 ];
 
 const saleStatements = [

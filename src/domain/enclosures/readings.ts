@@ -55,4 +55,3 @@ export async function loadReadingPage(
   const last = items[PAGE_SIZE - 1];
   return { items, nextCursor: last ? { at: last.at, id: last.id } : null };
 }
-

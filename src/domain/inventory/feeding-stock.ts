@@ -1,55 +1,43 @@
-import { loadRow } from '@/database/bulk-rows';
+import { sql } from 'kysely';
+
+import { loadRow, loadRows } from '@/database/bulk-rows';
 import type { RecordInput, Row } from '@/database/record-types';
 import type { RecordWriter } from '@/database/record-writer';
+import { toSqlList } from '@/database/sql-list';
 import type { Database } from '@/database/tables';
 import { deriveId } from '@/utils/id';
 
 import { loadStockItemsById, type StockItem } from './inventory-queries';
-import { roundQuantity } from './stock-level';
 
-export interface StockFeeding
-  extends Pick<RecordInput<'feeding'>, 'id' | 'date' | 'quantity' | 'accepted' | 'inventoryItemId'> {
-  /** Refused food that went back into stock. It has no effect on a meal that was taken. */
+export interface StockOptions {
+  /** Refused food went back into stock. It has no effect on a meal that the animal took. */
   isFoodReturned?: boolean;
 }
 
-/** An item that held less than the feedings used. Its stock is now 0. */
-export interface StockShortage {
-  item: StockItem;
-  availableQuantity: number;
-}
+type StockFeeding = RecordInput<'feeding'> & StockOptions;
 
 /** Derived, so that a feeding logged on two devices takes stock once. */
 function getAdjustmentId(feedingId: string): string {
   return deriveId('stockAdjustment', feedingId);
 }
 
-function usesStock({ accepted, isFoodReturned, quantity }: StockFeeding): boolean {
-  return quantity > 0 && !(accepted === 'refused' && isFoodReturned);
+export function usesStock(
+  feeding: Pick<StockFeeding, 'accepted' | 'isFoodReturned' | 'quantity'>,
+): boolean {
+  return feeding.quantity > 0 && !(feeding.accepted === 'refused' && feeding.isFoodReturned);
 }
 
-/** `item` is as it was before `feedings`. One dated before its latest supply took older stock. */
-function findShortage(item: StockItem, feedings: StockFeeding[]): StockShortage[] {
-  let usedQuantity = 0;
-  for (const { inventoryItemId, date, quantity } of feedings) {
-    if (inventoryItemId === item.id && date >= item.suppliedAt) usedQuantity += quantity;
-  }
-  const isShort = roundQuantity(usedQuantity) > item.quantity;
-  return isShort ? [{ item, availableQuantity: item.quantity }] : [];
-}
-
-/** Takes the stock of new feedings. A shortage never stops them; it is returned for a warning. */
+/** Takes the stock of new feedings. Too little stock never stops them, nor does a deleted item. */
 export async function takeFeedingStock(
   writer: RecordWriter,
   feedings: readonly StockFeeding[],
-): Promise<StockShortage[]> {
-  const stockFeedings = feedings.filter(usesStock);
-  const itemIds = new Set(stockFeedings.flatMap(({ inventoryItemId }) => inventoryItemId ?? []));
-  const items = await loadStockItemsById(writer.database, [...itemIds]);
+): Promise<void> {
+  const itemIds = new Set(feedings.flatMap(({ inventoryItemId }) => inventoryItemId ?? []));
+  const items = await loadRows(writer.database, 'inventoryItem', [...itemIds]);
 
   const adjustments = items.flatMap((item) =>
-    stockFeedings
-      .filter(({ inventoryItemId }) => inventoryItemId === item.id)
+    feedings
+      .filter((feeding) => feeding.inventoryItemId === item.id && usesStock(feeding))
       .map((feeding) => ({
         id: getAdjustmentId(feeding.id),
         inventoryItemId: item.id,
@@ -59,7 +47,6 @@ export async function takeFeedingStock(
       })),
   );
   await writer.save('stockAdjustment', adjustments);
-  return items.flatMap((item) => findShortage(item, stockFeedings));
 }
 
 /** For a deleted feeding. Deleting an animal does not call it, because the food is still gone. */
@@ -67,13 +54,13 @@ export async function returnFeedingStock(writer: RecordWriter, feedingId: string
   await writer.remove('stockAdjustment', [getAdjustmentId(feedingId)]);
 }
 
-/** For an edited feeding, whose item, quantity, date or outcome may have changed. */
+/** For an edited feeding, whose item, quantity, date or result may have changed. */
 export async function correctFeedingStock(
   writer: RecordWriter,
   feeding: StockFeeding,
-): Promise<StockShortage[]> {
+): Promise<void> {
   await returnFeedingStock(writer, feeding.id);
-  return takeFeedingStock(writer, [feeding]);
+  await takeFeedingStock(writer, [feeding]);
 }
 
 /** What a feeding took from stock, or `null` when it took nothing. */
@@ -82,4 +69,22 @@ export async function loadFeedingAdjustment(
   feedingId: string | null,
 ): Promise<Row<'stockAdjustment'> | null> {
   return feedingId ? loadRow(database, 'stockAdjustment', getAdjustmentId(feedingId)) : null;
+}
+
+/** The items that held less than these feedings took, and so stopped at 0. */
+export async function loadOverdrawnItems(
+  database: Database,
+  feedingIds: readonly string[],
+): Promise<StockItem[]> {
+  const { rows } = await sql<{ itemId: string; usedAt: string }>`
+    select inventoryItemId as itemId, max(adjustedAt) as usedAt from stockAdjustment
+    where feedingId in ${toSqlList(feedingIds)} and (inventoryItemId, adjustedAt) in (
+      select inventoryItemId, date from feeding where id in ${toSqlList(feedingIds)})
+    group by inventoryItemId`.execute(database);
+  const usedAtByItemId = new Map(rows.map(({ itemId, usedAt }) => [itemId, usedAt]));
+
+  const items = await loadStockItemsById(database, [...usedAtByItemId.keys()]);
+  return items.filter(
+    (item) => item.balance < 0 && (usedAtByItemId.get(item.id) ?? '') >= item.suppliedAt,
+  );
 }

@@ -18,11 +18,6 @@ function toStems(text: string): string[] {
     .map(toStem);
 }
 
-/** The same for "Small rat" and "rats, small". */
-export function getFoodKey(foodLabel: string): string {
-  return toStems(foodLabel).sort().join(' ');
-}
-
 /**
  * The food item named like `foodLabel`. Failing that, the only one whose name has all its words,
  * such as "Frozen small rats" for "small rat".
@@ -37,6 +32,6 @@ export function findItemForFood<Item extends Pick<Row<'inventoryItem'>, 'name' |
     const itemStems = toStems(item.name);
     return item.category === 'food' && foodStems.every((stem) => itemStems.includes(stem));
   });
-  const exactMatch = candidates.find((item) => getFoodKey(item.name) === getFoodKey(foodLabel));
+  const exactMatch = candidates.find((item) => toStems(item.name).length === foodStems.length);
   return exactMatch ?? (candidates.length === 1 ? (candidates[0] ?? null) : null);
 }

@@ -9,6 +9,7 @@ const context = {
   separators: { decimal: '.', group: ',' },
   today: '2027-05-09',
   weightUnit: 'g',
+  tempUnit: 'celsius',
 };
 const formatters = createFormatters(context);
 const germanFormatters = createFormatters({

@@ -1,6 +1,8 @@
 import animals from './animals.json';
 import care from './care.json';
 import common from './common.json';
+import enclosures from './enclosures.json';
+import inventory from './inventory.json';
 import signIn from './sign-in.json';
 import subscription from './subscription.json';
 import sync from './sync.json';
@@ -9,6 +11,8 @@ export const en = {
   animals,
   care,
   common,
+  enclosures,
+  inventory,
   signIn,
   subscription,
   sync,

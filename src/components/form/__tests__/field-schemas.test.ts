@@ -18,6 +18,7 @@ const formatters = createFormatters({
   separators: { decimal: ',', group: '.' },
   today: '2027-05-09',
   weightUnit: 'g',
+  tempUnit: 'celsius',
 });
 const name = createTextSchema(recordSchemas.animal.shape.name);
 const grams = createNumberSchema(recordSchemas.weight.shape.grams, formatters);
