@@ -13,6 +13,7 @@ import { PreviewDatePicker } from './preview-date-picker';
 import { PreviewDialogHost, previewDialogs } from './preview-dialogs';
 import { PreviewHeader } from './preview-header';
 import { PreviewMenu } from './preview-menu';
+import { previewSharing } from './preview-sharing';
 import { PreviewSheetFrame } from './preview-sheet-frame';
 import { PreviewTabs } from './preview-tabs';
 import { previewSecureStorage } from './secure-storage';
@@ -28,6 +29,7 @@ const previewServices: Services = {
     modalProps: { transparent: true },
   },
   dialogs: previewDialogs,
+  sharing: previewSharing,
   session: createSessionManager(previewSecureStorage, getDevServerUrl(location.hostname)),
   createBilling: createFakeBilling,
   openSqlConnection: openExpoSqlConnection,

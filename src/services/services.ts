@@ -8,11 +8,13 @@ import type { MediaDirectory } from '@/sync/media-directory';
 import type { Billing } from './billing';
 import type { Controls } from './controls';
 import type { Dialogs } from './dialogs';
+import type { Sharing } from './sharing';
 
 /** Everything that differs between a phone, the browser preview and a test. */
 export interface Services {
   controls: Controls;
   dialogs: Dialogs;
+  sharing: Sharing;
   session: SessionManager;
   createBilling(client: ApiClient, accountId: string): Billing;
   openSqlConnection(accountId: string): Promise<SqlConnection>;

@@ -8,6 +8,7 @@ import { createSessionManager } from '@/state/session';
 import type { Services } from '../services';
 import { deviceControls } from './device-controls';
 import { deviceDialogs } from './device-dialogs';
+import { deviceSharing } from './device-sharing';
 import { deleteExpoDatabase, openExpoSqlConnection } from './expo-sql-connection';
 import { openMediaDirectory } from './media-directory';
 import { deviceSecureStorage } from './secure-storage';
@@ -20,6 +21,7 @@ function useFontScale(): number {
 export const deviceServices: Services = {
   controls: deviceControls,
   dialogs: deviceDialogs,
+  sharing: deviceSharing,
   session: createSessionManager(deviceSecureStorage, Constants.expoConfig?.extra?.apiUrl),
   createBilling: createServerBilling,
   openSqlConnection: openExpoSqlConnection,
