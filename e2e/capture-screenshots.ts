@@ -36,8 +36,10 @@ async function waitUntilSettled(page: Page): Promise<void> {
 }
 
 async function applyVariant(page: Page, { viewport, colorScheme }: Variant): Promise<void> {
-  await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  // Chromium drops the change event if a render, such as a resize causes, reads the scheme first.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.setViewportSize(viewport);
 }
 
 /** The preview reads the font scale once, so variants that share one also share a page load. */
