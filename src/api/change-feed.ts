@@ -11,6 +11,8 @@ export interface ChangeFeed {
   isConnected(): boolean;
   /** Has no effect while connected or reconnecting. */
   connect(): void;
+  /** Replaces the connection at once, without waiting for a ping timeout or a backoff. */
+  reconnect(): void;
   close(): void;
 }
 
@@ -36,6 +38,7 @@ export function createChangeFeed(
     connect() {
       if (!socket.active) socket.connect();
     },
+    reconnect: () => void socket.disconnect().connect(),
     close: () => void socket.off().disconnect(),
   };
 }

@@ -2,6 +2,7 @@ import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 
+import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 
 import { createScalePath } from './scale-pattern';
@@ -11,8 +12,13 @@ const EGG_PATH =
 const SHADOW_PATH = 'M96 44C108 92 88 132 34 124L60 146L120 120V44Z';
 const SCALE_PATH = createScalePath(120, 146, 26);
 
-export function EggMark({ width = 156 }: { width?: number }): ReactNode {
-  const { accentSurface } = useColors();
+interface EggMarkProps {
+  width?: number;
+  outlineColor?: ColorName;
+}
+
+export function EggMark({ width = 156, outlineColor = 'accentSurface' }: EggMarkProps): ReactNode {
+  const colors = useColors();
   const clipId = useId();
 
   return (
@@ -23,7 +29,7 @@ export function EggMark({ width = 156 }: { width?: number }): ReactNode {
             <Path d={EGG_PATH} />
           </ClipPath>
         </Defs>
-        <Path d={EGG_PATH} fill="#5F7F5A" stroke={accentSurface} strokeWidth={18} />
+        <Path d={EGG_PATH} fill="#5F7F5A" stroke={colors[outlineColor]} strokeWidth={18} />
         <G clipPath={`url(#${clipId})`}>
           <Path d={EGG_PATH} fill="#5F7F5A" />
           <Path d={SHADOW_PATH} fill="#12200F" opacity={0.18} />

@@ -67,6 +67,7 @@ export class SyncEngine {
   restart(): void {
     this.mediaQueue.resetBackoff();
     this.networkLoops.forEach((loop) => loop.restart());
+    this.changeFeed.reconnect();
   }
 
   /** The keeper's "Sync now", which also retries what the server refused. */

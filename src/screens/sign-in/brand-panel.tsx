@@ -20,7 +20,8 @@ export function BrandPanel(): ReactNode {
   const { t } = useTranslation();
   const { onPhoto } = useColors();
   const { height } = useWindowDimensions();
-  const isCompact = useIsLargeText() || height < COMPACT_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const isCompact = isLargeText || height < COMPACT_HEIGHT;
 
   return (
     <LinearGradient colors={brandGradient} style={styles.panel}>
@@ -29,8 +30,8 @@ export function BrandPanel(): ReactNode {
           <Path d={SCALE_PATH} fill="none" stroke={onPhoto} opacity={0.07} />
         </Svg>
       </View>
-      <EggMark width={isCompact ? 56 : 124} />
-      <Text role="heading" variant="display" color="onPhoto" maxFontSizeMultiplier={1.4}>
+      <EggMark width={isCompact ? 56 : 124} outlineColor="onPhoto" />
+      <Text role="heading" variant={isLargeText ? 'title' : 'display'} color="onPhoto">
         {t('common.appName')}
       </Text>
       {!isCompact && (

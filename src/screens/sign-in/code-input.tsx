@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/text';
 import { TextInput } from '@/components/text-input';
 import { radius, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { CODE_LENGTH } from './use-sign-in';
@@ -19,6 +20,7 @@ interface CodeInputProps {
 export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
     <View>
@@ -32,9 +34,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactN
               isInvalid && styles.invalidCell,
             ]}
           >
-            <Text variant="figureLarge" maxFontSizeMultiplier={1.5}>
-              {code[index] ?? ' '}
-            </Text>
+            <Text variant={isLargeText ? 'figure' : 'figureLarge'}>{code[index] ?? ' '}</Text>
           </View>
         ))}
       </View>

@@ -22,11 +22,11 @@ export function SyncScreen(): ReactNode {
   const isSyncing = useValue(syncStatus$.isSyncing);
   const rejections = useRecordQuery(loadRejections).data ?? [];
 
+  // It stays pressable while syncing, which abandons a request that hangs.
   const footer = (
     <Button
-      label={t('sync.syncNow')}
+      label={t(isSyncing ? 'sync.syncing' : 'sync.syncNow')}
       icon="sync"
-      isBusy={isSyncing}
       onPress={() => void sync.retryAll().catch(showErrorToast)}
     />
   );

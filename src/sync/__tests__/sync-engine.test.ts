@@ -20,7 +20,7 @@ beforeEach(async () => {
     media: await MediaLibrary.open(phone.database, createMemoryMediaDirectory()),
     createChangeFeed(listener) {
       feedListener = listener;
-      return { isConnected: () => isSocketConnected, connect() {}, close() {} };
+      return { isConnected: () => isSocketConnected, connect() {}, reconnect() {}, close() {} };
     },
     onStatusChange: (nextStatus) => (status = nextStatus),
   });
