@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '../src/utils/duration.js';
-import { createWeight, createWeights, editRecord } from './support/fixtures.js';
+import { createWeight, createWeights, editRecord, shiftRecord } from './support/fixtures.js';
 import { startSharedServer } from './support/test-server.js';
 
 const { client } = await startSharedServer();
@@ -86,4 +86,11 @@ it('accepts a full batch of the longest notes', async () => {
 it('refuses a batch of 1,001 records', async () => {
   const reply = await (await client.signIn()).sendPush(createWeights(1001)).expect(400);
   expect(reply.body.message).toMatch(/records.*1000/);
+});
+
+it('returns every millisecond of updatedAt exactly', async () => {
+  const device = await client.signIn();
+  const weights = createWeights(1000).map(shiftRecord);
+  await device.push(...weights);
+  expect(await device.pullAll()).toEqual(weights);
 });

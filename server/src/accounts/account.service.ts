@@ -3,7 +3,7 @@ import type { Executor } from '../database/connection.js';
 import { DatabaseService } from '../database/database.service.js';
 import { createUnauthorizedError } from '../errors/api.error.js';
 import { summarizeError } from '../errors/error-cause.js';
-import { publishAccountEvent } from '../events/account-event.js';
+import { createPublishStatement } from '../events/account-event.js';
 import { MediaStorage } from '../media/media-storage.js';
 import { type Account, AccountRepository } from './account.repository.js';
 
@@ -39,7 +39,7 @@ export class AccountService {
   async deleteAccount(accountId: string): Promise<void> {
     await this.runWithAccountLock(accountId, async (transaction) => {
       await this.accountRepository.deleteAccount(transaction, accountId);
-      await publishAccountEvent(transaction, { type: 'accountDeleted', accountId });
+      await transaction.execute(createPublishStatement({ type: 'accountDeleted', accountId }));
     });
     await this.deleteMediaFiles(accountId);
   }

@@ -3,7 +3,8 @@ import { and, eq, exists, gt, not, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../database/connection.js';
 import { getFirstRow } from '../database/first-row.js';
 import { accounts, sessions, sessionTokens } from '../database/tables.js';
-import type { Identity } from './auth.decorators.js';
+
+type LiveToken = { accountId: string; sessionId: string; isUsed: boolean };
 
 function hasLiveToken(executor: Executor, now: Date): SQL {
   return exists(
@@ -24,21 +25,18 @@ export class SessionRepository {
     await executor.insert(sessionTokens).values(token);
   }
 
+  /** Runs for every request, and building it with the query builder costs more than running it. */
   async findLiveToken(
     executor: Executor,
     tokenHash: string,
     now: Date,
-  ): Promise<(Identity & { isUsed: boolean }) | undefined> {
-    const [token] = await executor
-      .select({
-        accountId: sessions.accountId,
-        sessionId: sessions.id,
-        isUsed: sessionTokens.isUsed,
-      })
-      .from(sessionTokens)
-      .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))
-      .where(and(eq(sessionTokens.tokenHash, tokenHash), gt(sessionTokens.expiresAt, now)));
-    return token;
+  ): Promise<LiveToken | undefined> {
+    const { rows } = await executor.execute<LiveToken>(sql`
+      select account_id as "accountId", session_id as "sessionId", is_used as "isUsed"
+      from session_tokens join sessions on sessions.id = session_id
+      where token_hash = ${tokenHash} and expires_at > ${now}
+    `);
+    return rows[0];
   }
 
   /** Marks the token as used and, only the first time, deletes the other tokens of its session. */

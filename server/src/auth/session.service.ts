@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Executor } from '../database/connection.js';
 import { DatabaseService } from '../database/database.service.js';
-import { publishAccountEvent } from '../events/account-event.js';
+import { createPublishStatement } from '../events/account-event.js';
 import { RateLimitService } from '../rate-limits/rate-limit.service.js';
 import { DAY_MS } from '../utils/duration.js';
 import { hashText } from '../utils/hash.js';
@@ -47,7 +47,7 @@ export class SessionService {
   revokeSession({ sessionId }: Identity): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
       await this.sessionRepository.deleteSession(transaction, sessionId);
-      await publishAccountEvent(transaction, { type: 'sessionRevoked', sessionId });
+      await transaction.execute(createPublishStatement({ type: 'sessionRevoked', sessionId }));
     });
   }
 

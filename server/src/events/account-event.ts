@@ -1,6 +1,5 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Executor } from '../database/connection.js';
 
 export const ACCOUNT_EVENT_CHANNEL = 'account_events';
 
@@ -11,12 +10,7 @@ export const accountEventSchema = z.discriminatedUnion('type', [
 ]);
 export type AccountEvent = z.infer<typeof accountEventSchema>;
 
-/** PostgreSQL delivers the event to every instance if and when `transaction` commits. */
-export async function publishAccountEvent(
-  transaction: Executor,
-  event: AccountEvent,
-): Promise<void> {
-  await transaction.execute(
-    sql`select pg_notify(${ACCOUNT_EVENT_CHANNEL}, ${JSON.stringify(event)})`,
-  );
+/** PostgreSQL delivers the event to every instance if and when the statement's transaction commits. */
+export function createPublishStatement(event: AccountEvent): SQL {
+  return sql`select pg_notify(${ACCOUNT_EVENT_CHANNEL}, ${JSON.stringify(event)})`;
 }

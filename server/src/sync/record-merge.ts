@@ -5,7 +5,7 @@ import type { Rejection, SyncRecord } from './sync.schema.js';
 export interface StoredRecord {
   id: string;
   type: RecordType;
-  updatedAt: Date;
+  updatedAtMs: number;
   isDeleted: boolean;
   /** Kept for a while after a delete, so that an undo by an older app loses no newer field. */
   data: Record<string, unknown> | null;
@@ -15,6 +15,8 @@ export interface StoredRecord {
 export interface MergeResult {
   /** One for each id that changed. */
   writes: StoredRecord[];
+  /** Whether any of `writes` replaces a stored record. */
+  hasUpdates: boolean;
   superseded: StoredRecord[];
   rejected: Rejection[];
   byteCountDelta: number;
@@ -27,7 +29,7 @@ export const ROW_OVERHEAD_BYTE_COUNT = 200;
 
 function isSuperseded(record: SyncRecord, stored: StoredRecord): boolean {
   if (record.isCreateOnly && !stored.isDeleted) return true;
-  return new Date(record.updatedAt) <= stored.updatedAt;
+  return Date.parse(record.updatedAt) <= stored.updatedAtMs;
 }
 
 function mergeRecord(record: SyncRecord, stored?: StoredRecord): StoredRecord {
@@ -35,7 +37,7 @@ function mergeRecord(record: SyncRecord, stored?: StoredRecord): StoredRecord {
   return {
     id: record.id,
     type: record.type,
-    updatedAt: new Date(record.updatedAt),
+    updatedAtMs: Date.parse(record.updatedAt),
     isDeleted: record.data === null,
     data,
     byteCount: ROW_OVERHEAD_BYTE_COUNT + (data ? Buffer.byteLength(JSON.stringify(data)) : 0),
@@ -71,5 +73,6 @@ export function mergeBatch(batch: IndexedRecord[], storedRecords: StoredRecord[]
   }
 
   const superseded = [...supersededIds].flatMap((id) => currentById.get(id) ?? []);
-  return { writes: [...writeById.values()], superseded, rejected, byteCountDelta };
+  const hasUpdates = storedRecords.some((stored) => writeById.has(stored.id));
+  return { writes: [...writeById.values()], hasUpdates, superseded, rejected, byteCountDelta };
 }

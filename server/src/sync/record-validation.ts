@@ -16,6 +16,8 @@ export interface IndexedRecord {
 
 type ValidationResult = { record: SyncRecord } | { reason: string };
 
+const compiledRecordSchema = z.compile(syncRecordSchema);
+
 function isIdField(schema: unknown): boolean {
   const isWrapper = schema instanceof z.ZodOptional || schema instanceof z.ZodNullable;
   return isWrapper ? isIdField(schema.unwrap()) : schema === idSchema;
@@ -48,11 +50,11 @@ function findUnstorableValue(value: unknown, depth = 0): Required<ValidationIssu
     return { path: [], message: `has more than ${MAX_ARRAY_LENGTH} elements` };
   }
 
-  for (const [key, child] of Object.entries(value)) {
+  for (const key of Object.keys(value)) {
     if (!isStorableText(key)) {
       return { path: [], message: 'has a key that contains NUL or a lone surrogate' };
     }
-    const issue = findUnstorableValue(child, depth + 1);
+    const issue = findUnstorableValue(Reflect.get(value, key), depth + 1);
     if (issue) return { ...issue, path: [key, ...issue.path] };
   }
   return undefined;
@@ -68,7 +70,8 @@ function lowercaseIds({ id, type, updatedAt, data, isCreateOnly }: SyncRecord): 
 }
 
 function validateRecord(input: unknown, now: Date): ValidationResult {
-  const issue = findUnstorableValue(input) ?? syncRecordSchema.safeParse(input).error?.issues[0];
+  const issue =
+    findUnstorableValue(input) ?? compiledRecordSchema.safeParse(input).error?.issues[0];
   if (issue) return { reason: formatIssues([issue]) };
 
   // The input is used, because zod's output drops the fields that only a newer app knows.

@@ -1,9 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
+import type { Account } from '../accounts/account.repository.js';
 import type { Executor } from '../database/connection.js';
 import { getFirstRow } from '../database/first-row.js';
 import { records } from '../database/tables.js';
-import { ROW_OVERHEAD_BYTE_COUNT, type StoredRecord } from './record-merge.js';
+import { createPublishStatement } from '../events/account-event.js';
+import { type MergeResult, ROW_OVERHEAD_BYTE_COUNT, type StoredRecord } from './record-merge.js';
 
 export interface PageQuery {
   since: number;
@@ -16,62 +18,82 @@ export interface PageRecord extends StoredRecord {
   hasSuccessor: boolean;
 }
 
-const storedColumns = {
-  id: records.id,
-  type: records.type,
-  updatedAt: records.updatedAt,
-  isDeleted: records.isDeleted,
-  data: records.data,
-  byteCount: records.byteCount,
-};
+const updatedAtMs = sql<number>`(extract(epoch from updated_at) * 1000)::float8`;
+
+/** Left out when every record is new, because it makes an insert a fifth slower. */
+const onConflictUpdate = sql`
+  on conflict (account_id, id) do update set
+    sequence = excluded.sequence,
+    updated_at = excluded.updated_at,
+    stored_at = excluded.stored_at,
+    is_deleted = excluded.is_deleted,
+    data = excluded.data,
+    byte_count = excluded.byte_count
+`;
+
+/** A text array from one parameter, without `pg`'s escaping of each element. No value has a comma. */
+function createArray(values: (string | number | boolean)[]): SQL {
+  return sql`string_to_array(${values.join(',')}, ',')`;
+}
 
 @Injectable()
 export class RecordRepository {
   /** A lateral join forces one index lookup for each id, also when the statistics are stale. */
-  findRecords(executor: Executor, accountId: string, ids: string[]): Promise<StoredRecord[]> {
-    const stored = executor
-      .select(storedColumns)
-      .from(records)
-      .where(and(eq(records.accountId, accountId), eq(records.id, sql`requested.id`)))
-      .limit(1)
-      .as('stored');
-    const { id, type, updatedAt, isDeleted, data, byteCount } = stored;
-    return executor
-      .select({ id, type, updatedAt, isDeleted, data, byteCount })
-      .from(sql`unnest(${sql.param(ids)}::uuid[]) as requested (id)`)
-      .crossJoinLateral(stored);
+  async findRecords(executor: Executor, accountId: string, ids: string[]): Promise<StoredRecord[]> {
+    const { rows } = await executor.execute<StoredRecord & Record<string, unknown>>(sql`
+      select stored.* from unnest(${createArray(ids)}::uuid[]) as requested (id), lateral (
+        select id, type, ${updatedAtMs} as "updatedAtMs", is_deleted as "isDeleted", data,
+          byte_count as "byteCount"
+        from records where account_id = ${accountId} and id = requested.id limit 1
+      ) as stored
+    `);
+    return rows;
   }
 
-  /** Numbers `writes` from `lastSequence + 1`. One JSON parameter is faster than a row of each. */
-  async upsertRecords(
+  /**
+   * Upserts `writes`, numbered after the account's last sequence, then updates the account's
+   * counters and publishes the change. One statement with an array for each column measured fastest.
+   */
+  async storeWrites(
     transaction: Executor,
-    accountId: string,
-    lastSequence: number,
-    writes: StoredRecord[],
+    account: Account,
+    { writes, hasUpdates, byteCountDelta }: MergeResult,
   ): Promise<void> {
+    const cursor = account.lastSequence + writes.length;
+    const getColumn = (key: Exclude<keyof StoredRecord, 'data'>): SQL =>
+      createArray(writes.map((write) => write[key]));
     await transaction.execute(sql`
-      insert into records (account_id, sequence, id, type, updated_at, is_deleted, data, byte_count)
-      select ${accountId}::uuid, ${lastSequence}::bigint + ordinality,
-        id, type, "updatedAt", "isDeleted", data, "byteCount"
-      from rows from (
-        jsonb_to_recordset(${JSON.stringify(writes)}::jsonb) as (
-          id uuid, type text, "updatedAt" timestamptz, "isDeleted" boolean, data jsonb, "byteCount" integer
-        )
-      ) with ordinality
-      on conflict (account_id, id) do update set
-        sequence = excluded.sequence,
-        updated_at = excluded.updated_at,
-        stored_at = excluded.stored_at,
-        is_deleted = excluded.is_deleted,
-        data = excluded.data,
-        byte_count = excluded.byte_count
+      with upserted as (
+        insert into records (account_id, sequence, id, type, updated_at, is_deleted, byte_count, data)
+        select ${account.id}::uuid, ${account.lastSequence}::bigint + ordinality,
+          id, type, to_timestamp(updated_at_ms / 1000), is_deleted, byte_count, nullif(data, 'null')
+        from rows from (
+          unnest(${getColumn('id')}::uuid[]),
+          unnest(${getColumn('type')}::text[]),
+          unnest(${getColumn('updatedAtMs')}::float8[]),
+          unnest(${getColumn('isDeleted')}::boolean[]),
+          unnest(${getColumn('byteCount')}::integer[]),
+          jsonb_array_elements(${JSON.stringify(writes.map((write) => write.data))}::jsonb)
+        ) with ordinality as writes (id, type, updated_at_ms, is_deleted, byte_count, data)
+        ${hasUpdates ? onConflictUpdate : sql.empty()}
+      ), counted as (
+        update accounts
+        set last_sequence = ${cursor}, record_byte_count = record_byte_count + ${byteCountDelta}
+        where id = ${account.id}
+      )
+      ${createPublishStatement({ type: 'recordsChanged', accountId: account.id, cursor })}
     `);
   }
 
   findPage(executor: Executor, accountId: string, query: PageQuery): Promise<PageRecord[]> {
     const page = executor
       .select({
-        ...storedColumns,
+        id: records.id,
+        type: records.type,
+        updatedAtMs: updatedAtMs.as('updated_at_ms'),
+        isDeleted: records.isDeleted,
+        data: records.data,
+        byteCount: records.byteCount,
         sequence: records.sequence,
         hasSuccessor: sql<boolean>`lead(sequence) over (order by sequence) is not null`.as(
           'has_successor',

@@ -2,11 +2,9 @@ import { Injectable } from '@nestjs/common';
 import { type Account, AccountRepository } from '../accounts/account.repository.js';
 import { AccountService } from '../accounts/account.service.js';
 import { Settings } from '../config/settings.js';
-import type { Executor } from '../database/connection.js';
 import { DatabaseService } from '../database/database.service.js';
 import { ApiError } from '../errors/api.error.js';
-import { publishAccountEvent } from '../events/account-event.js';
-import { mergeBatch, type MergeResult, type StoredRecord } from './record-merge.js';
+import { mergeBatch, type StoredRecord } from './record-merge.js';
 import { validateBatch } from './record-validation.js';
 import { RecordRepository } from './record.repository.js';
 import {
@@ -19,8 +17,13 @@ import {
 /** Small enough for a slow connection within the app's timeout, and above the largest record. */
 export const MAX_PAGE_BYTE_COUNT = 1024 * 1024;
 
-function convertToSyncRecord({ id, type, updatedAt, isDeleted, data }: StoredRecord): SyncRecord {
-  return { id, type, updatedAt: updatedAt.toISOString(), data: isDeleted ? null : data };
+function convertToSyncRecord({ id, type, updatedAtMs, isDeleted, data }: StoredRecord): SyncRecord {
+  return {
+    id,
+    type,
+    updatedAt: new Date(updatedAtMs).toISOString(),
+    data: isDeleted ? null : data,
+  };
 }
 
 @Injectable()
@@ -42,7 +45,9 @@ export class SyncService {
       async (transaction, account) => {
         const storedRecords = await this.recordRepository.findRecords(transaction, accountId, ids);
         const result = mergeBatch(valid, storedRecords);
-        if (result.writes.length > 0) await this.storeWrites(transaction, account, result);
+        this.assertWithinLimit(account, result.byteCountDelta);
+        if (result.writes.length > 0)
+          await this.recordRepository.storeWrites(transaction, account, result);
         return result;
       },
     );
@@ -82,35 +87,14 @@ export class SyncService {
     });
   }
 
-  private async storeWrites(
-    transaction: Executor,
-    account: Account,
-    { writes, byteCountDelta }: MergeResult,
-  ): Promise<void> {
-    const recordByteCount = account.recordByteCount + byteCountDelta;
+  /** A push that adds no bytes, such as a delete, is allowed above the limit. */
+  private assertWithinLimit(account: Account, byteCountDelta: number): void {
     const limit = this.settings.storageLimits.recordByteCount;
-    if (byteCountDelta > 0 && recordByteCount > limit) {
+    if (byteCountDelta > 0 && account.recordByteCount + byteCountDelta > limit) {
       throw new ApiError(
         'storage_limit_exceeded',
         `An account holds at most ${limit} bytes of records.`,
       );
     }
-
-    const cursor = account.lastSequence + writes.length;
-    await this.recordRepository.upsertRecords(
-      transaction,
-      account.id,
-      account.lastSequence,
-      writes,
-    );
-    await this.accountRepository.updateAccount(transaction, account.id, {
-      lastSequence: cursor,
-      recordByteCount,
-    });
-    await publishAccountEvent(transaction, {
-      type: 'recordsChanged',
-      accountId: account.id,
-      cursor,
-    });
   }
 }

@@ -38,7 +38,7 @@ export async function startServer(settings: Partial<Settings> = {}) {
   );
   const app = await createApp({
     ...services,
-    settings: { ...services.settings, rateLimits: relaxedRateLimits, ...settings },
+    settings: Object.assign(services.settings, { rateLimits: relaxedRateLimits }, settings),
   });
   await app.listen(0, '127.0.0.1');
   return {
