@@ -1,4 +1,4 @@
-import { addDays, formatISO, parseISO } from 'date-fns';
+import { formatISO, parseISO } from 'date-fns';
 
 /** `YYYY-MM-DD`. It belongs to no time zone, and sorts as text. */
 export type CalendarDate = string;
@@ -15,12 +15,18 @@ export function parseCalendarDate(day: CalendarDate): Date {
   return parseISO(day);
 }
 
+// Date.parse reads a calendar date as UTC midnight, where no day is longer than another.
+
 export function addCalendarDays(day: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(parseCalendarDate(day), dayCount));
+  return new Date(Date.parse(day) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** 0 is Sunday. */
+export function getWeekday(day: CalendarDate): number {
+  return new Date(day).getUTCDay();
 }
 
 /** Positive when `to` is after `from`. */
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
-  // Date.parse reads both as UTC midnight, so daylight saving cannot affect the difference.
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }

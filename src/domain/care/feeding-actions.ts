@@ -1,5 +1,7 @@
+import { loadRow } from '@/database/bulk-rows';
 import type { RecordWriter, SaveOptions } from '@/database/record-writer';
 
+import { completeFeedTasks, correctFeedTasks } from '../tasks/feed-tasks';
 import {
   createCareRecords,
   updateCareRecord,
@@ -16,6 +18,7 @@ export async function logFeedings(
   options?: SaveOptions,
 ): Promise<string[]> {
   const feedings = await createCareRecords(writer, 'feeding', inputs, options);
+  await completeFeedTasks(writer, feedings);
   return feedings.map((feeding) => feeding.id);
 }
 
@@ -24,9 +27,13 @@ export async function updateFeeding(
   feedingId: string,
   changes: CareChanges<'feeding'>,
 ): Promise<void> {
-  await updateCareRecord(writer, 'feeding', feedingId, changes);
+  const previous = await loadRow(writer.database, 'feeding', feedingId);
+  const feeding = await updateCareRecord(writer, 'feeding', feedingId, changes);
+  if (previous) await correctFeedTasks(writer, previous, feeding);
 }
 
 export async function deleteFeeding(writer: RecordWriter, feedingId: string): Promise<void> {
+  const previous = await loadRow(writer.database, 'feeding', feedingId);
   await writer.remove('feeding', [feedingId]);
+  if (previous) await correctFeedTasks(writer, previous, null);
 }

@@ -1,5 +1,7 @@
+import { loadRow } from '@/database/bulk-rows';
 import type { RecordWriter } from '@/database/record-writer';
 
+import { correctFollowUpTask, createFollowUpTasks } from '../tasks/follow-up-tasks';
 import {
   createCareRecords,
   updateCareRecord,
@@ -11,7 +13,7 @@ export async function logHealthEvents(
   writer: RecordWriter,
   inputs: readonly CareInput<'healthEvent'>[],
 ): Promise<void> {
-  await createCareRecords(writer, 'healthEvent', inputs);
+  await createFollowUpTasks(writer, await createCareRecords(writer, 'healthEvent', inputs));
 }
 
 export async function updateHealthEvent(
@@ -19,12 +21,16 @@ export async function updateHealthEvent(
   healthEventId: string,
   changes: CareChanges<'healthEvent'>,
 ): Promise<void> {
-  await updateCareRecord(writer, 'healthEvent', healthEventId, changes);
+  const previous = await loadRow(writer.database, 'healthEvent', healthEventId);
+  const event = await updateCareRecord(writer, 'healthEvent', healthEventId, changes);
+  if (previous) await correctFollowUpTask(writer, previous, event);
 }
 
 export async function deleteHealthEvent(
   writer: RecordWriter,
   healthEventId: string,
 ): Promise<void> {
+  const previous = await loadRow(writer.database, 'healthEvent', healthEventId);
   await writer.remove('healthEvent', [healthEventId]);
+  if (previous) await correctFollowUpTask(writer, previous, null);
 }

@@ -1,6 +1,22 @@
 import { sql } from 'kysely';
 
+import { loadRow } from '@/database/bulk-rows';
+import type { Row } from '@/database/record-types';
+import { toSqlList } from '@/database/sql-list';
+import type { Database } from '@/database/tables';
 import type { CalendarDate } from '@/utils/calendar-date';
+
+export type Task = Row<'task'>;
+export type TaskType = Task['type'];
+
+/** Screens translate a stored title that equals its type's default. */
+export const DEFAULT_TASK_TITLES: Record<TaskType, string> = {
+  feed: 'Feed',
+  clean: 'Clean',
+  mist: 'Mist',
+  egg_check: 'Check eggs',
+  custom: '',
+};
 
 /** A condition on the `task` table. */
 export const hasSuccessor = sql<boolean>`exists (select 1 from task as successor
@@ -22,4 +38,37 @@ export const nextFeedingOn = sql<CalendarDate | null>`(select min(${taskDueOn})
 
 export function toDueAt(day: CalendarDate): string {
   return `${day}T12:00:00.000Z`;
+}
+
+export function getDueOn(task: { dueAt: string }): CalendarDate {
+  return task.dueAt.slice(0, 10);
+}
+
+export function getSeriesId(task: Pick<Task, 'id' | 'seriesId'>): string {
+  return task.seriesId ?? task.id;
+}
+
+/** The tasks among `taskIds` that are still open. */
+export function loadOpenTasks(database: Database, taskIds: readonly string[]): Promise<Task[]> {
+  return database
+    .selectFrom('task')
+    .selectAll()
+    .where('id', 'in', toSqlList(taskIds))
+    .where(isOpenTask)
+    .execute();
+}
+
+/** The open task of the series that `taskId` belongs to, or `null` if that series is over. */
+export async function loadCurrentTask(database: Database, taskId: string): Promise<Task | null> {
+  const task = await loadRow(database, 'task', taskId);
+  if (!task) return null;
+  const latest = await database
+    .selectFrom('task')
+    .select('id')
+    .where('seriesId', '=', getSeriesId(task))
+    .orderBy('seriesIndex', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const [openTask] = await loadOpenTasks(database, [latest?.id ?? taskId]);
+  return openTask ?? null;
 }

@@ -6,6 +6,7 @@ import inventory from './inventory.json';
 import signIn from './sign-in.json';
 import subscription from './subscription.json';
 import sync from './sync.json';
+import tasks from './tasks.json';
 
 export const en = {
   animals,
@@ -16,4 +17,5 @@ export const en = {
   signIn,
   subscription,
   sync,
+  tasks,
 };
