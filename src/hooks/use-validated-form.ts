@@ -34,7 +34,10 @@ export interface FormStatus {
 }
 
 export type ValidatedForm<Input extends FieldValues, Output> = FormStatus &
-  Pick<UseFormReturn<Input, unknown, Output>, 'control' | 'getValues' | 'setValue'>;
+  Pick<UseFormReturn<Input, unknown, Output>, 'control' | 'getValues' | 'setValue'> & {
+    /** Starts again from `values`, for a form that saves one record after another. */
+    reset(values: Input): void;
+  };
 
 /** A form that saves at most once, and keeps its values when saving fails. */
 export function useValidatedForm<Input extends FieldValues, Output>({
@@ -44,7 +47,11 @@ export function useValidatedForm<Input extends FieldValues, Output>({
 }: ValidatedFormOptions<Input, Output>): ValidatedForm<Input, Output> {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { control, getValues, setValue, setError, handleSubmit } = useForm<Input, unknown, Output>({
+  const { control, getValues, setValue, setError, reset, handleSubmit } = useForm<
+    Input,
+    unknown,
+    Output
+  >({
     defaultValues,
     resolver: zodResolver(schema, { error: (issue) => describeIssue(issue, formatters) }),
   });
@@ -73,10 +80,18 @@ export function useValidatedForm<Input extends FieldValues, Output>({
     setPhase(isSaved ? 'saved' : 'editing');
   }
 
+  function resetForm(values: Input): void {
+    reset(values, { keepFieldsRef: true });
+    isLocked.current = false;
+    setPhase('editing');
+    setSaveErrorMessage(null);
+  }
+
   return {
     control,
     getValues,
     setValue,
+    reset: resetForm,
     isDirty,
     isSaving: phase === 'saving',
     isSaved: phase === 'saved',

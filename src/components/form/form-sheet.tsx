@@ -1,7 +1,8 @@
-import { usePreventRemove } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { useDiscardConfirmation } from '@/hooks/use-discard-confirmation';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useRunWhen } from '@/hooks/use-run-when';
 import type { FormStatus } from '@/hooks/use-validated-form';
 import { goBack } from '@/navigation/go-back';
 import { describeError } from '@/i18n/describe-error';
@@ -23,21 +24,21 @@ interface FormSheetProps extends Omit<SheetProps, 'onClose' | 'isFullHeight'> {
 /** The root of a form route. It asks before dropping changes, and closes after a save. */
 export function FormSheet(props: FormSheetProps): ReactNode {
   const { form, submitLabel, deletion, onSaved = goBack, children, ...sheetProps } = props;
-  const confirmDiscard = useDiscardConfirmation();
-  const [isAbandoned, setIsAbandoned] = useState(false);
+  const leave = useDiscardGuard(form.isDirty && !form.isSaved);
   const [deletionError, setDeletionError] = useState<string | null>(null);
-
-  usePreventRemove(form.isDirty && !form.isSaved && !isAbandoned, () => {
-    void confirmDiscard().then(setIsAbandoned);
-  });
+  // A second deletion would replace the toast with one whose Undo restores nothing.
+  const isDeleting = useRef(false);
   useRunWhen(form.isSaved, onSaved);
-  useRunWhen(isAbandoned, goBack);
 
-  function runDeletion(): void {
-    deletion?.run().then(
-      (result) => setIsAbandoned(result !== false),
-      (error: unknown) => setDeletionError(describeError(error)),
-    );
+  async function runDeletion(): Promise<void> {
+    if (isDeleting.current) return;
+    isDeleting.current = true;
+    const result = await deletion?.run().catch((error: unknown) => {
+      setDeletionError(describeError(error));
+      return false;
+    });
+    if (result === false) isDeleting.current = false;
+    else leave();
   }
 
   return (
@@ -45,7 +46,9 @@ export function FormSheet(props: FormSheetProps): ReactNode {
       <SheetBody footer={<FormFooter form={form} submitLabel={submitLabel} />}>
         {children}
         {deletionError && <Banner tone="danger" message={deletionError} />}
-        {deletion && <Button variant="plainDanger" label={deletion.label} onPress={runDeletion} />}
+        {deletion && (
+          <Button variant="plainDanger" label={deletion.label} onPress={() => void runDeletion()} />
+        )}
       </SheetBody>
     </Sheet>
   );
@@ -82,12 +85,4 @@ export function FormFooter(props: Pick<FormSheetProps, 'form' | 'submitLabel'>):
       <Button label={submitLabel} isBusy={form.isSaving} onPress={form.submit} />
     </>
   );
-}
-
-/** Runs `callback` after the render in which `condition` becomes true, when the guard is off. */
-function useRunWhen(condition: boolean, callback: () => void): void {
-  const runCallback = useEffectEvent(callback);
-  useEffect(() => {
-    if (condition) runCallback();
-  }, [condition]);
 }

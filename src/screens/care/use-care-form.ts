@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -50,8 +49,6 @@ export function useCareForm<Values extends FieldValues, Fields extends CareOwner
   const { record } = subject;
   const { t } = useTranslation();
   const write = useWrite();
-  // A second deletion would replace the toast with one whose Undo restores nothing.
-  const isDeleting = useRef(false);
 
   async function saveRecord(fields: Fields): Promise<unknown> {
     if (confirm && !(await confirm(fields))) return false;
@@ -69,15 +66,8 @@ export function useCareForm<Values extends FieldValues, Fields extends CareOwner
     );
   }
 
-  async function deleteRecord(id: string): Promise<void> {
-    if (isDeleting.current) return;
-    isDeleting.current = true;
-    await write((writer) => remove(writer, id), { undoMessage: t(`care.${kind}.deleted`) }).catch(
-      (error: unknown) => {
-        isDeleting.current = false;
-        throw error;
-      },
-    );
+  function deleteRecord(id: string): Promise<void> {
+    return write((writer) => remove(writer, id), { undoMessage: t(`care.${kind}.deleted`) });
   }
 
   const form = useValidatedForm({ schema, defaultValues, save: saveRecord });

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
 import type { RecordData } from '@/database/record-types';
-import type { RecordWriter } from '@/database/record-writer';
-import { createCareRecords, updateCareRecord } from '@/domain/care/care-records';
+import { logWeight, updateWeight } from '@/domain/care/weight-actions';
 import { loadPreviousWeight } from '@/domain/care/weight-change';
-import { saveSetting } from '@/domain/settings/settings';
 import { useAccount } from '@/hooks/use-account';
 import { useFormatters } from '@/hooks/use-formatters';
 
@@ -41,10 +39,6 @@ export function useWeightForm({
   const { record } = subject;
   const { weightUnit } = formatters;
 
-  async function saveUnit(writer: RecordWriter, unit = weightUnit): Promise<void> {
-    if (unit !== weightUnit) await saveSetting(writer, 'weightUnit', unit);
-  }
-
   return useCareForm({
     kind: 'weight',
     subject,
@@ -63,14 +57,8 @@ export function useWeightForm({
         unit,
         await loadPreviousWeight(store.database, animalId, date, record?.id),
       ),
-    async create(writer, { unit, ...fields }) {
-      await createCareRecords(writer, 'weight', [fields]);
-      await saveUnit(writer, unit);
-    },
-    async update(writer, id, { unit, ...changes }) {
-      await updateCareRecord(writer, 'weight', id, changes);
-      await saveUnit(writer, unit);
-    },
+    create: logWeight,
+    update: updateWeight,
     remove: (writer, id) => writer.remove('weight', [id]),
   });
 }

@@ -1,0 +1,1 @@
+export { BatchWeighingScreen as default } from '@/screens/batch-weighing/batch-weighing-screen';

@@ -1,0 +1,1 @@
+export { AddRecordScreen as default } from '@/screens/care/add-record-screen';

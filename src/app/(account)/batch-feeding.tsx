@@ -1,0 +1,1 @@
+export { BatchFeedingScreen as default } from '@/screens/batch-feeding/batch-feeding-screen';

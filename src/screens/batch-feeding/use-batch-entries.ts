@@ -1,0 +1,64 @@
+import { observable, type Observable } from '@legendapp/state';
+import { useState } from 'react';
+
+import {
+  getResumableDraft,
+  type BatchAnimal,
+  type BatchDraft,
+  type BatchEntries,
+} from '@/domain/care/batch-feeding';
+import type { BatchScope } from '@/domain/care/batch-scope';
+import { useAccount } from '@/hooks/use-account';
+import { useFormatters } from '@/hooks/use-formatters';
+import { getBatchDraft, setBatchDraft } from '@/state/batch-feeding-drafts';
+
+export interface BatchEntriesModel {
+  /** Observable, so that a change renders only the components that read it. */
+  entries$: Observable<BatchEntries>;
+  /** The interrupted batch that the entries started from. */
+  resumedDraft: BatchDraft | null;
+  changeEntries(changes: BatchEntries): void;
+  discardEntries(): void;
+  /** After a save. The marks of animals outside the scope remain for a later batch. */
+  releaseSavedEntries(): void;
+}
+
+/** The keeper's marks, written to the account's draft on every change. */
+export function useBatchEntries(
+  allAnimals: BatchAnimal[],
+  scope: BatchScope,
+  scopedAnimals: BatchAnimal[],
+): BatchEntriesModel {
+  const { accountId } = useAccount();
+  const { today } = useFormatters();
+  const [resumedDraft, setResumedDraft] = useState(() =>
+    getResumableDraft(getBatchDraft(accountId), allAnimals, today),
+  );
+  const [entries$] = useState(() => observable<BatchEntries>({ ...resumedDraft?.entries }));
+  const animalIds = scopedAnimals.map((animal) => animal.id);
+
+  function changeEntries(changes: BatchEntries): void {
+    entries$.assign(changes);
+    const entries = { ...entries$.peek() };
+    setBatchDraft(accountId, { scope, animalIds, entries, changedAt: new Date().toISOString() });
+  }
+
+  function discardEntries(): void {
+    entries$.set({});
+    setBatchDraft(accountId, null);
+    setResumedDraft(null);
+  }
+
+  function releaseSavedEntries(): void {
+    const draft = getBatchDraft(accountId);
+    const savedIds = new Set(animalIds);
+    const remaining = Object.entries(entries$.peek()).filter(([id]) => !savedIds.has(id));
+    if (draft && remaining.length > 0) {
+      setBatchDraft(accountId, { ...draft, entries: Object.fromEntries(remaining) });
+    } else {
+      setBatchDraft(accountId, null);
+    }
+  }
+
+  return { entries$, resumedDraft, changeEntries, discardEntries, releaseSavedEntries };
+}
