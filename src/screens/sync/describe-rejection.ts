@@ -22,6 +22,17 @@ export function describeRejection({ kind, reason }: Rejection): string {
 /** Where the keeper can correct the record, or `null` for a deletion. */
 export function getFixHref({ type, id, fields }: Rejection): Href | null {
   if (!fields.id) return null;
-  if (type === 'animal') return `/animals/${id}/edit`;
-  return fields.animalId ? `/animals/${fields.animalId}` : null;
+  switch (type) {
+    case 'animal':
+      return `/animals/${id}/edit`;
+    case 'feeding':
+    case 'weight':
+    case 'shed':
+    case 'note':
+      return { pathname: `/log/${type}`, params: { id } };
+    case 'healthEvent':
+      return { pathname: '/log/health', params: { id } };
+    default:
+      return fields.animalId ? `/animals/${fields.animalId}` : null;
+  }
 }
