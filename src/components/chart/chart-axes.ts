@@ -16,7 +16,7 @@ export interface ChartAxis {
   formatValue(value: number): string;
 }
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 const DAYS_PER_YEAR = 365.25;
 
 /** `x` is an instant in epoch milliseconds. `hasTime` adds the time of day to a touched value. */
