@@ -1,4 +1,4 @@
-import type { WeightPoint } from '@/domain/animals/animal-detail';
+import type { WeightPoint } from '@/domain/care/weight-change';
 import { parseCalendarDate, type CalendarDate } from '@/utils/calendar-date';
 import { convertFromGrams, type WeightUnit } from '@/utils/weight-unit';
 

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import type { Row } from '@/database/record-types';
 import { toSqlList } from '@/database/sql-list';
@@ -6,10 +6,9 @@ import type { Database } from '@/database/tables';
 import type { CalendarDate } from '@/utils/calendar-date';
 
 import { lastAteAt } from '../care/last-ate';
+import type { WeightPoint } from '../care/weight-change';
 import { nextFeedingOn } from '../tasks/open-task';
 import { coverAssetId, type AnimalSummary } from './animal-queries';
-
-export type WeightPoint = Pick<Row<'weight'>, 'date' | 'grams'>;
 
 /** An animal with the figures that its own screen and Compare show. */
 export interface AnimalDetail extends Row<'animal'>, AnimalSummary {
@@ -21,6 +20,8 @@ export interface AnimalDetail extends Row<'animal'>, AnimalSummary {
   nextFeedingOn: CalendarDate | null;
   lastShedAt: string | null;
   lastShedQuality: Row<'shed'>['quality'] | null;
+  /** Whether a confirmed sale holds the animal, which has not been returned from it. */
+  isInSale: SqlBool;
   /** Oldest first. */
   weights: WeightPoint[];
 }
@@ -47,6 +48,10 @@ export async function loadAnimalDetails(
       ${nextFeedingOn} as nextFeedingOn,
       ${selectLastShed('date')} as lastShedAt,
       ${selectLastShed('quality')} as lastShedQuality,
+      exists (select 1 from saleLine join sale on sale.id = saleLine.saleId
+        where saleLine.animalId = animal.id and sale.state = 'confirmed'
+          and not exists (select 1 from refund
+            where refund.saleId = sale.id and refund.returnedAnimalId = animal.id)) as isInSale,
       (select json_group_array(json_object('date', date, 'grams', grams) order by date, id)
         from weight where weight.animalId = animal.id) as weightsJson
     from animal left join enclosure on enclosure.id = animal.enclosureId

@@ -1,18 +1,32 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FirstAnimalState } from '@/components/animal/first-animal-state';
+import { IconButton } from '@/components/icon-button';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 
+import { CareSection } from './care-section';
+
+/** Tools by purpose. Each area has one section component, which loads its own summary. */
 export function RecordsScreen(): ReactNode {
   const { t } = useTranslation();
 
   return (
     <>
-      <ScreenHeader variant="large" title={t('common.areas.records')} />
+      <ScreenHeader
+        variant="large"
+        title={t('common.areas.records')}
+        actions={
+          <IconButton
+            icon="history"
+            label={t('detail.history.title')}
+            onPress={() => router.push('/history')}
+          />
+        }
+      />
       <ScrollScreen>
-        <FirstAnimalState />
+        <CareSection />
       </ScrollScreen>
     </>
   );

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { AnimalFacts } from './animal-facts';
+import { AnimalFigures } from './animal-figures';
+import { QuickAddRow } from './quick-add-row';
+import type { SectionProps } from './section-props';
+import { StatusBanner } from './status-banner';
+import { WeightTrendCard } from './weight-trend-card';
+
+/** Between the photo and the timeline. A section loads its own data, and is `null` when empty. */
+export function DetailSections({ animal }: SectionProps): ReactNode {
+  return (
+    <>
+      <StatusBanner animal={animal} />
+      <QuickAddRow animal={animal} />
+      <AnimalFigures animal={animal} />
+      <WeightTrendCard animal={animal} />
+      <AnimalFacts animal={animal} />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { AnimalDetail } from '@/domain/animals/animal-detail';
+
+export interface SectionProps {
+  animal: AnimalDetail;
+}

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { archiveAnimals, reactivateAnimal } from '@/domain/animals/animal-actions';
+import type { AnimalDetail } from '@/domain/animals/animal-detail';
+import type { MenuItem } from '@/services/controls';
+import { showErrorToast } from '@/state/toast';
+
+import { useLimitedWrite } from '../subscription/use-limited-write';
+import { DeceasedSheet } from './deceased-sheet';
+import { useAnimalDeletion } from './use-animal-deletion';
+
+interface AnimalMenu {
+  items: MenuItem[];
+  /** The sheets that the items open. */
+  sheets: ReactNode;
+}
+
+export function useAnimalMenu(animal: AnimalDetail, onDeleted?: () => void): AnimalMenu {
+  const { t } = useTranslation();
+  const { write, paywall } = useLimitedWrite();
+  const [isDeceasedSheetOpen, setIsDeceasedSheetOpen] = useState(false);
+  const requestDeletion = useAnimalDeletion(animal, { onArchive: archive, onDeleted });
+  const { id, name, status } = animal;
+
+  function archive(): void {
+    const undoMessage = t('detail.status.archived', { name });
+    write((writer) => archiveAnimals(writer, [id]), { undoMessage }).catch(showErrorToast);
+  }
+
+  function reactivate(): void {
+    const undoMessage = t('detail.status.reactivated', { name });
+    write((writer) => reactivateAnimal(writer, id), { undoMessage }).catch(showErrorToast);
+  }
+
+  const items: (MenuItem | false)[] = [
+    {
+      label: t('common.actions.edit'),
+      icon: 'edit',
+      onPress: () => router.push({ pathname: '/animals/[id]/edit', params: { id } }),
+    },
+    {
+      label: t('detail.compare.title'),
+      icon: 'compare',
+      onPress: () => router.push({ pathname: '/compare', params: { animalIds: id } }),
+    },
+    status === 'active' && { label: t('detail.status.archive'), icon: 'archive', onPress: archive },
+    // An animal in a sale comes back through that sale's return or cancellation.
+    status !== 'active' &&
+      !animal.isInSale && {
+        label: t('detail.status.reactivate'),
+        icon: 'resume',
+        onPress: reactivate,
+      },
+    {
+      label: t(status === 'deceased' ? 'detail.status.changeDate' : 'detail.status.markDeceased'),
+      icon: 'schedule',
+      onPress: () => setIsDeceasedSheetOpen(true),
+    },
+    {
+      label: t('common.actions.delete'),
+      icon: 'delete',
+      isDestructive: true,
+      onPress: () => void requestDeletion().catch(showErrorToast),
+    },
+  ];
+
+  return {
+    items: items.filter((item) => item !== false),
+    sheets: (
+      <>
+        {isDeceasedSheetOpen && (
+          <DeceasedSheet animal={animal} onClose={() => setIsDeceasedSheetOpen(false)} />
+        )}
+        {paywall}
+      </>
+    ),
+  };
+}
