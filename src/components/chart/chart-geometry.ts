@@ -145,7 +145,11 @@ function plotSeries(points: PlottedPoint[], plotWidth: number, baseline: number)
     points,
     markers: isSparse ? points : points.slice(-1),
     linePath: line().digits(1)(coordinates) ?? '',
-    areaPath: area().y0(baseline).y1(([, top]) => top).digits(1)(coordinates) ?? '',
+    areaPath:
+      area()
+        .y0(baseline)
+        .y1(([, top]) => top)
+        .digits(1)(coordinates) ?? '',
   };
 }
 

@@ -104,7 +104,8 @@ function describeWeight(
   { id, grams, previousGrams, note }: TimelineRecords['weight'],
   formatters: Formatters,
 ): EntryDescription {
-  let change = previousGrams === null ? null : describeWeightChange(previousGrams, grams, formatters);
+  let change =
+    previousGrams === null ? null : describeWeightChange(previousGrams, grams, formatters);
   if (previousGrams !== null && previousGrams !== grams) {
     const percent = formatters.formatNumber(Math.abs(grams / previousGrams - 1) * 100, 1);
     change = t('detail.weight.changeWithPercent', { change, percent });

@@ -39,7 +39,8 @@ export async function addPhotos(
 ): Promise<void> {
   const animal = await loadRow(writer.database, 'animal', animalId);
   if (!animal) throw new MissingRecordError('animal', animalId);
-  const cover = animal.coverPhotoId && (await loadRow(writer.database, 'photo', animal.coverPhotoId));
+  const cover =
+    animal.coverPhotoId && (await loadRow(writer.database, 'photo', animal.coverPhotoId));
 
   const now = writer.now.toISOString();
   const photos = inputs.map((input) => ({

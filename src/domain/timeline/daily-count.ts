@@ -6,7 +6,10 @@ import { parseCalendarDate, type CalendarDate } from '@/utils/calendar-date';
 const CARE_TABLES = ['feeding', 'weight', 'shed', 'healthEvent', 'note'];
 
 /** The care records of existing animals that are dated on or after `day`. */
-export async function countCareRecordsSince(database: Database, day: CalendarDate): Promise<number> {
+export async function countCareRecordsSince(
+  database: Database,
+  day: CalendarDate,
+): Promise<number> {
   const start = parseCalendarDate(day).toISOString();
   const counts = CARE_TABLES.map(
     (table) => sql`(select count(*) from ${sql.raw(table)} as entry

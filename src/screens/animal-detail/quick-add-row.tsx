@@ -9,7 +9,7 @@ import { Touchable } from '@/components/touchable';
 import { spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-font-scale';
 
-import { CARE_KINDS } from '../care/care-kinds';
+import { CARE_KINDS } from '../care/use-care-form';
 import type { SectionProps } from './section-props';
 
 export function QuickAddRow({ animal }: SectionProps): ReactNode {

@@ -13,7 +13,13 @@ import type { Row } from '@/database/record-types';
 import { useFormatters } from '@/hooks/use-formatters';
 import { toCalendarDate } from '@/utils/calendar-date';
 
-export function PhotoTile({ photo, isCover }: { photo: Row<'photo'>; isCover: boolean }): ReactNode {
+export function PhotoTile({
+  photo,
+  isCover,
+}: {
+  photo: Row<'photo'>;
+  isCover: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const date = useFormatters().formatDay(toCalendarDate(photo.takenAt));
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { importPhoto } from '@/components/photo/import-photo';
+import { importPhotos } from '@/components/photo/import-photos';
 import { usePhotoPicker, type PhotoPicker } from '@/components/photo/use-photo-picker';
 import { addPhotos } from '@/domain/photos/photos';
 import { useAccount } from '@/hooks/use-account';
@@ -16,11 +16,11 @@ export function useGalleryPicker(animalId: string): PhotoPicker {
   const { media } = useAccount();
   const write = useWrite();
 
-  async function savePhotos(photos: PreparedPhoto[]): Promise<void> {
-    const inputs = await Promise.all(photos.map((photo) => importPhoto(media, photo)));
-    await write((writer) => addPhotos(writer, animalId, inputs), {
-      undoMessage: t('detail.photos.added', { count: inputs.length }),
-    });
+  function savePhotos(photos: PreparedPhoto[]): Promise<unknown> {
+    const undoMessage = t('detail.photos.added', { count: photos.length });
+    return importPhotos(media, photos, (inputs) =>
+      write((writer) => addPhotos(writer, animalId, inputs), { undoMessage }),
+    );
   }
 
   return usePhotoPicker({

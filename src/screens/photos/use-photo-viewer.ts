@@ -31,7 +31,8 @@ export function usePhotoViewer(gallery: PhotoGallery, initialPhotoId: string): P
 
   function showPhoto(nextIndex: number): void {
     const photo = photos[nextIndex];
-    if (photo && photo.id !== position.photoId) setPosition({ photoId: photo.id, index: nextIndex });
+    if (photo && photo.id !== position.photoId)
+      setPosition({ photoId: photo.id, index: nextIndex });
   }
 
   function chooseCover(photoId: string): void {

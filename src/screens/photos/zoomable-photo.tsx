@@ -81,7 +81,11 @@ export function ZoomablePhoto(props: ZoomablePhotoProps): ReactNode {
     onActivate: ({ x, y }) => {
       const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
       const nextX = clampOffset((width / 2 - x) * (nextScale - 1), fittedWidth * nextScale, width);
-      const nextY = clampOffset((height / 2 - y) * (nextScale - 1), fittedHeight * nextScale, height);
+      const nextY = clampOffset(
+        (height / 2 - y) * (nextScale - 1),
+        fittedHeight * nextScale,
+        height,
+      );
       offsetX.set(withTiming(nextX));
       offsetY.set(withTiming(nextY));
       scale.set(withTiming(nextScale));
@@ -90,7 +94,11 @@ export function ZoomablePhoto(props: ZoomablePhotoProps): ReactNode {
   });
   const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
   const transformStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],
+    transform: [
+      { translateX: offsetX.get() },
+      { translateY: offsetY.get() },
+      { scale: scale.get() },
+    ],
   }));
 
   if (!uri) {

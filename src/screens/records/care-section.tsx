@@ -8,7 +8,7 @@ import { countCareRecordsSince } from '@/domain/timeline/daily-count';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
 
-import { CARE_KINDS } from '../care/care-kinds';
+import { CARE_KINDS } from '../care/use-care-form';
 import { ToolTile } from './tool-tile';
 
 export function CareSection(): ReactNode {
@@ -22,9 +22,19 @@ export function CareSection(): ReactNode {
     >
       <View style={styles.tiles}>
         {CARE_KINDS.map((kind) => (
-          <ToolTile key={kind} category={kind} label={t(`care.kinds.${kind}`)} href={`/log/${kind}`} />
+          <ToolTile
+            key={kind}
+            category={kind}
+            label={t(`care.kinds.${kind}`)}
+            href={`/log/${kind}`}
+          />
         ))}
-        <ToolTile category="weight" icon="compare" label={t('detail.compare.title')} href="/compare" />
+        <ToolTile
+          category="weight"
+          icon="compare"
+          label={t('detail.compare.title')}
+          href="/compare"
+        />
       </View>
     </Section>
   );

@@ -21,7 +21,11 @@ interface ToolTileProps {
 export function ToolTile({ category, icon, label, href }: ToolTileProps): ReactNode {
   const flexBasis = useIsLargeText() ? '45%' : '30%';
   return (
-    <Touchable aria-label={label} style={{ flexGrow: 1, flexBasis }} onPress={() => router.push(href)}>
+    <Touchable
+      aria-label={label}
+      style={{ flexGrow: 1, flexBasis }}
+      onPress={() => router.push(href)}
+    >
       <Card style={styles.card}>
         <CategoryIcon category={category} icon={icon} />
         <Text variant="control" align="center">
