@@ -9,6 +9,7 @@ import { getDevServerUrl } from '../dev-server-url';
 import { createFakeBilling } from '../fake-billing';
 import { openPreviewMediaDirectory } from './media-directory';
 import { installPageStyle, previewFontScale } from './page-style';
+import { previewCamera } from './preview-camera';
 import { PreviewDatePicker } from './preview-date-picker';
 import { PreviewDialogHost, previewDialogs } from './preview-dialogs';
 import { PreviewHeader } from './preview-header';
@@ -19,6 +20,7 @@ import { PreviewTabs } from './preview-tabs';
 import { previewSecureStorage } from './secure-storage';
 
 const previewServices: Services = {
+  camera: previewCamera,
   controls: {
     Tabs: PreviewTabs,
     Menu: PreviewMenu,

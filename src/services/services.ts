@@ -6,12 +6,14 @@ import type { SqlConnection } from '@/database/sql-connection';
 import type { MediaDirectory } from '@/sync/media-directory';
 
 import type { Billing } from './billing';
+import type { Camera } from './camera';
 import type { Controls } from './controls';
 import type { Dialogs } from './dialogs';
 import type { Sharing } from './sharing';
 
 /** Everything that differs between a phone, the browser preview and a test. */
 export interface Services {
+  camera: Camera;
   controls: Controls;
   dialogs: Dialogs;
   sharing: Sharing;

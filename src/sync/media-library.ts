@@ -1,6 +1,8 @@
 import { subDays } from 'date-fns';
+import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { MAX_FILE_BYTE_COUNT, type Download } from '@/api/sync-api';
+import { toSqlList } from '@/database/sql-list';
 import type { Database, MediaFile } from '@/database/tables';
 import { RuleError } from '@/domain/rule-error';
 import { createId } from '@/utils/id';
@@ -113,13 +115,23 @@ export class MediaLibrary {
       .where('assetId', 'not in', REFERENCED_ASSET_IDS)
       .execute();
 
-    const expiredFiles = await this.database
+    const expiry = subDays(now, ORPHAN_RETENTION_DAYS).toISOString();
+    await this.deleteUnreferencedFiles(sql`orphanedAt < ${expiry}`);
+  }
+
+  /** Deletes imported files at once, when the save that they were for did not happen. */
+  async discardFiles(assetIds: readonly string[]): Promise<void> {
+    await this.deleteUnreferencedFiles(sql`assetId in ${toSqlList(assetIds)}`);
+  }
+
+  private async deleteUnreferencedFiles(condition: Expression<SqlBool>): Promise<void> {
+    const deletedFiles = await this.database
       .deleteFrom('mediaFile')
-      .where('orphanedAt', '<', subDays(now, ORPHAN_RETENTION_DAYS).toISOString())
+      .where(condition)
       .where('assetId', 'not in', REFERENCED_ASSET_IDS)
       .returning(['assetId', 'fileName'])
       .execute();
-    for (const { assetId, fileName } of expiredFiles) {
+    for (const { assetId, fileName } of deletedFiles) {
       this.fileNames.delete(assetId);
       await this.directory.deleteFile(fileName);
     }

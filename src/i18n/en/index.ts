@@ -1,6 +1,7 @@
 import animals from './animals.json';
 import care from './care.json';
 import common from './common.json';
+import detail from './detail.json';
 import enclosures from './enclosures.json';
 import inventory from './inventory.json';
 import signIn from './sign-in.json';
@@ -12,6 +13,7 @@ export const en = {
   animals,
   care,
   common,
+  detail,
   enclosures,
   inventory,
   signIn,

@@ -8,11 +8,14 @@ import {
 } from '@/components/form/field-schemas';
 import { recordSchemas, type Row } from '@/database/record-types';
 import { truncateHatchDate } from '@/domain/animals/hatch-date';
+import type { PreparedPhoto } from '@/services/camera';
 
 const fields = recordSchemas.animal.shape;
 
 export const animalFormSchema = z
   .object({
+    /** A new cover. Its files stay in the system's cache until the form is saved. */
+    photo: z.custom<PreparedPhoto | null>(),
     name: createTextSchema(fields.name),
     species: z.object({
       speciesName: fields.speciesName,
@@ -47,6 +50,7 @@ export type AnimalFormOutput = z.output<typeof animalFormSchema>;
 
 export function toAnimalFormValues(animal: Row<'animal'> | null): AnimalFormValues {
   return {
+    photo: null,
     name: animal?.name ?? '',
     species: {
       speciesName: animal?.speciesName ?? '',

@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/row-group';
 import { recordSchemas, type Row } from '@/database/record-types';
 
 import { HatchDateField } from './hatch-date-field';
+import { PhotoField } from './photo-field';
 import { SpeciesField } from './species-field';
 import { useAnimalForm } from './use-animal-form';
 
@@ -27,6 +28,7 @@ export function AnimalForm({ animal }: { animal: Row<'animal'> | null }): ReactN
       title={t(animal ? 'animals.form.editTitle' : 'animals.form.newTitle')}
       submitLabel={t('animals.form.save')}
     >
+      <PhotoField control={control} animalId={animal?.id ?? null} />
       <RowGroup>
         <TextField
           control={control}

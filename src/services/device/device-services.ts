@@ -6,6 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import { createSessionManager } from '@/state/session';
 
 import type { Services } from '../services';
+import { deviceCamera } from './device-camera';
 import { deviceControls } from './device-controls';
 import { deviceDialogs } from './device-dialogs';
 import { deviceSharing } from './device-sharing';
@@ -19,6 +20,7 @@ function useFontScale(): number {
 }
 
 export const deviceServices: Services = {
+  camera: deviceCamera,
   controls: deviceControls,
   dialogs: deviceDialogs,
   sharing: deviceSharing,
