@@ -65,7 +65,7 @@ export async function updateTask(
 
   if (task.type === 'feed' && task.animalId && isRecurring(fields) && !isRecurring(task)) {
     const hasSchedule = (await loadFeedSchedule(writer.database, task.animalId)) !== null;
-    if (hasSchedule) throw new RuleError('tasks.errors.hasSchedule', {}, 'repeatMode');
+    if (hasSchedule) throw new RuleError('tasks.errors.hasSchedule');
   }
   await writer.save('task', [{ ...task, ...fields }]);
 }
@@ -95,7 +95,7 @@ export async function snoozeTasks(
   dueOn = addCalendarDays(toCalendarDate(writer.now), 1),
 ): Promise<void> {
   if (dueOn <= toCalendarDate(writer.now)) {
-    throw new RuleError('tasks.errors.snoozeNotLater', {}, 'dueOn');
+    throw new RuleError('tasks.errors.snoozeNotLater');
   }
   const tasks = await loadOpenTasks(writer.database, taskIds);
   await writer.save(

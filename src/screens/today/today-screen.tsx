@@ -1,21 +1,82 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FirstAnimalState } from '@/components/animal/first-animal-state';
+import { IconButton } from '@/components/icon-button';
+import { QueryView } from '@/components/query-view';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
-import { SyncIndicator } from '@/components/sync/sync-indicator';
+import { SectionListScreen } from '@/components/section-list-screen';
+import { Text } from '@/components/text';
+import { spacing } from '@/constants/theme';
+import { loadToday, type Today } from '@/domain/today/today-query';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useRecordQuery } from '@/hooks/use-record-query';
+
+import { AllDoneCard } from './all-done-card';
+import { BatchFeedingCard } from './batch-feeding-card';
+import { DateLine } from './date-line';
+import { useTodaySections } from './use-today-sections';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
+  const query = useRecordQuery(loadToday, useFormatters().today);
+  const isFreshInstall = query.data?.hasAnimals === false;
 
   return (
     <>
-      <ScreenHeader variant="large" title={t('common.areas.today')} />
+      <ScreenHeader
+        variant="large"
+        title={t('common.areas.today')}
+        actions={
+          !isFreshInstall && (
+            <IconButton
+              icon="add"
+              variant="primary"
+              label={t('tasks.today.addRecord')}
+              onPress={() => router.push('/log')}
+            />
+          )
+        }
+      />
+      <QueryView query={query}>{(today) => <TodayList today={today} />}</QueryView>
+    </>
+  );
+}
+
+function TodayList({ today }: { today: Today }): ReactNode {
+  const { t } = useTranslation();
+  const { batch, sections, hasTaskRows } = useTodaySections(today);
+
+  if (!today.hasAnimals && !today.nextDueDay && sections.every(({ rows }) => rows.length === 0)) {
+    return (
       <ScrollScreen>
-        <SyncIndicator />
+        <DateLine />
         <FirstAnimalState />
       </ScrollScreen>
-    </>
+    );
+  }
+
+  return (
+    <SectionListScreen
+      header={
+        <>
+          <DateLine />
+          {batch && <BatchFeedingCard {...batch} />}
+          {today.tasks.length === 0 && <AllDoneCard today={today} />}
+        </>
+      }
+      sections={sections}
+      trailer={
+        <>
+          {hasTaskRows && (
+            <Text variant="caption" color="textSecondary" style={{ paddingHorizontal: spacing.xs }}>
+              {t('tasks.today.gestureHint')}
+            </Text>
+          )}
+        </>
+      }
+    />
   );
 }

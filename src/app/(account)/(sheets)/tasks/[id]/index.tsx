@@ -1,0 +1,1 @@
+export { EditTaskScreen as default } from '@/screens/task-form/edit-task-screen';

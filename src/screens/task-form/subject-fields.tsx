@@ -1,0 +1,129 @@
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ButtonRow } from '@/components/action-bar';
+import { useAnimalOptions } from '@/components/animal/animal-picker';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { ChoiceField } from '@/components/form/choice-field';
+import { PickerRow } from '@/components/form/picker-row';
+import { PickerSheet, type PickerOption } from '@/components/picker-sheet';
+import { RowGroup } from '@/components/row-group';
+import { getEnclosureLabel } from '@/domain/enclosures/enclosure-label';
+import { loadEnclosures } from '@/domain/enclosures/enclosure-queries';
+import { useRecordQuery } from '@/hooks/use-record-query';
+
+import type { TaskFieldProps } from './task-fields';
+import { SUBJECT_KINDS } from './task-form-schema';
+
+/** What a new task is for: any number of animals or enclosures, or nothing in particular. */
+export function SubjectFields({ control }: TaskFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const [kind, type, mode] = useWatch({ control, name: ['subject.kind', 'type', 'repeat.mode'] });
+  const animalOptions = useAnimalOptions();
+  const enclosureOptions = useRecordQuery(loadEnclosures).data?.map((enclosure) => ({
+    value: enclosure.id,
+    label: getEnclosureLabel(enclosure),
+  }));
+  if (kind === 'clutch') return null;
+
+  return (
+    <RowGroup>
+      <ChoiceField
+        control={control}
+        name="subject.kind"
+        label={t('tasks.form.subject')}
+        options={SUBJECT_KINDS.map((value) => ({
+          value,
+          label: t(`tasks.form.subjects.${value}`),
+        }))}
+      />
+      {kind === 'animal' && (
+        <SubjectPicker
+          control={control}
+          kind={kind}
+          options={animalOptions}
+          hint={type === 'feed' && mode !== 'never' ? t('tasks.form.replacesSchedule') : undefined}
+          emptyTitle={t('animals.picker.emptyTitle')}
+          emptyHint={t('animals.picker.emptyHint')}
+        />
+      )}
+      {kind === 'enclosure' && (
+        <SubjectPicker
+          control={control}
+          kind={kind}
+          options={enclosureOptions}
+          emptyTitle={t('tasks.form.noEnclosuresTitle')}
+          emptyHint={t('tasks.form.noEnclosuresHint')}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+interface SubjectPickerProps extends TaskFieldProps {
+  kind: 'animal' | 'enclosure';
+  options: PickerOption<string>[] | undefined;
+  hint?: string;
+  emptyTitle: string;
+  emptyHint: string;
+}
+
+function SubjectPicker(props: SubjectPickerProps): ReactNode {
+  const { control, kind, options, hint, emptyTitle, emptyHint } = props;
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const {
+    field: { value: ids, onChange },
+    fieldState,
+  } = useController({ control, name: `subject.${kind}` });
+  const label = t(`tasks.form.subjects.${kind}`);
+  const allIds = options?.map((option) => option.value) ?? [];
+  const isAllSelected = ids.length >= allIds.length;
+  const valueLabel =
+    ids.length > 1
+      ? t('tasks.form.selectedCount', { count: ids.length })
+      : options?.find((option) => option.value === ids[0])?.label;
+
+  const footer = allIds.length > 0 && (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t(isAllSelected ? 'tasks.form.selectNone' : 'tasks.form.selectAll')}
+        onPress={() => onChange(isAllSelected ? [] : allIds)}
+      />
+      <Button
+        label={t('common.actions.done')}
+        style={{ flexGrow: 1 }}
+        onPress={() => setIsOpen(false)}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <>
+      <PickerRow
+        label={label}
+        value={valueLabel}
+        hint={hint}
+        error={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <PickerSheet
+          title={label}
+          options={options}
+          selectedValues={ids}
+          isMultiple
+          emptyState={<EmptyState icon={kind} title={emptyTitle} hint={emptyHint} />}
+          footer={footer}
+          onSelect={(id) =>
+            onChange(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])
+          }
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

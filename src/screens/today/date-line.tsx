@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SyncIndicator } from '@/components/sync/sync-indicator';
+import { Text } from '@/components/text';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/use-formatters';
+
+export function DateLine(): ReactNode {
+  const { today, formatWeekdayDate } = useFormatters();
+  return (
+    <View style={styles.line}>
+      <Text variant="label" color="textSecondary" style={styles.date}>
+        {formatWeekdayDate(today)}
+      </Text>
+      <SyncIndicator />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginBottom: -spacing.sm,
+  },
+  date: { flexShrink: 1 },
+});

@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { CheckMark } from '@/components/check-mark';
+import { ListRow } from '@/components/list-row';
+import { TaskCaption } from '@/components/task/task-caption';
+import { TaskIcon } from '@/components/task/task-icon';
+import { Touchable } from '@/components/touchable';
+import { ROW_MIN_HEIGHT, TOUCH_TARGET } from '@/constants/theme';
+import type { TodayTask } from '@/domain/today/today-query';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useTaskActions } from '@/hooks/use-task-actions';
+import { describeMeal } from '@/i18n/describe-meal';
+import { describeLateness, describeRecurrence, describeTask } from '@/i18n/describe-task';
+import { showErrorToast } from '@/state/toast';
+import { joinCaption } from '@/utils/text';
+
+import { SnoozeSwipe } from './snooze-swipe';
+import { getTaskHref } from './task-href';
+import { TICK_DURATION_MS, useTaskCompletion } from './use-task-completion';
+
+const tickAnimation = ZoomIn.duration(TICK_DURATION_MS / 2);
+
+function TaskRowContent({ task }: { task: TodayTask }): ReactNode {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { isTicked, tick } = useTaskCompletion(task);
+  const { snooze, skip } = useTaskActions(task);
+  const { title, detail } = describeTask(task);
+  const lateness = describeLateness(task.dueOn, formatters.today);
+  const meal = task.meal && describeMeal(task.meal, formatters);
+  const caption = joinCaption(detail, meal || describeRecurrence(task, formatters));
+  const openOptions = (): void => router.push(`/tasks/${task.id}/snooze`);
+
+  function runAccessibilityAction(name: string): void {
+    if (name === 'snooze') snooze().catch(showErrorToast);
+    else if (name === 'skip') skip().catch(showErrorToast);
+    else openOptions();
+  }
+
+  return (
+    <SnoozeSwipe onSnooze={snooze}>
+      <ListRow
+        leading={<TaskIcon task={task} />}
+        title={title}
+        titleColor={isTicked ? 'textSecondary' : 'text'}
+        subtitle={(lateness || caption) && <TaskCaption lateness={lateness} caption={caption} />}
+        control={
+          <Touchable
+            role="checkbox"
+            aria-checked={isTicked}
+            aria-label={t('tasks.actions.complete', { title: joinCaption(title, detail) })}
+            style={styles.tick}
+            onPress={tick}
+          >
+            <CheckMark isChecked={false} />
+            {isTicked && (
+              <Animated.View entering={tickAnimation} style={styles.checked}>
+                <CheckMark isChecked />
+              </Animated.View>
+            )}
+          </Touchable>
+        }
+        accessibilityActions={[
+          { name: 'snooze', label: t('tasks.actions.snoozeDay') },
+          { name: 'skip', label: t('tasks.actions.skip') },
+          { name: 'options', label: t('tasks.actions.options') },
+        ]}
+        onAccessibilityAction={({ nativeEvent }) => runAccessibilityAction(nativeEvent.actionName)}
+        onLongPress={openOptions}
+        onPress={() => router.push(getTaskHref(task))}
+      />
+    </SnoozeSwipe>
+  );
+}
+
+/** Each read returns new objects, so comparing by value keeps a tick from rendering other rows. */
+export const TaskRow = memo(
+  TaskRowContent,
+  (previous, next) => JSON.stringify(previous.task) === JSON.stringify(next.task),
+);
+
+const styles = StyleSheet.create({
+  tick: {
+    width: TOUCH_TARGET,
+    height: ROW_MIN_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  checked: { position: 'absolute' },
+});
