@@ -64,7 +64,15 @@ export function createAppConfig(rootPath: string, apiUrl: string | undefined): E
       ['expo-notifications', { icon: getImagePath('notification-icon'), color: ACCENT }],
     ],
     experiments: { typedRoutes: true, reactCompiler: true },
-    extra: { apiUrl },
+    extra: {
+      apiUrl,
+      operator: {
+        name: process.env.OPERATOR_NAME,
+        contact: process.env.OPERATOR_CONTACT,
+        termsUrl: process.env.TERMS_URL,
+        privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
+      },
+    },
   };
 }
 

@@ -37,6 +37,10 @@ const previewServices: Services = {
   openSqlConnection: openExpoSqlConnection,
   deleteDatabase: deleteExpoDatabase,
   openMediaDirectory: openPreviewMediaDirectory,
+  setColorScheme: (colorScheme) => {
+    document.documentElement.style.colorScheme =
+      colorScheme === 'auto' ? 'light dark' : colorScheme;
+  },
   useFontScale: () => previewFontScale,
 };
 

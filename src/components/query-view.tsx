@@ -2,9 +2,9 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordQuery } from '@/hooks/use-record-query';
-import { goBack } from '@/navigation/go-back';
 
 import { EmptyState } from './empty-state';
+import { useCloseScreen } from './pane-context';
 import { ScrollScreen } from './scroll-screen';
 import { Skeleton } from './skeleton';
 
@@ -19,6 +19,7 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>(props: QueryViewProps<Data>): ReactNode {
   const { query, Frame = ScrollScreen, children } = props;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
 
   if (query.isError) {
     return (
@@ -46,7 +47,7 @@ export function QueryView<Data>(props: QueryViewProps<Data>): ReactNode {
           icon="search"
           title={t('common.errors.notFoundTitle')}
           hint={t('common.errors.notFoundHint')}
-          action={{ label: t('common.actions.back'), onPress: goBack }}
+          action={{ label: t('common.actions.back'), onPress: closeScreen }}
         />
       </Frame>
     );

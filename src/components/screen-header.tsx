@@ -1,8 +1,11 @@
 import { Stack, type NativeStackHeaderItem, type NativeStackNavigationOptions } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { fonts, spacing } from '@/constants/theme';
+
+import type { HeaderProps } from './drawn-header';
+import { HeaderLeadingContext, PaneHeaderContext } from './pane-context';
 
 const VARIANT_OPTIONS = {
   /** The first screen of an area. Android has no collapsing title, so its title is larger. */
@@ -17,17 +20,22 @@ const VARIANT_OPTIONS = {
   overlay: { headerTransparent: true },
 } satisfies Record<string, NativeStackNavigationOptions>;
 
-interface ScreenHeaderProps {
-  title: string;
-  variant?: keyof typeof VARIANT_OPTIONS;
-  /** Replaces the back button. */
-  leading?: ReactNode;
-  /** Icon and menu buttons. */
-  actions?: ReactNode;
+/** Configures the header of the screen that renders it: the native one, or that of its pane. */
+export function ScreenHeader(props: HeaderProps): ReactNode {
+  const setPaneHeader = use(PaneHeaderContext);
+  const defaultLeading = use(HeaderLeadingContext);
+  const { title, variant, actions } = props;
+  const leading = props.leading ?? defaultLeading;
+
+  useLayoutEffect(() => {
+    setPaneHeader?.({ title, variant, leading, actions });
+    return () => setPaneHeader?.(null);
+  }, [setPaneHeader, title, variant, leading, actions]);
+
+  return setPaneHeader ? null : <NativeHeader {...props} leading={leading} />;
 }
 
-/** Configures the native header of the screen that renders it. */
-export function ScreenHeader(props: ScreenHeaderProps): ReactNode {
+function NativeHeader(props: HeaderProps): ReactNode {
   const { title, variant = 'inline', leading, actions } = props;
   const left = leading ? <View style={styles.buttons}>{leading}</View> : undefined;
   const right = actions ? <View style={styles.buttons}>{actions}</View> : undefined;

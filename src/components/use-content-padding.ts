@@ -1,8 +1,10 @@
 import { useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent, type ViewStyle } from 'react-native';
+import type { LayoutChangeEvent, ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_MAX_WIDTH, spacing } from '@/constants/theme';
+
+import { usePaneWidth } from './pane-context';
 
 interface ContentPadding {
   padding: ViewStyle;
@@ -15,7 +17,7 @@ interface ContentPadding {
 /** The padding that centres scrolling content and keeps it clear of the system's bars. */
 export function useContentPadding(maxWidth = CONTENT_MAX_WIDTH): ContentPadding {
   const insets = useSafeAreaInsets();
-  const [width, setWidth] = useState(useWindowDimensions().width);
+  const [width, setWidth] = useState(usePaneWidth());
   const gutter = spacing.lg + Math.max(insets.left, insets.right);
   const paddingHorizontal = Math.max(gutter, (width - maxWidth) / 2 + spacing.lg);
 

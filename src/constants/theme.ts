@@ -78,6 +78,16 @@ export const coverColors = ['#5F7F5A', '#8A6B45', '#4F7778', '#77688F', '#94605A
 
 /** The same in both themes. */
 export const brandGradient = ['#2F5D3F', '#1F3F2A'] as const;
+export const bubbleGradients = {
+  today: ['#3A714D', '#21432D'],
+  schedule: ['#F0D788', '#DDB650'],
+  management: ['#AFCE90', '#8AB06A'],
+  records: ['#A7BFE6', '#809ED1'],
+  feeding: ['#E9B673', '#D79341'],
+  weight: ['#9FCCCE', '#71ABAE'],
+  note: ['#DCD3B8', '#C0B48F'],
+  shed: ['#CCC2E7', '#AB9DD1'],
+} as const;
 export const photoScrimGradient = ['rgba(12, 14, 10, 0)', 'rgba(12, 14, 10, 0.84)'] as const;
 
 // A custom face with `fontWeight` falls back to Roboto on Android, so each weight is a family.

@@ -8,6 +8,8 @@ import { useServices } from '@/hooks/use-services';
 import { session$ } from '@/state/session';
 
 import { AccountProvider } from './account-provider';
+import { DailyRequests } from './daily-requests';
+import { LayoutShell } from './layout-shell';
 import { SettingsProvider } from './settings-provider';
 import { useStackOptions } from './use-stack-options';
 
@@ -22,14 +24,17 @@ export function AccountLayout(): ReactNode {
     <AccountProvider key={session.accountId} accountId={session.accountId}>
       <SettingsProvider>
         <FirstSyncGate>
-          <Stack
-            screenOptions={({ route }) =>
-              route.name.startsWith('(sheets)/') ? sheetOptions : stackOptions
-            }
-          >
-            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-          </Stack>
+          <LayoutShell>
+            <Stack
+              screenOptions={({ route }) =>
+                route.name.startsWith('(sheets)/') ? sheetOptions : stackOptions
+              }
+            >
+              <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+            </Stack>
+          </LayoutShell>
         </FirstSyncGate>
+        <DailyRequests />
         <ToastHost />
       </SettingsProvider>
     </AccountProvider>

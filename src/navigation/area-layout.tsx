@@ -1,9 +1,30 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/icon-button';
+import { HeaderLeadingContext } from '@/components/pane-context';
+import { useHomeLayout } from '@/hooks/use-home-layout';
+import { isBubbleHomeOpen$ } from '@/state/bubble-home';
 
 import { useStackOptions } from './use-stack-options';
 
-/** The stack of one tab, which gives its screen a native header. */
+function openBubbleHome(): void {
+  isBubbleHomeOpen$.set(true);
+  router.navigate('/');
+}
+
+/** The stack of one tab. It gives its screen a native header, with a way home in Bubble. */
 export function AreaLayout(): ReactNode {
-  return <Stack screenOptions={useStackOptions()} />;
+  const { t } = useTranslation();
+  const stackOptions = useStackOptions();
+  const homeButton = useHomeLayout() === 'bubble' && (
+    <IconButton icon="home" label={t('home.backToHome')} onPress={openBubbleHome} />
+  );
+
+  return (
+    <HeaderLeadingContext value={homeButton}>
+      <Stack screenOptions={stackOptions} />
+    </HeaderLeadingContext>
+  );
 }

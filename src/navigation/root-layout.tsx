@@ -12,13 +12,15 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useServices } from '@/hooks/use-services';
 import { useColors, useColorSchemeName } from '@/hooks/use-theme';
+import { preferences$ } from '@/state/preferences';
 import { session$ } from '@/state/session';
 import { startDayRollover } from '@/state/today';
 
 export function RootLayout(): ReactNode {
   const colors = useColors();
   const isDark = useColorSchemeName() === 'dark';
-  const { session } = useServices();
+  const { session, setColorScheme } = useServices();
+  const theme = useValue(preferences$.theme);
   const sessionStatus = useValue(session$.status);
   const isSignedIn = sessionStatus === 'signedIn';
   const [hasFonts, fontError] = useFonts({
@@ -30,6 +32,7 @@ export function RootLayout(): ReactNode {
 
   useEffect(() => void session.restore(), [session]);
   useEffect(() => startDayRollover(), []);
+  useEffect(() => setColorScheme(theme === 'system' ? 'auto' : theme), [setColorScheme, theme]);
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();

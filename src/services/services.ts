@@ -23,6 +23,8 @@ export interface Services {
   /** The account's connection must be closed. */
   deleteDatabase(accountId: string): Promise<void>;
   openMediaDirectory(accountId: string): Promise<MediaDirectory>;
+  /** Makes native controls follow the keeper's theme. `auto` follows the system. */
+  setColorScheme(colorScheme: 'auto' | 'light' | 'dark'): void;
   /** A hook that returns the system's text size factor. */
   useFontScale(): number;
 }

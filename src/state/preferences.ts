@@ -1,17 +1,23 @@
 import { observable } from '@legendapp/state';
 
 import type { AnimalSort } from '@/domain/animals/animal-filter';
+import type { LayoutChoice } from '@/domain/layout/home-layout';
 
 import { persistState } from './persistence';
 
 /** Choices that belong to this device. They never sync, and changing one runs no SQL. */
 export interface Preferences {
+  layout: LayoutChoice;
+  /** Presses of each bubble, by name. */
+  bubbleUsage: Record<string, number | undefined>;
   theme: 'system' | 'light' | 'dark';
   animalViewMode: 'grid' | 'list';
   animalSort: AnimalSort;
 }
 
 export const preferences$ = observable<Preferences>({
+  layout: 'automatic',
+  bubbleUsage: {},
   theme: 'system',
   animalViewMode: 'grid',
   animalSort: 'name',

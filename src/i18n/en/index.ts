@@ -3,7 +3,12 @@ import care from './care.json';
 import common from './common.json';
 import detail from './detail.json';
 import enclosures from './enclosures.json';
+import help from './help.json';
+import home from './home.json';
 import inventory from './inventory.json';
+import legal from './legal.json';
+import privacy from './privacy.json';
+import settings from './settings.json';
 import signIn from './sign-in.json';
 import subscription from './subscription.json';
 import sync from './sync.json';
@@ -15,7 +20,12 @@ export const en = {
   common,
   detail,
   enclosures,
+  help,
+  home,
   inventory,
+  legal,
+  privacy,
+  settings,
   signIn,
   subscription,
   sync,

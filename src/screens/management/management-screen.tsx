@@ -8,12 +8,16 @@ import { QueryView } from '@/components/query-view';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 import { loadAnimalGrid } from '@/domain/animals/animal-queries';
+import { useHomeLayout } from '@/hooks/use-home-layout';
 import { useRecordQuery } from '@/hooks/use-record-query';
+import { SettingsButton } from '@/screens/settings/settings-button';
 
 import { AnimalGrid } from './animal-grid';
 
 export function ManagementScreen(): ReactNode {
   const { t } = useTranslation();
+  // The sidebar and the bubbles have their own way to Settings.
+  const hasSettingsButton = useHomeLayout() === 'tab';
 
   return (
     <>
@@ -21,12 +25,15 @@ export function ManagementScreen(): ReactNode {
         variant="large"
         title={t('common.areas.management')}
         actions={
-          <IconButton
-            icon="add"
-            variant="primary"
-            label={t('animals.form.newTitle')}
-            onPress={() => router.push('/animals/new')}
-          />
+          <>
+            {hasSettingsButton && <SettingsButton />}
+            <IconButton
+              icon="add"
+              variant="primary"
+              label={t('animals.form.newTitle')}
+              onPress={() => router.push('/animals/new')}
+            />
+          </>
         }
       />
       <QueryView query={useRecordQuery(loadAnimalGrid)}>

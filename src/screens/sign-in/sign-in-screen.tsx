@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
+import { LegalLinks } from '@/screens/legal/legal-links';
 
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
@@ -26,6 +27,7 @@ export function SignInScreen(): ReactNode {
       >
         <View style={styles.column}>
           {model.step === 'email' ? <EmailStep model={model} /> : <CodeStep model={model} />}
+          {model.step === 'email' && <LegalLinks />}
         </View>
       </KeyboardAwareScrollView>
     </SafeAreaView>

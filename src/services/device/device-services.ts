@@ -1,7 +1,7 @@
 import './random-values';
 
 import Constants from 'expo-constants';
-import { useWindowDimensions } from 'react-native';
+import { Appearance, useWindowDimensions } from 'react-native';
 
 import { createSessionManager } from '@/state/session';
 
@@ -29,5 +29,6 @@ export const deviceServices: Services = {
   openSqlConnection: openExpoSqlConnection,
   deleteDatabase: deleteExpoDatabase,
   openMediaDirectory,
+  setColorScheme: Appearance.setColorScheme,
   useFontScale,
 };

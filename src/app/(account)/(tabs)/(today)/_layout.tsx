@@ -1,1 +1,1 @@
-export { AreaLayout as default } from '@/navigation/area-layout';
+export { TodayLayout as default } from '@/navigation/today-layout';

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_FONT_SCALE, spacing, TOUCH_TARGET, typography } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-font-scale';
+import { useColors } from '@/hooks/use-theme';
+
+import { Text } from './text';
+
+export interface HeaderProps {
+  title: string;
+  /** `large` is for the first screen of an area, and `overlay` floats over a photo. */
+  variant?: 'large' | 'inline' | 'overlay';
+  /** Replaces the back button. */
+  leading?: ReactNode;
+  /** Icon and menu buttons. */
+  actions?: ReactNode;
+}
+
+const LARGE_TITLE_SIZE = 30;
+
+/** A header made of views, for a pane, which has no native one. */
+export function DrawnHeader({ title, variant, leading, actions }: HeaderProps): ReactNode {
+  const { background } = useColors();
+  const isLarge = variant === 'large';
+  const textVariant = isLarge ? 'display' : 'heading';
+  // A native header's title does not grow with the text size.
+  const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
+  const titleSize = {
+    fontSize: (isLarge ? LARGE_TITLE_SIZE : typography.heading.fontSize) / fontScale,
+    lineHeight: typography[textVariant].lineHeight / fontScale,
+  };
+
+  return (
+    <View style={[styles.header, variant !== 'overlay' && { backgroundColor: background }]}>
+      {isLarge ? leading : <View style={[styles.buttons, styles.side]}>{leading}</View>}
+      <Text
+        role={title ? 'heading' : undefined}
+        variant={textVariant}
+        numberOfLines={1}
+        style={[titleSize, isLarge ? styles.largeTitle : styles.inlineTitle]}
+      >
+        {title}
+      </Text>
+      <View style={[styles.buttons, styles.actions, !isLarge && styles.side]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  side: { flexGrow: 1, minWidth: TOUCH_TARGET },
+  actions: { justifyContent: 'flex-end' },
+  largeTitle: { flex: 1 },
+  inlineTitle: { flexShrink: 1 },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { PaneWidthContext } from '@/components/pane-context';
+import { useHomeLayout } from '@/hooks/use-home-layout';
+import { Sidebar, useSidebarWidth } from '@/screens/home/sidebar';
+import { useHomeCounts } from '@/screens/home/use-home-counts';
+
+/** Puts the Split sidebar beside the account's stack, which keeps its place in the tree. */
+export function LayoutShell({ children }: { children: ReactNode }): ReactNode {
+  const hasSidebar = useHomeLayout() === 'split';
+  const sidebarWidth = useSidebarWidth();
+  const paneWidth = useWindowDimensions().width - (hasSidebar ? sidebarWidth : 0);
+  // Observed in every layout, so that changing the layout reads no record.
+  const counts = useHomeCounts();
+
+  return (
+    <View style={styles.shell}>
+      {hasSidebar && <Sidebar dueCount={counts?.dueCount} />}
+      <View style={styles.pane}>
+        <PaneWidthContext value={paneWidth}>{children}</PaneWidthContext>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shell: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+});

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/icon-button';
+
+export function SettingsButton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="settings"
+      label={t('settings.title')}
+      onPress={() => router.push('/settings')}
+    />
+  );
+}
