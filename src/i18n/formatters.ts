@@ -1,6 +1,11 @@
 import { t } from 'i18next';
 
-import { countDaysBetween, parseCalendarDate, type CalendarDate } from '@/utils/calendar-date';
+import {
+  countDaysBetween,
+  parseCalendarDate,
+  toCalendarDate,
+  type CalendarDate,
+} from '@/utils/calendar-date';
 import type { NumberSeparators } from '@/utils/parse-decimal';
 import { convertFromCelsius, type TemperatureUnit } from '@/utils/temperature-unit';
 import { convertFromGrams, getWeightFractionDigits, type WeightUnit } from '@/utils/weight-unit';
@@ -39,6 +44,8 @@ export interface Formatters extends FormatContext {
   /** "Today", "Yesterday", "Tomorrow", "7 days ago" or "In 7 days" */
   formatRelativeDay(day: CalendarDate): string;
   formatTime(instant: string): string;
+  /** "Today, 16:10" or "5 Jun, 09:30" */
+  formatDayAndTime(instant: string): string;
 }
 
 /** Constructing an Intl formatter costs far more than using it. */
@@ -97,6 +104,14 @@ export function createFormatters(context: FormatContext): Formatters {
     return t(dayCount < 0 ? 'common.days.yesterday' : 'common.days.tomorrow');
   }
 
+  function formatDay(day: CalendarDate): string {
+    return Math.abs(countDaysBetween(today, day)) <= 1 ? formatRelativeDay(day) : formatDate(day);
+  }
+
+  function formatTime(instant: string): string {
+    return getDateFormat({ hour: 'numeric', minute: '2-digit' }).format(new Date(instant));
+  }
+
   return {
     ...context,
     formatNumber,
@@ -115,10 +130,13 @@ export function createFormatters(context: FormatContext): Formatters {
     formatWeekdayDate: (day) =>
       formatDateParts(day, { weekday: 'long', day: 'numeric', month: 'long' }),
     formatMonth: (day) => formatDateParts(day, { month: 'long', year: 'numeric' }),
-    formatDay: (day) =>
-      Math.abs(countDaysBetween(today, day)) <= 1 ? formatRelativeDay(day) : formatDate(day),
+    formatDay,
     formatRelativeDay,
-    formatTime: (instant) =>
-      getDateFormat({ hour: 'numeric', minute: '2-digit' }).format(new Date(instant)),
+    formatTime,
+    formatDayAndTime: (instant) =>
+      t('common.dayAndTime', {
+        day: formatDay(toCalendarDate(instant)),
+        time: formatTime(instant),
+      }),
   };
 }

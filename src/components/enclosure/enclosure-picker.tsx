@@ -61,11 +61,7 @@ export function EnclosurePicker({
       onClose={onClose}
     >
       {isCreating && (
-        <NewEnclosureSheet
-          enclosures={enclosures ?? []}
-          onCreate={selectEnclosure}
-          onClose={() => setIsCreating(false)}
-        />
+        <NewEnclosureSheet onCreate={selectEnclosure} onClose={() => setIsCreating(false)} />
       )}
     </PickerSheet>
   );

@@ -1,46 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-
-import { recordSchemas, type Row } from '@/database/record-types';
-import { createEnclosure } from '@/domain/enclosures/enclosure-actions';
-import { useValidatedForm } from '@/hooks/use-validated-form';
-import { useWrite } from '@/hooks/use-write';
 
 import { CategoryIcon } from '../category-icon';
-import { ChoiceField } from '../form/choice-field';
-import { createOptionalTextSchema, createTextSchema } from '../form/field-schemas';
 import { ModalFormSheet } from '../form/form-sheet';
-import { TextField } from '../form/text-field';
-import { RowGroup } from '../row-group';
-
-const fields = recordSchemas.enclosure.shape;
-const schema = z.object({
-  name: createTextSchema(fields.name),
-  rackName: createOptionalTextSchema(fields.rackName),
-  kind: fields.kind,
-});
+import { EnclosureFields } from './enclosure-fields';
+import { useEnclosureForm } from './use-enclosure-form';
 
 interface NewEnclosureSheetProps {
-  /** The existing enclosures, whose racks are suggested. */
-  enclosures: Row<'enclosure'>[];
   onCreate(enclosureId: string): void;
   onClose(): void;
 }
 
-export function NewEnclosureSheet({
-  enclosures,
-  onCreate,
-  onClose,
-}: NewEnclosureSheetProps): ReactNode {
+/** The enclosure form without its targets, for creating one from a picker. */
+export function NewEnclosureSheet({ onCreate, onClose }: NewEnclosureSheetProps): ReactNode {
   const { t } = useTranslation();
-  const write = useWrite();
-  const rackNames = new Set(enclosures.flatMap(({ rackName }) => rackName ?? []));
-  const form = useValidatedForm({
-    schema,
-    defaultValues: { name: '', rackName: '', kind: 'tub' },
-    save: async (values) => onCreate(await write((writer) => createEnclosure(writer, values))),
-  });
+  const form = useEnclosureForm(null, (enclosureId) => onCreate(enclosureId));
 
   return (
     <ModalFormSheet
@@ -50,31 +24,7 @@ export function NewEnclosureSheet({
       submitLabel={t('animals.enclosure.save')}
       onClose={onClose}
     >
-      <RowGroup>
-        <TextField
-          control={form.control}
-          name="name"
-          label={t('animals.enclosure.name')}
-          placeholder={t('animals.enclosure.namePlaceholder')}
-          autoFocus
-        />
-        <TextField
-          control={form.control}
-          name="rackName"
-          label={t('animals.enclosure.rack')}
-          placeholder={t('common.form.optional')}
-          suggestions={[...rackNames]}
-        />
-        <ChoiceField
-          control={form.control}
-          name="kind"
-          label={t('animals.enclosure.kind')}
-          options={fields.kind.options.map((kind) => ({
-            value: kind,
-            label: t(`animals.enclosure.kinds.${kind}`),
-          }))}
-        />
-      </RowGroup>
+      <EnclosureFields control={form.control} isNew />
     </ModalFormSheet>
   );
 }

@@ -15,5 +15,5 @@ type TemperatureFieldProps<Values extends FieldValues> = FieldProps<Values, stri
 export function TemperatureField<Values extends FieldValues>(
   props: TemperatureFieldProps<Values>,
 ): ReactNode {
-  return <NumberField {...props} unit={useFormatters().temperatureSymbol} />;
+  return <NumberField {...props} kind="signed" unit={useFormatters().temperatureSymbol} />;
 }

@@ -2,6 +2,7 @@ import { loadRow } from '@/database/bulk-rows';
 import type { Database, Tables } from '@/database/tables';
 
 import { getEnclosureLabel } from '../enclosures/enclosure-label';
+import { loadFeedingAdjustment } from '../inventory/feeding-stock';
 import type { CareOwner, CareType } from './care-records';
 import { loadLastMeal, type Meal } from './meals';
 
@@ -11,6 +12,8 @@ export interface CareSubject<Type extends CareType> extends Required<CareOwner> 
   record: Tables[Type] | null;
   ownerName: string | null;
   lastMeal: Meal | null;
+  /** What the feeding being edited took from stock. */
+  stockAdjustment: Tables['stockAdjustment'] | null;
 }
 
 /** The name of a record's animal, or else of its enclosure. `null` when that was deleted. */
@@ -37,5 +40,7 @@ export async function loadCareSubject<Type extends CareType>(
   if ((animalId ?? enclosureId) && ownerName === null) return null;
 
   const lastMeal = type === 'feeding' ? await loadLastMeal(database, animalId) : null;
-  return { record, animalId, enclosureId, ownerName, lastMeal };
+  const stockAdjustment =
+    type === 'feeding' && record ? await loadFeedingAdjustment(database, record.id) : null;
+  return { record, animalId, enclosureId, ownerName, lastMeal, stockAdjustment };
 }

@@ -34,6 +34,15 @@ export async function updateEnclosure(
 }
 
 export const MAX_SLOTS_PER_STEP = 200;
+/** Leaves room for the number within an enclosure's name. */
+export const MAX_SLOT_PREFIX_LENGTH = 50;
+
+const SLOT_NUMBER = /\d{1,6}$/;
+
+/** "Tub" for "Tub 12". */
+export function getSlotPrefix(slotName: string): string {
+  return slotName.replace(SLOT_NUMBER, '').trim();
+}
 
 export interface RackInput extends Omit<RecordFields<'enclosure'>, 'name' | 'rackName'> {
   rackName: string;
@@ -58,7 +67,10 @@ export async function addRackSlots(writer: RecordWriter, input: RackInput): Prom
   const { slotPrefix, slotCount, ...fields } = input;
   const rackName = (await findRackName(writer.database, input.rackName)) ?? input.rackName;
   const slots = await loadSlots(writer, rackName);
-  const lastNumber = Math.max(0, ...slots.map(({ name }) => Number(/\d{1,6}$/.exec(name) ?? 0)));
+  const lastNumber = Math.max(
+    0,
+    ...slots.map(({ name }) => Number(SLOT_NUMBER.exec(name)?.[0] ?? 0)),
+  );
 
   await writer.save(
     'enclosure',

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '@/database/tables';
+import { addCalendarDays, parseCalendarDate, type CalendarDate } from '@/utils/calendar-date';
 
 import type { Metric } from './climate';
 
@@ -59,4 +60,35 @@ export async function loadReadingSeries(
     union select at, ${value} from ${readings} and at in (${first.at}, ${last.at})
     order by at`.execute(database);
   return rows;
+}
+
+export const CHART_PERIODS = ['week', 'month', 'year', 'all'] as const;
+export type ChartPeriod = (typeof CHART_PERIODS)[number];
+
+const PERIOD_DAY_COUNTS = { week: 7, month: 30, year: 365 };
+
+function getPeriodStart(period: keyof typeof PERIOD_DAY_COUNTS, today: CalendarDate): string {
+  return parseCalendarDate(addCalendarDays(today, 1 - PERIOD_DAY_COUNTS[period])).toISOString();
+}
+
+/** A month, unless that would open on an empty chart. */
+export function getDefaultPeriod(lastReadAt: string | null, today: CalendarDate): ChartPeriod {
+  return lastReadAt !== null && lastReadAt < getPeriodStart('month', today) ? 'all' : 'month';
+}
+
+/** It names its metric, because the chart shows the previous series until the next has loaded. */
+export interface ClimateSeries {
+  metric: Metric;
+  points: ReadingPoint[];
+}
+
+export async function loadClimateSeries(
+  database: Database,
+  enclosureId: string,
+  metric: Metric,
+  period: ChartPeriod,
+  today: CalendarDate,
+): Promise<ClimateSeries> {
+  const since = period === 'all' ? null : getPeriodStart(period, today);
+  return { metric, points: await loadReadingSeries(database, enclosureId, metric, since) };
 }

@@ -1,7 +1,4 @@
-import { sql } from 'kysely';
-
 import { loadRow } from '@/database/bulk-rows';
-import type { Page } from '@/database/page';
 import type { RecordData, Row } from '@/database/record-types';
 import { MissingRecordError, type RecordWriter } from '@/database/record-writer';
 import type { Database } from '@/database/tables';
@@ -9,8 +6,6 @@ import { createId } from '@/utils/id';
 
 import { RuleError } from '../rule-error';
 import { loadEnclosure } from './enclosure-queries';
-
-const PAGE_SIZE = 50;
 
 export type ReadingInput = Omit<RecordData<'envReading'>, 'source'>;
 
@@ -34,24 +29,23 @@ export async function deleteReading(writer: RecordWriter, readingId: string): Pr
   await writer.remove('envReading', [readingId]);
 }
 
-export function loadReading(
-  database: Database,
-  readingId: string,
-): Promise<Row<'envReading'> | null> {
-  return loadRow(database, 'envReading', readingId);
+/** What the reading form starts from. */
+export interface ReadingSubject {
+  /** `null` for a new reading. */
+  reading: Row<'envReading'> | null;
+  /** `null` when the keeper has yet to choose one. */
+  enclosure: Row<'enclosure'> | null;
 }
 
-type ReadingCursor = Pick<Row<'envReading'>, 'at' | 'id'>;
-
-/** An enclosure's readings, newest first. */
-export async function loadReadingPage(
+/** `null` when a given id refers to nothing. */
+export async function loadReadingSubject(
   database: Database,
-  cursor: ReadingCursor | null,
-  enclosureId: string,
-): Promise<Page<Row<'envReading'>, ReadingCursor>> {
-  let query = database.selectFrom('envReading').selectAll().where('enclosureId', '=', enclosureId);
-  if (cursor) query = query.where(sql<boolean>`(at, id) < (${cursor.at}, ${cursor.id})`);
-  const items = await query.orderBy('at', 'desc').orderBy('id', 'desc').limit(PAGE_SIZE).execute();
-  const last = items[PAGE_SIZE - 1];
-  return { items, nextCursor: last ? { at: last.at, id: last.id } : null };
+  params: { id?: string; enclosureId?: string },
+): Promise<ReadingSubject | null> {
+  const reading = params.id ? await loadRow(database, 'envReading', params.id) : null;
+  if (params.id && !reading) return null;
+  const enclosureId = reading?.enclosureId ?? params.enclosureId;
+  if (!enclosureId) return { reading, enclosure: null };
+  const enclosure = await loadEnclosure(database, enclosureId);
+  return enclosure && { reading, enclosure };
 }

@@ -1,9 +1,6 @@
-import { sql } from 'kysely';
-
 import { loadRow, loadRows } from '@/database/bulk-rows';
 import type { RecordInput, Row } from '@/database/record-types';
-import type { RecordWriter } from '@/database/record-writer';
-import { toSqlList } from '@/database/sql-list';
+import type { RecordWriter, SaveOptions } from '@/database/record-writer';
 import type { Database } from '@/database/tables';
 import { deriveId } from '@/utils/id';
 
@@ -21,6 +18,10 @@ function getAdjustmentId(feedingId: string): string {
   return deriveId('stockAdjustment', feedingId);
 }
 
+function listItemIds(meals: readonly Pick<StockFeeding, 'inventoryItemId'>[]): string[] {
+  return [...new Set(meals.flatMap(({ inventoryItemId }) => inventoryItemId ?? []))];
+}
+
 export function usesStock(
   feeding: Pick<StockFeeding, 'accepted' | 'isFoodReturned' | 'quantity'>,
 ): boolean {
@@ -31,9 +32,9 @@ export function usesStock(
 export async function takeFeedingStock(
   writer: RecordWriter,
   feedings: readonly StockFeeding[],
+  options?: SaveOptions,
 ): Promise<void> {
-  const itemIds = new Set(feedings.flatMap(({ inventoryItemId }) => inventoryItemId ?? []));
-  const items = await loadRows(writer.database, 'inventoryItem', [...itemIds]);
+  const items = await loadRows(writer.database, 'inventoryItem', listItemIds(feedings));
 
   const adjustments = items.flatMap((item) =>
     feedings
@@ -46,7 +47,7 @@ export async function takeFeedingStock(
         feedingId: feeding.id,
       })),
   );
-  await writer.save('stockAdjustment', adjustments);
+  await writer.save('stockAdjustment', adjustments, options);
 }
 
 /** For a deleted feeding. Deleting an animal does not call it, because the food is still gone. */
@@ -64,27 +65,18 @@ export async function correctFeedingStock(
 }
 
 /** What a feeding took from stock, or `null` when it took nothing. */
-export async function loadFeedingAdjustment(
+export function loadFeedingAdjustment(
   database: Database,
-  feedingId: string | null,
+  feedingId: string,
 ): Promise<Row<'stockAdjustment'> | null> {
-  return feedingId ? loadRow(database, 'stockAdjustment', getAdjustmentId(feedingId)) : null;
+  return loadRow(database, 'stockAdjustment', getAdjustmentId(feedingId));
 }
 
-/** The items that held less than these feedings took, and so stopped at 0. */
+/** After `meals` were logged: those of their items that held too little, and so stopped at 0. */
 export async function loadOverdrawnItems(
   database: Database,
-  feedingIds: readonly string[],
+  meals: readonly Pick<StockFeeding, 'inventoryItemId'>[],
 ): Promise<StockItem[]> {
-  const { rows } = await sql<{ itemId: string; usedAt: string }>`
-    select inventoryItemId as itemId, max(adjustedAt) as usedAt from stockAdjustment
-    where feedingId in ${toSqlList(feedingIds)} and (inventoryItemId, adjustedAt) in (
-      select inventoryItemId, date from feeding where id in ${toSqlList(feedingIds)})
-    group by inventoryItemId`.execute(database);
-  const usedAtByItemId = new Map(rows.map(({ itemId, usedAt }) => [itemId, usedAt]));
-
-  const items = await loadStockItemsById(database, [...usedAtByItemId.keys()]);
-  return items.filter(
-    (item) => item.balance < 0 && (usedAtByItemId.get(item.id) ?? '') >= item.suppliedAt,
-  );
+  const items = await loadStockItemsById(database, listItemIds(meals));
+  return items.filter((item) => item.balance < 0);
 }

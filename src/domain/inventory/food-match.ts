@@ -1,6 +1,8 @@
 import type { Row } from '@/database/record-types';
 import { normalizeSearchText } from '@/utils/text';
 
+type FoodItem = Pick<Row<'inventoryItem'>, 'name' | 'category'>;
+
 const IRREGULAR_PLURALS = new Map([
   ['mice', 'mouse'],
   ['larvae', 'larva'],
@@ -22,7 +24,7 @@ function toStems(text: string): string[] {
  * The food item named like `foodLabel`. Failing that, the only one whose name has all its words,
  * such as "Frozen small rats" for "small rat".
  */
-export function findItemForFood<Item extends Pick<Row<'inventoryItem'>, 'name' | 'category'>>(
+export function findItemForFood<Item extends FoodItem>(
   items: readonly Item[],
   foodLabel: string,
 ): Item | null {
@@ -34,4 +36,14 @@ export function findItemForFood<Item extends Pick<Row<'inventoryItem'>, 'name' |
   });
   const exactMatch = candidates.find((item) => toStems(item.name).length === foodStems.length);
   return exactMatch ?? (candidates.length === 1 ? (candidates[0] ?? null) : null);
+}
+
+/** The item that a meal is taken from, or else the one named like its food. */
+export function findItemForMeal<Item extends FoodItem & { id: string }>(
+  items: readonly Item[],
+  meal: Pick<Row<'feeding'>, 'foodLabel' | 'inventoryItemId'>,
+): Item | null {
+  return (
+    items.find(({ id }) => id === meal.inventoryItemId) ?? findItemForFood(items, meal.foodLabel)
+  );
 }

@@ -5,6 +5,8 @@ import type { Page } from '@/database/page';
 import type { Row } from '@/database/record-types';
 import type { Database } from '@/database/tables';
 
+import { loadStockItem, type StockItem } from './inventory-queries';
+
 const PAGE_SIZE = 50;
 
 export interface StockHistoryEntry extends Row<'stockAdjustment'> {
@@ -41,9 +43,21 @@ export async function loadStockHistoryPage(
   return { items, nextCursor: last ? { adjustedAt: last.adjustedAt, id: last.id } : null };
 }
 
-export function loadAdjustment(
+/** What the adjustment form starts from. */
+export interface AdjustmentSubject {
+  item: StockItem;
+  /** `null` for a new adjustment. */
+  adjustment: Row<'stockAdjustment'> | null;
+}
+
+/** `null` when a given id refers to nothing. */
+export async function loadAdjustmentSubject(
   database: Database,
-  adjustmentId: string,
-): Promise<Row<'stockAdjustment'> | null> {
-  return loadRow(database, 'stockAdjustment', adjustmentId);
+  itemId: string,
+  adjustmentId: string | null,
+): Promise<AdjustmentSubject | null> {
+  const item = await loadStockItem(database, itemId);
+  const adjustment = adjustmentId ? await loadRow(database, 'stockAdjustment', adjustmentId) : null;
+  if (!item || (adjustmentId && adjustment?.inventoryItemId !== itemId)) return null;
+  return { item, adjustment };
 }

@@ -80,11 +80,24 @@ export async function loadStockLevels(
   return levels;
 }
 
-/** What would be in stock without `adjustment`, a use that `level` already includes. */
-export function getQuantityWithout(
+export type StockOutlook =
+  | { type: 'counted' }
+  | { type: 'supplied' }
+  | { type: 'short' | 'sufficient'; availableQuantity: number };
+
+/**
+ * What using `quantity` at `usedAt` would meet, for a form's hint. `previous` is the use being
+ * edited. `counted` and `supplied` mean that a later count or restock follows it.
+ */
+export function getStockOutlook(
   level: StockLevel,
-  adjustment: { adjustedAt: string; quantityDelta: number | null } | null,
-): number {
-  if (!adjustment || adjustment.adjustedAt < level.suppliedAt) return level.quantity;
-  return Math.max(0, roundQuantity(level.balance - (adjustment.quantityDelta ?? 0)));
+  { quantity, usedAt }: { quantity: number; usedAt: string },
+  previous: { adjustedAt: string; quantityDelta: number | null } | null,
+): StockOutlook {
+  if (usedAt < level.countedAt) return { type: 'counted' };
+  if (usedAt < level.suppliedAt) return { type: 'supplied' };
+  const isIncluded = previous !== null && previous.adjustedAt >= level.suppliedAt;
+  const previousDelta = isIncluded ? (previous.quantityDelta ?? 0) : 0;
+  const availableQuantity = Math.max(0, roundQuantity(level.balance - previousDelta));
+  return { type: quantity > availableQuantity ? 'short' : 'sufficient', availableQuantity };
 }

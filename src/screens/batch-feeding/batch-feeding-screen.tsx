@@ -89,7 +89,12 @@ function BatchList({ allAnimals, initialScope }: BatchListProps): ReactNode {
         header={
           <>
             <BatchOptions model={model} />
-            <ThawCard animals={animals} entries$={entries$} onEditMeal={setEditedAnimals} />
+            <ThawCard
+              animals={animals}
+              entries$={entries$}
+              changeEntries={changeEntries}
+              onEditMeal={setEditedAnimals}
+            />
           </>
         }
         ListEmptyComponent={

@@ -9,20 +9,25 @@ import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { buildFeedings, type BatchAnimal } from '@/domain/care/batch-feeding';
 import { sumMeals } from '@/domain/care/meals';
+import { loadStockItems } from '@/domain/inventory/inventory-queries';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useRecordQuery } from '@/hooks/use-record-query';
 import { describeFood } from '@/i18n/describe-meal';
 
+import { StockOffer, ThawStock } from './thaw-stock';
 import type { BatchFeedingModel } from './use-batch-feeding';
 
-interface ThawCardProps extends Pick<BatchFeedingModel, 'animals' | 'entries$'> {
+interface ThawCardProps extends Pick<BatchFeedingModel, 'animals' | 'entries$' | 'changeEntries'> {
   onEditMeal(animals: BatchAnimal[]): void;
 }
 
 /** The food of every animal that is not skipped, and an offer for those without one. */
-export function ThawCard({ animals, entries$, onEditMeal }: ThawCardProps): ReactNode {
+export function ThawCard(props: ThawCardProps): ReactNode {
+  const { animals, entries$, changeEntries, onEditMeal } = props;
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const feedings = useValue(() => buildFeedings(animals, entries$.get()));
+  const { data: items = [] } = useRecordQuery(loadStockItems);
   const totals = sumMeals(feedings);
   const idsWithoutFood = new Set(
     feedings.filter((feeding) => feeding.foodLabel === '').map((feeding) => feeding.animalId),
@@ -41,11 +46,13 @@ export function ThawCard({ animals, entries$, onEditMeal }: ThawCardProps): Reac
                 <Text>
                   <Text variant="figure">{formatNumber(total.quantity)}</Text> {describeFood(total)}
                 </Text>
+                <ThawStock total={total} totals={totals} items={items} />
               </View>
             ))}
           </View>
         </Card>
       )}
+      <StockOffer feedings={feedings} items={items} changeEntries={changeEntries} />
       {idsWithoutFood.size > 0 && (
         <Banner
           message={t('care.batchFeeding.withoutFood', { count: idsWithoutFood.size })}

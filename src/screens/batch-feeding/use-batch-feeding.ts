@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { pastDateSchema } from '@/components/form/field-schemas';
+import { appendShortages } from '@/components/inventory/stock-text';
 import { buildFeedings, type BatchAnimal } from '@/domain/care/batch-feeding';
 import { filterByScope, getRackScopes, type BatchScope } from '@/domain/care/batch-scope';
 import { logFeedings } from '@/domain/care/feeding-actions';
+import { loadOverdrawnItems } from '@/domain/inventory/feeding-stock';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
@@ -51,14 +53,21 @@ export function useBatchFeeding(
   async function saveBatch({ day }: Values): Promise<void> {
     const feedings = buildFeedings(animals, entriesModel.entries$.peek());
     await write(
-      (writer) => {
+      async (writer) => {
         const date = toFeedingDate(day, writer.now);
-        return logFeedings(
+        await logFeedings(
           writer,
           feedings.map((feeding) => ({ ...feeding, date })),
         );
+        return loadOverdrawnItems(writer.database, feedings);
       },
-      { undoMessage: t('care.batchFeeding.logged', { count: feedings.length }) },
+      {
+        undoMessage: (overdrawnItems) =>
+          appendShortages(
+            t('care.batchFeeding.logged', { count: feedings.length }),
+            overdrawnItems,
+          ),
+      },
     );
     setSavedAnimals(allAnimals);
     entriesModel.releaseSavedEntries();

@@ -8,6 +8,7 @@ import { recordSchemas } from '@/database/record-types';
 
 import { CareFormRoute, type CareFormProps } from './care-form-route';
 import { CareFormSheet } from './care-form-sheet';
+import { FeedingStockFields } from './feeding-stock-fields';
 import { MealField } from './meal-field';
 import { useFeedingForm } from './use-feeding-form';
 
@@ -34,6 +35,7 @@ function FeedingForm(props: CareFormProps<'feeding'>): ReactNode {
           options={RESULTS.map((value) => ({ value, label: t(`care.feeding.results.${value}`) }))}
         />
       </RowGroup>
+      <FeedingStockFields model={model} />
     </CareFormSheet>
   );
 }

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/chip';
 import { FieldRow, type FieldProps } from '@/components/form/field-row';
 import { useFieldAlignment } from '@/components/form/use-field-alignment';
+import { StockItemField } from '@/components/inventory/stock-item-field';
 import { RowGroup } from '@/components/row-group';
 import { TextInput } from '@/components/text-input';
 import { getFoodKey, loadUsualMeals } from '@/domain/care/meals';
+import { loadStockItems } from '@/domain/inventory/inventory-queries';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
 
@@ -24,7 +26,7 @@ interface MealFieldProps<Values extends FieldValues> extends Pick<
   animalId: string | null;
 }
 
-/** The food, with the usual ones a tap away, and its quantity. */
+/** The food, with the usual ones a tap away, its quantity and its stock item. */
 export function MealField<Values extends FieldValues>(props: MealFieldProps<Values>): ReactNode {
   const { control, name, animalId } = props;
   const { t } = useTranslation();
@@ -32,6 +34,7 @@ export function MealField<Values extends FieldValues>(props: MealFieldProps<Valu
   const { textAlign } = useFieldAlignment();
   const { field, fieldState } = useController({ control, name });
   const { data: usualMeals = [] } = useRecordQuery(loadUsualMeals, animalId);
+  const { data: stockItems = [] } = useRecordQuery(loadStockItems);
   const meal: MealValues = field.value;
   const errors: MealErrors | undefined = fieldState.error;
 
@@ -79,6 +82,20 @@ export function MealField<Values extends FieldValues>(props: MealFieldProps<Valu
           onChange={(quantity) => field.onChange({ ...meal, quantity })}
         />
       </FieldRow>
+      {stockItems.length > 0 && (
+        <StockItemField
+          items={stockItems}
+          selectedId={meal.inventoryItemId}
+          foodLabel={meal.foodLabel}
+          onChange={(item) =>
+            field.onChange({
+              ...meal,
+              foodLabel: meal.foodLabel || (item?.name ?? ''),
+              inventoryItemId: item?.id ?? null,
+            })
+          }
+        />
+      )}
     </RowGroup>
   );
 }

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { recordSchemas, type RecordData } from '@/database/record-types';
 import { deleteFeeding, logFeedings, updateFeeding } from '@/domain/care/feeding-actions';
 import { getFoodKey, loadLastMeal, UNSPECIFIED_MEAL, type Meal } from '@/domain/care/meals';
+import type { StockOptions } from '@/domain/inventory/feeding-stock';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useSnapshotQuery } from '@/hooks/use-record-query';
 
@@ -22,8 +23,11 @@ import { useCareForm, type CareForm } from './use-care-form';
 interface FeedingValues extends CareValues {
   meal: MealValues;
   accepted: RecordData<'feeding'>['accepted'];
+  isRefusalCounted: boolean;
   note: string;
 }
+
+export type FeedingFormModel = CareForm<FeedingValues, RecordData<'feeding'> & StockOptions>;
 
 /** The last meal, with what a link specifies in place of its food and quantity. */
 function getInitialMeal(lastMeal: Meal | null, { food, quantity }: CareParams): Meal {
@@ -32,13 +36,12 @@ function getInitialMeal(lastMeal: Meal | null, { food, quantity }: CareParams): 
   return { ...meal, quantity: quantity ?? meal.quantity };
 }
 
-export function useFeedingForm({
-  subject,
-  params,
-}: CareFormProps<'feeding'>): CareForm<FeedingValues, RecordData<'feeding'>> {
+export function useFeedingForm({ subject, params }: CareFormProps<'feeding'>): FeedingFormModel {
   const formatters = useFormatters();
   const { record } = subject;
   const initialMeal = toMealValues(record ?? getInitialMeal(subject.lastMeal, params), formatters);
+  const wasFoodReturned =
+    record?.accepted === 'refused' && record.inventoryItemId !== null && !subject.stockAdjustment;
 
   const model = useCareForm({
     kind: 'feeding',
@@ -48,13 +51,19 @@ export function useFeedingForm({
         ...careFieldSchemas,
         meal: createMealSchema(formatters),
         accepted: recordSchemas.feeding.shape.accepted,
+        isRefusalCounted: z.boolean(),
         note: noteTextSchema,
       })
-      .transform(({ meal, ...fields }) => ({ ...fields, ...meal })),
+      .transform(({ meal, isRefusalCounted, ...fields }) => ({
+        ...fields,
+        ...meal,
+        isFoodReturned: !isRefusalCounted,
+      })),
     defaultValues: {
       ...toCareValues(subject),
       meal: initialMeal,
       accepted: record?.accepted ?? params.accepted ?? 'eaten',
+      isRefusalCounted: !wasFoodReturned,
       note: record?.note ?? '',
     },
     create: (writer, fields) => logFeedings(writer, [fields]),

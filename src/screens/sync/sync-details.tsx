@@ -9,19 +9,13 @@ import { Text } from '@/components/text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { session$ } from '@/state/session';
 import { syncStatus$ } from '@/state/sync-status';
-import { toCalendarDate } from '@/utils/calendar-date';
 
 export function SyncDetails(): ReactNode {
   const { t } = useTranslation();
-  const { formatDay, formatTime } = useFormatters();
+  const { formatDayAndTime } = useFormatters();
   const session = useValue(session$);
   const lastSyncedAt = useValue(syncStatus$.lastSyncedAt);
-  const lastSyncText = lastSyncedAt
-    ? t('sync.details.lastSyncTime', {
-        day: formatDay(toCalendarDate(lastSyncedAt)),
-        time: formatTime(lastSyncedAt),
-      })
-    : t('sync.details.never');
+  const lastSyncText = lastSyncedAt ? formatDayAndTime(lastSyncedAt) : t('sync.details.never');
 
   return (
     <Section title={t('sync.details.title')} footer={t('sync.details.footer')}>

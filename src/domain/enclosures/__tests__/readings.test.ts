@@ -1,9 +1,10 @@
 import { createId } from '@/utils/id';
 import { openTestStore, type TestStore } from '@dev/testing/test-store';
 
+import { loadReadingPage } from '../enclosure-log';
 import { loadLatestReadings } from '../enclosure-status';
 import { loadReadingSeries } from '../reading-series';
-import { loadReadingPage, saveReading } from '../readings';
+import { saveReading } from '../readings';
 
 let store: TestStore;
 let enclosureId: string;

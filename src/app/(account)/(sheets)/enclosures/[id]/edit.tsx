@@ -1,0 +1,1 @@
+export { EditEnclosureScreen as default } from '@/screens/enclosures/enclosure-form-screen';

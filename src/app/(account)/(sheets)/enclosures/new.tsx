@@ -1,0 +1,1 @@
+export { NewEnclosureScreen as default } from '@/screens/enclosures/enclosure-form-screen';

@@ -1,0 +1,1 @@
+export { AdjustmentFormScreen as default } from '@/screens/inventory/adjustment-form-screen';

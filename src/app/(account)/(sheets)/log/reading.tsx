@@ -1,0 +1,1 @@
+export { ReadingFormScreen as default } from '@/screens/enclosures/reading-form-screen';

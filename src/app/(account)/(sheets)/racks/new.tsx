@@ -1,0 +1,1 @@
+export { RackFormScreen as default } from '@/screens/enclosures/rack-form-screen';

@@ -1,0 +1,1 @@
+export { EnclosureDetailScreen as default } from '@/screens/enclosures/enclosure-detail-screen';

@@ -1,0 +1,1 @@
+export { ShoppingListScreen as default } from '@/screens/inventory/shopping-list-screen';

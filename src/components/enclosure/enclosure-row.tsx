@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+
+import type { EnclosureOverview } from '@/domain/enclosures/enclosure-overview';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useFormatters } from '@/hooks/use-formatters';
+import { joinCaption } from '@/utils/text';
+
+import { AnimalAvatar } from '../animal/animal-photo';
+import { CategoryIcon } from '../category-icon';
+import { ListRow } from '../list-row';
+import { formatStaleAge } from './climate-text';
+import { ReadingFigures } from './reading-figures';
+
+export function openEnclosure(id: string): void {
+  router.push({ pathname: '/enclosures/[id]', params: { id } });
+}
+
+/** "Juniper", "Juniper +2" or "Empty". An incubator houses no animals, so it is never "Empty". */
+export function describeOccupants({ animals, kind }: EnclosureOverview): string {
+  const [animal] = animals;
+  if (!animal) return kind === 'incubator' ? '' : t('enclosures.list.vacant');
+  if (animals.length === 1) return animal.name;
+  return t('enclosures.list.moreAnimals', { name: animal.name, count: animals.length - 1 });
+}
+
+export function EnclosureRow({ enclosure }: { enclosure: EnclosureOverview }): ReactNode {
+  const formatters = useFormatters();
+  const nowMs = useCurrentTime();
+  const { id, name, kind, animals, measurements } = enclosure;
+  const [animal] = animals;
+  const [oldestAt] = measurements.map(({ at }) => at).sort();
+  const icon = kind === 'incubator' ? 'breeding' : 'enclosure';
+
+  return (
+    <ListRow
+      leading={
+        animal ? (
+          <AnimalAvatar animal={animal} />
+        ) : (
+          <CategoryIcon category="environment" icon={icon} size={42} />
+        )
+      }
+      title={name}
+      subtitle={joinCaption(
+        describeOccupants(enclosure),
+        oldestAt && formatStaleAge(oldestAt, nowMs, formatters),
+      )}
+      detail={oldestAt && <ReadingFigures assessments={measurements} />}
+      indicator={oldestAt ? null : undefined}
+      onPress={() => openEnclosure(id)}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AddEnclosureMenu, EnclosureList } from '@/components/enclosure/enclosure-list';
+import { ScreenHeader } from '@/components/screen-header';
+
+export function EnclosuresScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScreenHeader title={t('enclosures.title')} actions={<AddEnclosureMenu />} />
+      <EnclosureList />
+    </>
+  );
+}
