@@ -5,21 +5,32 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnimalPhoto } from '@/components/animal/animal-photo';
 import { SexIcon } from '@/components/animal/sex-icon';
+import { CheckMark } from '@/components/check-mark';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { lightColors, photoScrimGradient, radius, spacing } from '@/constants/theme';
 import type { AnimalGridItem } from '@/domain/animals/animal-queries';
+import { useColors } from '@/hooks/use-theme';
 
 import { useAnimalStatus } from './use-animal-status';
 
 export interface AnimalItemProps {
   animal: AnimalGridItem;
+  /** `undefined` while the grid is not selecting. */
+  isSelected: boolean | undefined;
   onPress(animalId: string): void;
+  onLongPress(animalId: string): void;
 }
 
-export function AnimalCard({ animal, onPress }: AnimalItemProps): ReactNode {
+export function AnimalCard({
+  animal,
+  isSelected,
+  onPress,
+  onLongPress,
+}: AnimalItemProps): ReactNode {
   const { t } = useTranslation();
+  const { accent } = useColors();
   const status = useAnimalStatus(animal);
   const description = animal.morph || animal.speciesName;
   const sexLabel = animal.sex !== 'unknown' && t(`animals.sex.${animal.sex}`);
@@ -29,8 +40,11 @@ export function AnimalCard({ animal, onPress }: AnimalItemProps): ReactNode {
       aria-label={[animal.name, sexLabel, description, status?.spokenLabel]
         .filter(Boolean)
         .join(', ')}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
       style={styles.card}
       onPress={() => onPress(animal.id)}
+      onLongPress={() => onLongPress(animal.id)}
     >
       <AnimalPhoto animal={animal} style={StyleSheet.absoluteFill} />
       {status && (
@@ -54,6 +68,11 @@ export function AnimalCard({ animal, onPress }: AnimalItemProps): ReactNode {
           </Text>
         ) : null}
       </LinearGradient>
+      {isSelected !== undefined && (
+        <View style={[styles.selectionFrame, isSelected && { borderColor: accent }]}>
+          <CheckMark isChecked={isSelected} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -74,6 +93,15 @@ const styles = StyleSheet.create({
   },
   lateStatus: { backgroundColor: lightColors.danger },
   caption: { marginTop: 'auto', padding: spacing.md, paddingTop: 44 },
+  selectionFrame: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+    borderWidth: 3,
+    borderColor: 'transparent',
+    borderRadius: radius.card,
+  },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipRow, MenuChip } from '@/components/chip';
-import { MenuButton } from '@/components/icon-button';
+import { IconButton, MenuButton } from '@/components/icon-button';
 import { SearchField } from '@/components/search-field';
 import type { Option } from '@/components/segmented-control';
 import { spacing } from '@/constants/theme';
@@ -22,10 +22,13 @@ const fields = recordSchemas.animal.shape;
 interface AnimalFilterBarProps {
   animals: AnimalGridItem[];
   filter: AnimalFilter;
+  isSelecting: boolean;
   onChange(changes: Partial<AnimalFilter>): void;
+  onToggleSelecting(): void;
 }
 
-export function AnimalFilterBar({ animals, filter, onChange }: AnimalFilterBarProps): ReactNode {
+export function AnimalFilterBar(props: AnimalFilterBarProps): ReactNode {
+  const { animals, filter, isSelecting, onChange, onToggleSelecting } = props;
   const { t } = useTranslation();
   const speciesNames = [...new Set(animals.map((animal) => animal.speciesName))]
     .filter(Boolean)
@@ -42,6 +45,12 @@ export function AnimalFilterBar({ animals, filter, onChange }: AnimalFilterBarPr
           />
         </View>
         <ViewMenu />
+        <IconButton
+          icon={isSelecting ? 'close' : 'checkCircle'}
+          variant={isSelecting ? 'primary' : 'surface'}
+          label={t(isSelecting ? 'animals.selection.end' : 'animals.selection.start')}
+          onPress={onToggleSelecting}
+        />
       </View>
       <ChipRow>
         <FilterChip

@@ -15,7 +15,9 @@ import { useIsLargeText } from '@/hooks/use-font-scale';
 import { AnimalCard } from './animal-card';
 import { AnimalFilterBar } from './animal-filter-bar';
 import { AnimalListRow } from './animal-list-row';
+import { SelectionBar } from './selection-bar';
 import { useAnimalGrid } from './use-animal-grid';
+import { useAnimalSelection } from './use-animal-selection';
 
 const GRID_MAX_WIDTH = 1100;
 const CARD_GAP = spacing.md;
@@ -28,17 +30,25 @@ function openAnimal(id: string): void {
 export function AnimalGrid({ animals }: { animals: AnimalGridItem[] }): ReactNode {
   const { t } = useTranslation();
   const grid = useAnimalGrid(animals);
+  const { selectedIds, selectAnimals, toggleAnimal, endSelection } = useAnimalSelection();
   const { contentWidth, onLayout } = useContentPadding(GRID_MAX_WIDTH);
   const cardColumnCount = useIsLargeText()
     ? Math.max(1, Math.floor(contentWidth / (2 * CARD_MIN_WIDTH)))
     : Math.max(2, Math.floor(contentWidth / CARD_MIN_WIDTH));
   const columnCount = grid.isListView ? 1 : cardColumnCount;
+  const isAllSelected = grid.visibleAnimals.every(({ id }) => selectedIds?.has(id));
 
   function renderAnimal({ item, index }: ListRenderItemInfo<AnimalGridItem>): ReactElement {
+    const itemProps = {
+      animal: item,
+      isSelected: selectedIds?.has(item.id),
+      onPress: selectedIds ? toggleAnimal : openAnimal,
+      onLongPress: toggleAnimal,
+    };
     if (grid.isListView) {
       return (
         <GroupedRow isFirst={index === 0} isLast={index === grid.visibleAnimals.length - 1}>
-          <AnimalListRow animal={item} onPress={openAnimal} />
+          <AnimalListRow {...itemProps} />
         </GroupedRow>
       );
     }
@@ -47,7 +57,7 @@ export function AnimalGrid({ animals }: { animals: AnimalGridItem[] }): ReactNod
     const paddingRight = CARD_GAP - CARD_GAP / columnCount - paddingLeft;
     return (
       <View style={{ paddingLeft, paddingRight, paddingBottom: CARD_GAP }}>
-        <AnimalCard animal={item} onPress={openAnimal} />
+        <AnimalCard {...itemProps} />
       </View>
     );
   }
@@ -61,7 +71,25 @@ export function AnimalGrid({ animals }: { animals: AnimalGridItem[] }): ReactNod
         keyExtractor={(animal) => animal.id}
         renderItem={renderAnimal}
         header={
-          <AnimalFilterBar animals={animals} filter={grid.filter} onChange={grid.changeFilter} />
+          <AnimalFilterBar
+            animals={animals}
+            filter={grid.filter}
+            onChange={grid.changeFilter}
+            isSelecting={selectedIds !== null}
+            onToggleSelecting={selectedIds ? endSelection : () => selectAnimals([])}
+          />
+        }
+        footer={
+          selectedIds && (
+            <SelectionBar
+              selectedAnimals={animals.filter(({ id }) => selectedIds.has(id))}
+              isAllSelected={isAllSelected}
+              onToggleAll={() =>
+                selectAnimals(isAllSelected ? [] : grid.visibleAnimals.map(({ id }) => id))
+              }
+              onDone={endSelection}
+            />
+          )
         }
         ListEmptyComponent={
           <EmptyState

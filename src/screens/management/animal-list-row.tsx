@@ -2,13 +2,19 @@ import type { ReactNode } from 'react';
 
 import { AnimalAvatar } from '@/components/animal/animal-photo';
 import { Badge } from '@/components/badge';
+import { CheckMark } from '@/components/check-mark';
 import { ListRow } from '@/components/list-row';
 import { describeAnimal } from '@/domain/animals/animal-caption';
 
 import type { AnimalItemProps } from './animal-card';
 import { useAnimalStatus } from './use-animal-status';
 
-export function AnimalListRow({ animal, onPress }: AnimalItemProps): ReactNode {
+export function AnimalListRow({
+  animal,
+  isSelected,
+  onPress,
+  onLongPress,
+}: AnimalItemProps): ReactNode {
   const status = useAnimalStatus(animal);
 
   return (
@@ -25,7 +31,10 @@ export function AnimalListRow({ animal, onPress }: AnimalItemProps): ReactNode {
           />
         )
       }
-      indicator={null}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      indicator={isSelected === undefined ? null : <CheckMark isChecked={isSelected} />}
+      onLongPress={() => onLongPress(animal.id)}
       onPress={() => onPress(animal.id)}
     />
   );

@@ -1,0 +1,165 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { CategoryIcon } from '@/components/category-icon';
+import { EnclosurePicker } from '@/components/enclosure/enclosure-picker';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import type { IconName } from '@/constants/icons';
+import { spacing, type Category } from '@/constants/theme';
+import type { Action } from '@/database/record-store';
+import { archiveAnimals, moveAnimals } from '@/domain/animals/animal-actions';
+import type { AnimalSummary } from '@/domain/animals/animal-queries';
+import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/domain/compare/compare-limits';
+import { useIsLargeText } from '@/hooks/use-font-scale';
+import { useWrite } from '@/hooks/use-write';
+import { showErrorToast } from '@/state/toast';
+
+interface SelectionBarProps {
+  selectedAnimals: AnimalSummary[];
+  isAllSelected: boolean;
+  onToggleAll(): void;
+  /** Called once an action has taken the selection. */
+  onDone(): void;
+}
+
+export function SelectionBar(props: SelectionBarProps): ReactNode {
+  const { selectedAnimals, isAllSelected, onToggleAll, onDone } = props;
+  const { t } = useTranslation();
+  const write = useWrite();
+  const [isMoving, setIsMoving] = useState(false);
+  const ids = selectedAnimals.map(({ id }) => id);
+  const activeIds = selectedAnimals.filter(({ status }) => status === 'active').map(({ id }) => id);
+  const isOverCompareLimit = ids.length > MAX_COMPARED_COUNT;
+
+  function openScreen(
+    pathname: '/compare' | '/batch-feeding' | '/batch-weighing',
+    animalIds: string[],
+  ): void {
+    router.push({ pathname, params: { animalIds: animalIds.join() } });
+    onDone();
+  }
+
+  function runAction(action: Action<void>, undoMessage: string): void {
+    write(action, { undoMessage }).then(onDone, showErrorToast);
+  }
+
+  return (
+    <>
+      <View style={styles.summary}>
+        <View style={styles.summaryText}>
+          <Text variant="rowTitle" aria-live="polite">
+            {t('animals.selection.count', { count: ids.length })}
+          </Text>
+          {isOverCompareLimit && (
+            <Text variant="caption" color="textSecondary" aria-live="polite">
+              {t('compare.limit')}
+            </Text>
+          )}
+        </View>
+        <Button
+          variant="plain"
+          isCompact
+          label={t(isAllSelected ? 'animals.selection.none' : 'animals.selection.all')}
+          onPress={onToggleAll}
+        />
+      </View>
+      <View style={styles.actions}>
+        <SelectionAction
+          category="shed"
+          icon="compare"
+          label={t('animals.selection.compare')}
+          isDisabled={ids.length < MIN_COMPARED_COUNT || isOverCompareLimit}
+          onPress={() => openScreen('/compare', ids)}
+        />
+        <SelectionAction
+          category="feeding"
+          label={t('animals.selection.feed')}
+          isDisabled={activeIds.length === 0}
+          onPress={() => openScreen('/batch-feeding', activeIds)}
+        />
+        <SelectionAction
+          category="weight"
+          label={t('animals.selection.weigh')}
+          isDisabled={activeIds.length === 0}
+          onPress={() => openScreen('/batch-weighing', activeIds)}
+        />
+        <SelectionAction
+          category="environment"
+          icon="move"
+          label={t('animals.selection.move')}
+          isDisabled={ids.length === 0}
+          onPress={() => setIsMoving(true)}
+        />
+        <SelectionAction
+          category="note"
+          icon="archive"
+          label={t('animals.selection.archive')}
+          isDisabled={activeIds.length === 0}
+          onPress={() =>
+            runAction(
+              (writer) => archiveAnimals(writer, activeIds),
+              t('animals.selection.archived', { count: activeIds.length }),
+            )
+          }
+        />
+      </View>
+      {isMoving && (
+        <EnclosurePicker
+          title={t('animals.selection.moveTitle')}
+          onSelect={(enclosureId) =>
+            runAction(
+              (writer) => moveAnimals(writer, ids, enclosureId),
+              t('animals.selection.moved', { count: ids.length }),
+            )
+          }
+          onClose={() => setIsMoving(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface SelectionActionProps {
+  category: Category;
+  icon?: IconName;
+  label: string;
+  isDisabled: boolean;
+  onPress(): void;
+}
+
+function SelectionAction({
+  category,
+  icon,
+  label,
+  isDisabled,
+  onPress,
+}: SelectionActionProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <Touchable
+      disabled={isDisabled}
+      style={[styles.action, !isLargeText && styles.equalWidth]}
+      onPress={() => onPress()}
+    >
+      <CategoryIcon category={category} icon={icon} />
+      <Text variant="caption">{label}</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -spacing.sm,
+    marginRight: -spacing.md,
+  },
+  summaryText: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '30%', alignItems: 'center', gap: spacing.xs },
+  equalWidth: { flexBasis: 0, minWidth: 0 },
+});
