@@ -13,7 +13,7 @@ import { spacing, type Category } from '@/constants/theme';
 import type { Action } from '@/database/record-store';
 import { archiveAnimals, moveAnimals } from '@/domain/animals/animal-actions';
 import type { AnimalSummary } from '@/domain/animals/animal-queries';
-import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/domain/compare/compare-limits';
+import { MAX_COMPARED_ANIMALS, MIN_COMPARED_ANIMALS } from '@/domain/compare/comparison';
 import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useWrite } from '@/hooks/use-write';
 import { showErrorToast } from '@/state/toast';
@@ -33,7 +33,7 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
   const [isMoving, setIsMoving] = useState(false);
   const ids = selectedAnimals.map(({ id }) => id);
   const activeIds = selectedAnimals.filter(({ status }) => status === 'active').map(({ id }) => id);
-  const isOverCompareLimit = ids.length > MAX_COMPARED_COUNT;
+  const isOverCompareLimit = ids.length > MAX_COMPARED_ANIMALS;
 
   function openScreen(
     pathname: '/compare' | '/batch-feeding' | '/batch-weighing',
@@ -56,7 +56,7 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
           </Text>
           {isOverCompareLimit && (
             <Text variant="caption" color="textSecondary" aria-live="polite">
-              {t('compare.limit')}
+              {t('detail.compare.limit')}
             </Text>
           )}
         </View>
@@ -72,7 +72,7 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
           category="shed"
           icon="compare"
           label={t('animals.selection.compare')}
-          isDisabled={ids.length < MIN_COMPARED_COUNT || isOverCompareLimit}
+          isDisabled={ids.length < MIN_COMPARED_ANIMALS || isOverCompareLimit}
           onPress={() => openScreen('/compare', ids)}
         />
         <SelectionAction
