@@ -1,0 +1,145 @@
+import type { Page } from '@playwright/test';
+
+import type { TestAccount } from '../support/account';
+import type { ScreenState } from '../support/screen-states';
+
+async function findAnimalId(account: TestAccount, name = 'Juniper') {
+  const animals = await account.loadRecords('animal');
+  return animals.find((animal) => animal.name === name)?.id;
+}
+
+async function openForm(page: Page, account: TestAccount, kind: string) {
+  await page.goto(`/log/${kind}?animalId=${await findAnimalId(account)}`);
+  await page.getByRole('button', { name: /^Save/ }).waitFor();
+}
+
+async function showAllAnimals(page: Page) {
+  await page.goto('/batch-feeding');
+  await page.getByRole('button', { name: /^Animals, / }).tap();
+  await page.getByText(/^All animals · /).tap();
+}
+
+function openRoute(name: string, account: ScreenState['account'], path: string, text: string) {
+  return {
+    name,
+    account,
+    async open(page: Page) {
+      await page.goto(path);
+      await page.getByText(text).first().waitFor();
+    },
+  };
+}
+
+export const screens: ScreenState[] = [
+  openRoute('add-record', 'demo', '/log', 'Add a record'),
+  {
+    name: 'add-record-for-animal',
+    account: 'demo',
+    async open(page, account) {
+      await page.goto(`/log?animalId=${await findAnimalId(account)}`);
+      await page.getByText('Open profile').waitFor();
+    },
+  },
+  ...['feeding', 'shed', 'health'].map((kind): ScreenState => ({
+    name: kind,
+    account: 'demo',
+    open: (page, account) => openForm(page, account, kind),
+  })),
+  {
+    name: 'feeding-edit',
+    account: 'demo',
+    async open(page, account) {
+      const [feeding] = await account.loadRecords('feeding');
+      await page.goto(`/log/feeding?id=${feeding?.id}`);
+      await page.getByText('Delete feeding').waitFor();
+    },
+  },
+  {
+    name: 'weight',
+    account: 'demo',
+    async open(page, account) {
+      await openForm(page, account, 'weight');
+      await page.getByRole('textbox', { name: 'Weight' }).fill('1665');
+    },
+  },
+  {
+    name: 'weight-errors',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/log/weight');
+      await page.getByRole('button', { name: 'Save weight' }).tap();
+      await page.getByText('Enter the weight.').waitFor();
+    },
+  },
+  openRoute('note', 'demo', '/log/note', 'Save note'),
+  openRoute('record-not-found', 'empty', '/log/feeding?id=deleted', 'Nothing here'),
+  {
+    name: 'batch-feeding',
+    account: 'demo',
+    async open(page) {
+      await showAllAnimals(page);
+      await page
+        .getByRole('button', { name: /, Ate$/ })
+        .nth(1)
+        .tap();
+      await page
+        .getByRole('button', { name: /, Ate$/ })
+        .nth(2)
+        .dblclick();
+    },
+  },
+  {
+    name: 'batch-feeding-food',
+    account: 'demo',
+    async open(page) {
+      await showAllAnimals(page);
+      await page
+        .getByRole('button', { name: /^Change food/ })
+        .first()
+        .tap();
+      await page.getByRole('button', { name: 'Done' }).waitFor();
+    },
+  },
+  {
+    name: 'batch-feeding-resumed',
+    account: 'empty',
+    async open(page, account) {
+      const animalIds = [await account.addAnimal(), await account.addAnimal({ name: 'Atlas' })];
+      await page.goto(`/batch-feeding?animalIds=${animalIds.join()}`);
+      await page.getByRole('button', { name: 'Atlas, Ate' }).tap();
+      await page.getByRole('button', { name: 'Atlas, Refused' }).waitFor();
+      await page.reload();
+      await page.getByText('Start over').waitFor();
+    },
+  },
+  {
+    name: 'batch-feeding-none-due',
+    account: 'empty',
+    async open(page, account) {
+      await account.addAnimal();
+      await page.goto('/batch-feeding');
+      await page.getByText('Nobody is due').waitFor();
+    },
+  },
+  openRoute('batch-weighing-choice', 'demo', '/batch-weighing', 'Choose animals'),
+  {
+    name: 'batch-weighing',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/batch-weighing');
+      await page.getByRole('button', { name: /^All animals/ }).tap();
+      await page.getByRole('button', { name: 'Skip' }).tap();
+      await page.getByText('Skipped').waitFor();
+    },
+  },
+  {
+    name: 'batch-weighing-finished',
+    account: 'empty',
+    async open(page, account) {
+      await page.goto(`/batch-weighing?animalIds=${await account.addAnimal()}`);
+      await page.getByRole('textbox', { name: 'Weight' }).fill('1620');
+      await page.getByRole('button', { name: 'Save and finish' }).tap();
+      await page.getByText('All done').waitFor();
+    },
+  },
+];

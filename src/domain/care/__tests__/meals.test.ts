@@ -1,0 +1,69 @@
+import { openTestStore } from '@dev/testing/test-store';
+
+import { loadLastMeal, loadUsualMeals, sumMeals } from '../meals';
+import { logDailyFeedings, toInstant } from './care-fixture';
+
+let store, animalId;
+
+beforeEach(async () => {
+  store = await openTestStore();
+  animalId = await store.addAnimal();
+});
+
+async function loadUsualFoods(id) {
+  return (await loadUsualMeals(store.database, id)).map((meal) => meal.foodLabel);
+}
+
+test('an animal that was never fed has no last meal', async () => {
+  expect(await loadLastMeal(store.database, animalId)).toBeNull();
+});
+
+test('the last meal has its food, quantity and stock item', async () => {
+  const inventoryItemId = await store.addRecord('inventoryItem', {
+    name: 'Adult mice',
+    category: 'food',
+    unit: 'pcs',
+  });
+  const meal = { foodLabel: 'Adult mouse', quantity: 2, inventoryItemId };
+  await logDailyFeedings(store, animalId, [{}, meal]);
+
+  expect(await loadLastMeal(store.database, animalId)).toEqual(meal);
+});
+
+test('a backdated feeding does not become the last meal', async () => {
+  const backdated = { foodLabel: 'Pinky', date: toInstant('2026-01-01T12:00') };
+  await logDailyFeedings(store, animalId, [{}, backdated]);
+
+  expect((await loadLastMeal(store.database, animalId)).foodLabel).toBe('Small rat');
+});
+
+test('usual foods are ordered by frequency, ignoring case', async () => {
+  const labels = ['small rat', 'Small rat', 'Chick', ''];
+  await logDailyFeedings(
+    store,
+    animalId,
+    labels.map((foodLabel) => ({ foodLabel })),
+  );
+
+  expect(await loadUsualFoods(animalId)).toEqual(['Small rat', 'Chick']);
+});
+
+test("a new animal is offered the collection's foods", async () => {
+  await logDailyFeedings(store, animalId, [{}]);
+
+  expect(await loadUsualFoods(await store.addAnimal())).toEqual(['Small rat']);
+});
+
+test('meals are summed by food, the largest total first', () => {
+  const totals = sumMeals([
+    { foodLabel: 'Small rat', quantity: 1 },
+    { foodLabel: 'Adult mouse', quantity: 3 },
+    { foodLabel: 'small  rat', quantity: 1 },
+    { foodLabel: '', quantity: 9 },
+  ]);
+
+  expect(totals).toMatchObject([
+    { foodLabel: 'Adult mouse', quantity: 3 },
+    { foodLabel: 'Small rat', quantity: 2 },
+  ]);
+});
