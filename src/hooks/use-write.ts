@@ -9,6 +9,8 @@ import { useAccount } from './use-account';
 export interface WriteOptions<Result> {
   /** Confirms the write in a toast that offers Undo. */
   undoMessage?: string | ((result: Result) => string);
+  /** Runs after a successful Undo. */
+  onUndo?(): void;
 }
 
 export type Write = <Result>(
@@ -21,7 +23,7 @@ export function useWrite(): Write {
   const { t } = useTranslation();
   const { store } = useAccount();
 
-  return async (action, { undoMessage } = {}) => {
+  return async (action, { undoMessage, onUndo } = {}) => {
     const { result, undo } = await store.write(action);
     if (undoMessage) {
       void impactAsync(ImpactFeedbackStyle.Light);
@@ -30,7 +32,10 @@ export function useWrite(): Write {
         action: {
           label: t('common.actions.undo'),
           onPress: () => {
-            undo().then(() => showToast({ message: t('common.undone') }), showErrorToast);
+            undo().then(() => {
+              onUndo?.();
+              showToast({ message: t('common.undone') });
+            }, showErrorToast);
           },
         },
       });

@@ -34,11 +34,24 @@ export function describeMeal(meal: Portion, { formatNumber }: NumberFormatter): 
   return `${formatNumber(meal.quantity)} ${describeFood(meal)}`;
 }
 
+/** Nobody thaws crickets, so a list that names live food is one to prepare. */
+export function getPreparationVerb(totals: readonly Portion[]): 'thaw' | 'prepare' {
+  const liveWords = t('care.food.liveWords', { returnObjects: true });
+  const isLive = ({ foodLabel }: Portion): boolean =>
+    liveWords.some((word) => foodLabel.toLowerCase().includes(word));
+  return totals.some(isLive) ? 'prepare' : 'thaw';
+}
+
 /** "Thaw 9 small rats, 3 adult mice", or "" when no meal names its food. */
 export function describeThawList(meals: readonly Meal[], formatters: NumberFormatter): string {
-  const totals = sumMeals(meals).map((total) => describeMeal(total, formatters));
+  const totals = sumMeals(meals);
   if (totals.length === 0) return '';
-  const foods = totals.slice(0, MAX_LISTED_FOOD_COUNT).join(', ');
+  const foods = totals
+    .slice(0, MAX_LISTED_FOOD_COUNT)
+    .map((total) => describeMeal(total, formatters))
+    .join(', ');
   const count = totals.length - MAX_LISTED_FOOD_COUNT;
-  return count > 0 ? t('care.food.thawMore', { foods, count }) : t('care.food.thaw', { foods });
+  return t(`care.food.${getPreparationVerb(totals)}`, {
+    foods: count > 0 ? t('care.food.more', { foods, count }) : foods,
+  });
 }

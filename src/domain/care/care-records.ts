@@ -1,7 +1,6 @@
-import { loadRow } from '@/database/bulk-rows';
+import { loadRow, loadRows } from '@/database/bulk-rows';
 import type { RecordData, RecordFields, RecordInput } from '@/database/record-types';
 import { MissingRecordError, type RecordWriter, type SaveOptions } from '@/database/record-writer';
-import { toSqlList } from '@/database/sql-list';
 import type { Tables } from '@/database/tables';
 import { createId } from '@/utils/id';
 
@@ -19,7 +18,7 @@ export interface CareOwner {
   enclosureId?: string | null;
 }
 
-/** Returns the stored records. Feedings and health events have their own actions, which call it. */
+/** Returns the stored records. A type that has an action of its own is created through that. */
 export async function createCareRecords<Type extends CareType>(
   writer: RecordWriter,
   type: Type,
@@ -55,12 +54,7 @@ async function assertOwnersExist(
 ): Promise<void> {
   for (const type of OWNER_TYPES) {
     const ids = [...new Set(records.flatMap((record) => record[`${type}Id`] ?? []))];
-    if (ids.length === 0) continue;
-    const { count } = await writer.database
-      .selectFrom(type)
-      .select(({ fn }) => fn.countAll<number>().as('count'))
-      .where('id', 'in', toSqlList(ids))
-      .executeTakeFirstOrThrow();
-    if (count < ids.length) throw new RuleError(`care.errors.${type}Deleted`);
+    if ((await loadRows(writer.database, type, ids)).length < ids.length)
+      throw new RuleError(`care.errors.${type}Deleted`);
   }
 }

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { Row } from '@/database/record-types';
 import { toSqlList } from '@/database/sql-list';
-import type { Database } from '@/database/tables';
+import type { Database, Tables } from '@/database/tables';
 import { normalizeSearchText } from '@/utils/text';
 
 /** What was offered. An empty `foodLabel` means that the food was not recorded. */
@@ -13,7 +13,6 @@ export const UNSPECIFIED_MEAL: Meal = { foodLabel: '', quantity: 1, inventoryIte
 const MEAL_COLUMNS = ['feeding.foodLabel', 'feeding.quantity', 'feeding.inventoryItemId'] as const;
 const USUAL_FOOD_COUNT = 6;
 const ANIMAL_SAMPLE_SIZE = 30;
-const COLLECTION_SAMPLE_SIZE = 100;
 
 /** The id of an `animal` row's latest feeding, whatever its result. */
 export const latestFeedingId = sql<string | null>`(select latest.id from feeding as latest
@@ -24,15 +23,22 @@ export function getFoodKey(foodLabel: string): string {
   return normalizeSearchText(foodLabel).trim().replace(/\s+/g, ' ');
 }
 
+function selectLastMeals(
+  database: Database,
+): SelectQueryBuilder<Tables, 'animal' | 'feeding', Meal> {
+  return database
+    .selectFrom('animal')
+    .innerJoin('feeding', (join) => join.on('feeding.id', '=', latestFeedingId))
+    .select(MEAL_COLUMNS);
+}
+
 /** The meal last offered to each animal, by animal id. One that was never fed has no entry. */
 export async function loadLastMeals(
   database: Database,
   animalIds: readonly string[],
 ): Promise<Map<string, Meal>> {
-  const rows = await database
-    .selectFrom('animal')
-    .innerJoin('feeding', (join) => join.on('feeding.id', '=', latestFeedingId))
-    .select(['feeding.animalId', ...MEAL_COLUMNS])
+  const rows = await selectLastMeals(database)
+    .select('feeding.animalId')
     .where('animal.id', 'in', toSqlList(animalIds))
     .execute();
   return new Map(rows.map(({ animalId, ...meal }) => [animalId, meal]));
@@ -47,48 +53,60 @@ export async function loadLastMeal(
 }
 
 /**
- * The foods to suggest, the most frequent first, each as it was last offered. They are the
- * animal's own recent foods, or the collection's while it has none.
+ * The foods to suggest: the animal's own, the most frequent first and as last offered, then what
+ * the others of its species eat. With neither, or no animal, they are the whole collection's.
  */
 export async function loadUsualMeals(database: Database, animalId: string | null): Promise<Meal[]> {
-  const recentMeals = database
+  const ownMeals = await database
     .selectFrom('feeding')
     .select(MEAL_COLUMNS)
-    .where('foodLabel', '!=', '')
-    .orderBy('date', 'desc');
-  const ownMeals = animalId
-    ? await recentMeals.where('animalId', '=', animalId).limit(ANIMAL_SAMPLE_SIZE).execute()
-    : [];
-  const meals =
-    ownMeals.length > 0 ? ownMeals : await recentMeals.limit(COLLECTION_SAMPLE_SIZE).execute();
+    .where('animalId', '=', animalId ?? '')
+    .orderBy('date', 'desc')
+    .limit(ANIMAL_SAMPLE_SIZE)
+    .execute();
+  const lastMeals = selectLastMeals(database).where('animal.status', '=', 'active');
+  const speciesMeals = await lastMeals
+    .where('animal.speciesName', '=', ({ selectFrom }) =>
+      selectFrom('animal as subject')
+        .select('subject.speciesName')
+        .where('subject.id', '=', animalId ?? ''),
+    )
+    .execute();
 
-  return groupByFood(meals)
-    .sort((left, right) => right.length - left.length)
-    .slice(0, USUAL_FOOD_COUNT)
-    .map(([latestMeal]) => latestMeal);
+  const foods = [...rankFoods(ownMeals), ...rankFoods(speciesMeals)];
+  if (foods.length === 0) return rankFoods(await lastMeals.execute()).slice(0, USUAL_FOOD_COUNT);
+  const keys = foods.map((meal) => getFoodKey(meal.foodLabel));
+  return foods
+    .filter((meal, index) => keys.indexOf(getFoodKey(meal.foodLabel)) === index)
+    .slice(0, USUAL_FOOD_COUNT);
 }
 
-/** The total of each named food, the largest first. */
+/** The total of each named food, starting with the food that most animals get. */
 export function sumMeals(meals: readonly Meal[]): Meal[] {
-  return groupByFood(meals.filter((meal) => meal.foodLabel !== ''))
-    .map((group) => ({
-      foodLabel: group[0].foodLabel,
-      quantity: group.reduce((total, meal) => total + meal.quantity, 0),
-      inventoryItemId: group.find((meal) => meal.inventoryItemId)?.inventoryItemId ?? null,
-    }))
-    .sort((left, right) => right.quantity - left.quantity);
+  return groupByFood(meals).map((group) => ({
+    foodLabel: group[0].foodLabel,
+    quantity: group.reduce((total, meal) => total + meal.quantity, 0),
+    inventoryItemId: group.find((meal) => meal.inventoryItemId)?.inventoryItemId ?? null,
+  }));
 }
 
+/** The first meal of each named food, the most frequent food first. */
+function rankFoods(meals: readonly Meal[]): Meal[] {
+  return groupByFood(meals).map(([meal]) => meal);
+}
+
+/** The meals of each named food, the largest group first. */
 function groupByFood(meals: readonly Meal[]): [Meal, ...Meal[]][] {
   const groups = new Map<string, [Meal, ...Meal[]]>();
   // Normalizing text is slow, and a collection has few distinct labels.
   const keysByLabel = new Map<string, string>();
   for (const meal of meals) {
+    if (meal.foodLabel === '') continue;
     const key = keysByLabel.get(meal.foodLabel) ?? getFoodKey(meal.foodLabel);
     keysByLabel.set(meal.foodLabel, key);
     const group = groups.get(key);
     if (group) group.push(meal);
     else groups.set(key, [meal]);
   }
-  return [...groups.values()];
+  return [...groups.values()].sort((left, right) => right.length - left.length);
 }

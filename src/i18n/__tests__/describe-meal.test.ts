@@ -34,6 +34,12 @@ test('the thaw list sums each food', () => {
   expect(describeThawList(meals, formatters)).toBe('Thaw 9 small rats, 3 adult mice');
 });
 
+test('live food is prepared, not thawed', () => {
+  const meals = [{ foodLabel: 'Cricket', quantity: 12 }];
+
+  expect(describeThawList(meals, formatters)).toBe('Prepare 12 crickets');
+});
+
 test('a long thaw list counts the foods after the third', () => {
   const meals = ['Rat', 'Mouse', 'Chick', 'Quail'].map((foodLabel) => ({ foodLabel, quantity: 1 }));
 

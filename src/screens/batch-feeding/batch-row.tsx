@@ -51,6 +51,8 @@ export function BatchRow({ animal, entries$, onChange, onEditMeal }: BatchRowPro
   const caption = joinCaption(
     animal.enclosureName,
     describeMeal(meal, formatters) || t('care.batchFeeding.noFood'),
+  );
+  const warning = joinCaption(
     refusalCount > 0 && t('care.batchFeeding.refusals', { count: refusalCount }),
     lastFedAt && toCalendarDate(lastFedAt) === formatters.today && t('care.batchFeeding.fedToday'),
   );
@@ -76,11 +78,21 @@ export function BatchRow({ animal, entries$, onChange, onEditMeal }: BatchRowPro
   return (
     <>
       <ListRow
-        aria-label={t('care.batchFeeding.changeFood', { name: animal.name, caption })}
+        aria-label={t('care.batchFeeding.changeFood', {
+          name: animal.name,
+          caption: joinCaption(caption, warning),
+        })}
         leading={<AnimalAvatar animal={animal} />}
         title={animal.name}
         titleColor={result === 'skipped' ? 'textSecondary' : 'text'}
-        subtitle={caption}
+        subtitle={
+          <>
+            {caption}
+            {warning !== '' && (
+              <Text variant="captionStrong" color="warning">{`\n${warning}`}</Text>
+            )}
+          </>
+        }
         indicator={null}
         control={isLargeText ? null : resultButton}
         onPress={() => onEditMeal([animal])}

@@ -24,6 +24,12 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { useCareParams } from './care-params';
 import { CARE_KINDS } from './use-care-form';
 
+interface Link {
+  icon: IconName;
+  title: string;
+  href: Href;
+}
+
 /** Feeding and Weight, the most used, share the first row. */
 const WIDE_TILE_COUNT = 2;
 
@@ -46,12 +52,18 @@ function AddRecordSheet({ animal }: { animal?: AnimalSummary }): ReactNode {
   const isLargeText = useIsLargeText();
   const params = animal && { animalId: animal.id };
 
-  const links: { icon: IconName; title: string; href: Href }[] = animal
-    ? [{ icon: 'animal', title: t('care.add.openAnimal'), href: `/animals/${animal.id}` }]
+  const taskLink: Link = {
+    icon: 'task',
+    title: t('care.add.newTask'),
+    href: { pathname: '/tasks/new', params },
+  };
+  const links: Link[] = animal
+    ? [{ icon: 'animal', title: t('care.add.openAnimal'), href: `/animals/${animal.id}` }, taskLink]
     : [
         { icon: 'feeding', title: t('care.batchFeeding.title'), href: '/batch-feeding' },
         { icon: 'weight', title: t('care.batchWeighing.title'), href: '/batch-weighing' },
         { icon: 'animal', title: t('care.add.newAnimal'), href: '/animals/new' },
+        taskLink,
       ];
 
   return (

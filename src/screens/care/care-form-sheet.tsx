@@ -37,6 +37,7 @@ export function CareFormSheet<Values extends CareValues>(
   // TypeScript cannot resolve the paths of a generic type. `CareValues` guarantees these two.
   const animalName = 'animalId' as FieldPathByValue<Values, string | null>;
   const dateName = 'date' as FieldPathByValue<Values, string>;
+  const hasSavedNote = record !== null && 'note' in record && Boolean(record.note);
   const animalRow = (
     <RowGroup>
       <AnimalField control={control} name={animalName} label={t('care.form.animal')} />
@@ -65,6 +66,7 @@ export function CareFormSheet<Values extends CareValues>(
             name={noteName}
             label={t('care.form.note')}
             placeholder={t('common.form.optional')}
+            multiline={hasSavedNote}
           />
         )}
       </RowGroup>

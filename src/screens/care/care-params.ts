@@ -21,6 +21,7 @@ export const careParamsSchema = z.object({
   id: textParam,
   animalId: textParam,
   enclosureId: textParam,
+  taskId: textParam,
   food: createParamSchema(z.string().trim().min(1).pipe(feedingFields.foodLabel)),
   quantity: createParamSchema(numberParam.pipe(feedingFields.quantity.positive())),
   accepted: createParamSchema(feedingFields.accepted),

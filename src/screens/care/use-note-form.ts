@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 import { createTextSchema, pastInstantSchema } from '@/components/form/field-schemas';
 import { recordSchemas } from '@/database/record-types';
-import { createCareRecords, updateCareRecord } from '@/domain/care/care-records';
+import { updateCareRecord } from '@/domain/care/care-records';
+import { logNote } from '@/domain/care/note-actions';
 
 import type { CareFormProps } from './care-form-route';
 import { toCareValues } from './care-form-values';
@@ -60,7 +61,7 @@ export function useNoteForm({
       kind: record?.kind ?? params.kind ?? 'general',
       text: record?.text ?? '',
     },
-    create: (writer, note) => createCareRecords(writer, 'note', [note]),
+    create: (writer, note) => logNote(writer, note, params.taskId),
     update: (writer, id, changes) => updateCareRecord(writer, 'note', id, changes),
     remove: (writer, id) => writer.remove('note', [id]),
   });

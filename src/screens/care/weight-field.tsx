@@ -91,7 +91,7 @@ export function WeightField<Values extends FieldValues>(
 
 const styles = StyleSheet.create({
   reading: { alignItems: 'center', gap: spacing.sm },
-  figure: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  figure: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   // The input takes all the room left of the unit, so that it is easy to tap.
   input: { flexGrow: 1, flexShrink: 1, fontFamily, fontSize, textAlign: 'right' },
   unit: { flexGrow: 1 },

@@ -48,13 +48,24 @@ test('usual foods are ordered by frequency, ignoring case', async () => {
   expect(await loadUsualFoods(animalId)).toEqual(['Small rat', 'Chick']);
 });
 
-test("a new animal is offered the collection's foods", async () => {
+test("an animal's own foods come before those of its species", async () => {
+  const otherAnimalIds = [await store.addAnimal(), await store.addAnimal({ speciesName: 'Gecko' })];
   await logDailyFeedings(store, animalId, [{}]);
+  await logDailyFeedings(store, otherAnimalIds[0], [{ foodLabel: 'Medium rat' }]);
+  await logDailyFeedings(store, otherAnimalIds[1], [{ foodLabel: 'Cricket' }]);
 
-  expect(await loadUsualFoods(await store.addAnimal())).toEqual(['Small rat']);
+  expect(await loadUsualFoods(animalId)).toEqual(['Small rat', 'Medium rat']);
 });
 
-test('meals are summed by food, the largest total first', () => {
+test("the first animal of a species is offered the collection's foods", async () => {
+  await logDailyFeedings(store, animalId, [{}]);
+
+  expect(await loadUsualFoods(await store.addAnimal({ speciesName: 'Boa' }))).toEqual([
+    'Small rat',
+  ]);
+});
+
+test('meals are summed by food, starting with the most common one', () => {
   const totals = sumMeals([
     { foodLabel: 'Small rat', quantity: 1 },
     { foodLabel: 'Adult mouse', quantity: 3 },
@@ -63,7 +74,7 @@ test('meals are summed by food, the largest total first', () => {
   ]);
 
   expect(totals).toMatchObject([
-    { foodLabel: 'Adult mouse', quantity: 3 },
     { foodLabel: 'Small rat', quantity: 2 },
+    { foodLabel: 'Adult mouse', quantity: 3 },
   ]);
 });
