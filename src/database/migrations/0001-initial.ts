@@ -20,6 +20,7 @@ const animalStatements = [
      thumbnailAssetId text`,
   ),
   'create index photoByAnimal on photo (animalId, takenAt)',
+  'create index photoByDate on photo (takenAt)',
   defineRecordTable(
     'document',
     `saleId text, title text, animalId text, remoteAssetId text, contentType text,
