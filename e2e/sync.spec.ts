@@ -1,5 +1,9 @@
+import path from 'node:path';
+
 import { expect, goOffline, goOnline, test } from './support/fixtures';
 import { addFirstAnimal, corruptPushedNames, getSyncIndicator } from './support/sync';
+
+const PHOTO_PATH = path.join(__dirname, '../assets/images/icon.png');
 
 test("another device's change appears without a reload", async ({ page, account }) => {
   await page.goto('/management');
@@ -47,4 +51,46 @@ test("a rejected edit can be replaced with the server's version", async ({ page,
 
   await page.goto('/management');
   await expect(page.getByText('Juniper')).toBeVisible();
+});
+
+test('acceptance 8: a feeding logged offline waits, then reaches a second device', async ({
+  page,
+  secondPage,
+  account,
+}) => {
+  const animalId = await account.addAnimal({ name: 'Juniper' });
+  await secondPage.goto(`/animals/${animalId}`);
+  await page.goto('/');
+  await expect(getSyncIndicator(page, 'Up to date')).toBeVisible();
+
+  await goOffline(page);
+  await page.goto(`/log/feeding?animalId=${animalId}`);
+  await page.getByRole('textbox', { name: 'Food' }).fill('Small rat');
+  await page.getByRole('button', { name: 'Save feeding' }).click();
+  await expect(page.getByText('Feeding logged for Juniper')).toBeVisible();
+  await page.goto('/');
+  await expect(getSyncIndicator(page, 'Waiting to sync')).toBeVisible();
+
+  await goOnline(page);
+  await expect(getSyncIndicator(page, 'Up to date')).toBeVisible();
+  await expect(secondPage.getByText(/small rat/i).first()).toBeVisible();
+});
+
+test('acceptance 8: a photo added offline survives a restart and reaches a second device', async ({
+  page,
+  secondPage,
+}) => {
+  await secondPage.goto('/management');
+  await page.goto('/');
+  await expect(getSyncIndicator(page, 'Up to date')).toBeVisible();
+
+  await goOffline(page);
+  await addFirstAnimal(page, 'Juniper', PHOTO_PATH);
+  await expect(getSyncIndicator(page, 'Waiting to sync')).toBeVisible();
+
+  await goOnline(page);
+  await expect(getSyncIndicator(page, 'Up to date')).toBeVisible();
+  const image = secondPage.locator('img[src^="blob:"]').first();
+  await expect(image).toBeVisible();
+  await expect(image).not.toHaveJSProperty('naturalWidth', 0);
 });

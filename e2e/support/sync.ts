@@ -23,9 +23,15 @@ export async function submitSignIn(page: Page, email: string): Promise<void> {
 }
 
 /** Adds the first animal through the form, and returns to Today. */
-export async function addFirstAnimal(page: Page, name: string): Promise<void> {
+export async function addFirstAnimal(page: Page, name: string, photoPath?: string): Promise<void> {
   await page.goto('/animals/new');
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
+  if (photoPath) {
+    const fileChooser = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: 'From library' }).click();
+    await (await fileChooser).setFiles(photoPath);
+    await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+  }
   await page.getByRole('button', { name: 'Save animal' }).click();
   await page.getByText(`${name} added`).waitFor();
   await page.goto('/');
