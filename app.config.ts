@@ -61,7 +61,15 @@ export function createAppConfig(rootPath: string, apiUrl: string | undefined): E
           microphonePermission: false,
         },
       ],
-      ['expo-notifications', { icon: getImagePath('notification-icon'), color: ACCENT }],
+      [
+        'expo-notifications',
+        {
+          icon: getImagePath('notification-icon'),
+          color: ACCENT,
+          // Reminders are local, so the app needs no push entitlement.
+          enableRemoteNotifications: false,
+        },
+      ],
     ],
     experiments: { typedRoutes: true, reactCompiler: true },
     extra: {

@@ -14,6 +14,7 @@ import { PreviewDatePicker } from './preview-date-picker';
 import { PreviewDialogHost, previewDialogs } from './preview-dialogs';
 import { PreviewHeader } from './preview-header';
 import { PreviewMenu } from './preview-menu';
+import { previewNotifications } from './preview-notifications';
 import { previewSharing } from './preview-sharing';
 import { PreviewSheetFrame } from './preview-sheet-frame';
 import { PreviewTabs } from './preview-tabs';
@@ -31,6 +32,7 @@ const previewServices: Services = {
     modalProps: { transparent: true },
   },
   dialogs: previewDialogs,
+  notifications: previewNotifications,
   sharing: previewSharing,
   session: createSessionManager(previewSecureStorage, getDevServerUrl(location.hostname)),
   createBilling: createFakeBilling,

@@ -11,6 +11,8 @@ jest.mock(
 );
 // MMKV keeps its values in memory under Jest, but still imports this native module.
 jest.mock('react-native-nitro-modules', () => ({}));
+// This module registers for push tokens when it is imported.
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 jest.mock('expo-crypto', () => {
   const { webcrypto } = require('node:crypto');
   return { getRandomValues: (array) => webcrypto.getRandomValues(array) };

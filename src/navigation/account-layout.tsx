@@ -11,6 +11,7 @@ import { AccountProvider } from './account-provider';
 import { DailyRequests } from './daily-requests';
 import { LayoutShell } from './layout-shell';
 import { SettingsProvider } from './settings-provider';
+import { TaskMonitor } from './task-monitor';
 import { useStackOptions } from './use-stack-options';
 
 /** The signed-in app: the tabs, with detail screens and sheets stacked above them. */
@@ -33,6 +34,7 @@ export function AccountLayout(): ReactNode {
               <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
             </Stack>
           </LayoutShell>
+          <TaskMonitor />
         </FirstSyncGate>
         <DailyRequests />
         <ToastHost />

@@ -9,6 +9,7 @@ import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { Controls } from './controls';
 import type { Dialogs } from './dialogs';
+import type { Notifications } from './notifications';
 import type { Sharing } from './sharing';
 
 /** Everything that differs between a phone, the browser preview and a test. */
@@ -16,6 +17,7 @@ export interface Services {
   camera: Camera;
   controls: Controls;
   dialogs: Dialogs;
+  notifications: Notifications;
   sharing: Sharing;
   session: SessionManager;
   createBilling(client: ApiClient, accountId: string): Billing;

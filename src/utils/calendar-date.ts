@@ -15,6 +15,14 @@ export function parseCalendarDate(day: CalendarDate): Date {
   return parseISO(day);
 }
 
+/** The instants at which the local `day` starts and ends. */
+export function getDayBounds(day: CalendarDate): { start: string; end: string } {
+  return {
+    start: parseCalendarDate(day).toISOString(),
+    end: parseCalendarDate(addCalendarDays(day, 1)).toISOString(),
+  };
+}
+
 // Date.parse reads a calendar date as UTC midnight, where no day is longer than another.
 
 export function addCalendarDays(day: CalendarDate, dayCount: number): CalendarDate {

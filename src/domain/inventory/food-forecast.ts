@@ -110,7 +110,7 @@ export async function loadShoppingList(
     const key = item?.id ?? getFoodKey(foodLabel);
     const demand = demands.get(key) ?? { name, item, quantitiesByDay: new Map() };
     demands.set(key, demand);
-    for (const day of listDueDays(meal, today, lastDay)) {
+    for (const day of listDueDays(meal, today, { firstDay: today, lastDay })) {
       demand.quantitiesByDay.set(day, (demand.quantitiesByDay.get(day) ?? 0) + meal.quantity);
     }
   }

@@ -1,5 +1,10 @@
 import type { Row } from '@/database/record-types';
-import { addCalendarDays, getWeekday, type CalendarDate } from '@/utils/calendar-date';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  getWeekday,
+  type CalendarDate,
+} from '@/utils/calendar-date';
 
 /** At most one of the two is set. Neither is set on a one-off task. */
 export type Recurrence = Pick<Row<'task'>, 'repeatDays' | 'repeatWeekdays'>;
@@ -11,7 +16,7 @@ export function isRecurring({ repeatDays, repeatWeekdays }: Recurrence): boolean
 }
 
 /** The days from `day` to the next due day, or `null` for a one-off task. */
-export function getDaysUntilNext(recurrence: Recurrence, day: CalendarDate): number | null {
+function getDaysUntilNext(recurrence: Recurrence, day: CalendarDate): number | null {
   if (recurrence.repeatWeekdays === null) return recurrence.repeatDays;
   const weekday = getWeekday(day);
   return Math.min(
@@ -33,19 +38,39 @@ export function alignToWeekdays(recurrence: Recurrence, day: CalendarDate): Cale
   return isAligned ? day : (getNextDueOn(recurrence, day) ?? day);
 }
 
-/** The due days up to `lastDay`, if the task is always done on time. A late task is due today. */
+export interface DayRange {
+  firstDay: CalendarDate;
+  lastDay: CalendarDate;
+}
+
+type PlannedTask = Recurrence & { dueOn: CalendarDate };
+
+/** The due days in a range, if the task is always done on time. A late task is due today. */
 export function listDueDays(
-  task: Recurrence & { dueOn: CalendarDate },
+  task: PlannedTask,
   today: CalendarDate,
-  lastDay: CalendarDate,
+  { firstDay, lastDay }: DayRange,
 ): CalendarDate[] {
   const days: CalendarDate[] = [];
-  let day: CalendarDate | null = getLaterDay(task.dueOn, today);
+  let day = findFirstDueDay(task, getLaterDay(task.dueOn, today), firstDay);
   while (day !== null && day <= lastDay) {
     days.push(day);
     day = getNextDueOn(task, day);
   }
   return days;
+}
+
+function findFirstDueDay(
+  recurrence: Recurrence,
+  dueOn: CalendarDate,
+  firstDay: CalendarDate,
+): CalendarDate | null {
+  const { repeatDays, repeatWeekdays } = recurrence;
+  if (dueOn >= firstDay) return dueOn;
+  if (repeatWeekdays !== null) return alignToWeekdays(recurrence, firstDay);
+  if (repeatDays === null) return null;
+  const repeatCount = Math.ceil(countDaysBetween(dueOn, firstDay) / repeatDays);
+  return addCalendarDays(dueOn, repeatCount * repeatDays);
 }
 
 export function getLaterDay(left: CalendarDate, right: CalendarDate): CalendarDate {

@@ -1,4 +1,4 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 import type { Database, Tables } from '@/database/tables';
 import { addCalendarDays, type CalendarDate } from '@/utils/calendar-date';
@@ -7,7 +7,6 @@ import { compareNaturally } from '@/utils/text';
 import { coverAssetId } from '../animals/animal-queries';
 import { compareEnclosures } from '../enclosures/enclosure-label';
 import { isOpenTask, loadCurrentTask, taskDueOn, type Task } from './open-task';
-import { listDueDays } from './recurrence';
 
 const SUMMARY_FIELDS = [
   'id',
@@ -50,7 +49,7 @@ export const isActiveTask = sql<boolean>`(${isOpenTask} and task.pausedAt is nul
   and ${hasActiveSubject})`;
 
 /** A condition on the `task` table that can use the index on `dueAt`. */
-export function isDueBy(day: CalendarDate): ReturnType<typeof sql<boolean>> {
+export function isDueBy(day: CalendarDate): RawBuilder<boolean> {
   return sql<boolean>`task.dueAt < ${addCalendarDays(day, 1)}`;
 }
 
@@ -85,7 +84,7 @@ export function compareTasks(left: TaskSummary, right: TaskSummary): number {
   );
 }
 
-export function compareByDueDay(left: TaskSummary, right: TaskSummary): number {
+function compareByDueDay(left: TaskSummary, right: TaskSummary): number {
   if (left.dueOn === right.dueOn) return compareTasks(left, right);
   return left.dueOn < right.dueOn ? -1 : 1;
 }
@@ -110,6 +109,24 @@ export async function countDueTasks(database: Database, today: CalendarDate): Pr
   return count;
 }
 
+export interface FirstDueDay {
+  day: CalendarDate;
+  taskCount: number;
+}
+
+/** The earliest day on which a task is due, or `null` without a task. */
+export async function loadFirstDueDay(database: Database): Promise<FirstDueDay | null> {
+  const firstDue = await database
+    .selectFrom('task')
+    .select(({ fn }) => [taskDueOn.as('day'), fn.countAll<number>().as('taskCount')])
+    .where(isActiveTask)
+    .groupBy('day')
+    .orderBy('day')
+    .limit(1)
+    .executeTakeFirst();
+  return firstDue ?? null;
+}
+
 export interface DueDay {
   day: CalendarDate;
   tasks: TaskSummary[];
@@ -129,19 +146,6 @@ export async function loadDueDays(
     const day = addCalendarDays(today, offset);
     return { day, tasks: tasks.filter((task) => task.dueOn <= day) };
   });
-}
-
-/** The tasks that fall on `day`, today or later, including repeats that are not stored yet. */
-export async function loadPlannedTasks(
-  database: Database,
-  today: CalendarDate,
-  day: CalendarDate,
-): Promise<TaskSummary[]> {
-  const tasks = await selectTaskSummaries(database)
-    .where(isDueBy(day))
-    .where(isActiveTask)
-    .execute();
-  return tasks.filter((task) => listDueDays(task, today, day).at(-1) === day).sort(compareTasks);
 }
 
 export type TaskOwner = { animalId: string } | { enclosureId: string } | { clutchId: string };

@@ -1,21 +1,20 @@
 import { sql } from 'kysely';
 
 import type { Database } from '@/database/tables';
-import { addCalendarDays, parseCalendarDate, type CalendarDate } from '@/utils/calendar-date';
+import { getDayBounds, type CalendarDate } from '@/utils/calendar-date';
 
 import { loadLastMeals, type Meal } from '../care/meals';
-import { taskDueOn } from '../tasks/open-task';
-import { isActiveTask, isDueBy, loadDueTasks, type TaskSummary } from '../tasks/task-queries';
+import {
+  loadDueTasks,
+  loadFirstDueDay,
+  type FirstDueDay,
+  type TaskSummary,
+} from '../tasks/task-queries';
 import { loadAttentionItems, type AttentionItem } from './attention';
 
 export interface TodayTask extends TaskSummary {
   /** What a tick on a feed task logs. */
   meal: Meal | null;
-}
-
-export interface NextDueDay {
-  day: CalendarDate;
-  taskCount: number;
 }
 
 export interface Today {
@@ -24,7 +23,7 @@ export interface Today {
   attentionItems: AttentionItem[];
   doneCount: number;
   /** The first later day with a task. Loaded only when nothing is due. */
-  nextDueDay: NextDueDay | null;
+  nextDueDay: FirstDueDay | null;
   hasAnimals: boolean;
 }
 
@@ -41,7 +40,7 @@ export async function loadToday(database: Database, today: CalendarDate): Promis
       meal: (isFeedingTask(task) && meals.get(task.animalId)) || null,
     })),
     attentionItems: await loadAttentionItems(database, today),
-    nextDueDay: tasks.length === 0 ? await loadNextDueDay(database, today) : null,
+    nextDueDay: tasks.length === 0 ? await loadFirstDueDay(database) : null,
     ...(await loadCounts(database, today)),
   };
 }
@@ -57,8 +56,7 @@ async function loadCounts(
   database: Database,
   today: CalendarDate,
 ): Promise<Pick<Today, 'doneCount' | 'hasAnimals'>> {
-  const start = parseCalendarDate(today).toISOString();
-  const end = parseCalendarDate(addCalendarDays(today, 1)).toISOString();
+  const { start, end } = getDayBounds(today);
   const { doneCount, hasAnimals } = await database
     .selectNoFrom([
       sql<number>`(select count(*) from task indexed by taskByCompletion
@@ -67,17 +65,4 @@ async function loadCounts(
     ])
     .executeTakeFirstOrThrow();
   return { doneCount, hasAnimals: hasAnimals === 1 };
-}
-
-async function loadNextDueDay(database: Database, today: CalendarDate): Promise<NextDueDay | null> {
-  const next = await database
-    .selectFrom('task')
-    .select(({ fn }) => [taskDueOn.as('day'), fn.countAll<number>().as('taskCount')])
-    .where((where) => where.not(isDueBy(today)))
-    .where(isActiveTask)
-    .groupBy('day')
-    .orderBy('day')
-    .limit(1)
-    .executeTakeFirst();
-  return next ?? null;
 }

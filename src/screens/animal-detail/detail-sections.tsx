@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { TaskSection } from '@/components/task/task-section';
+
 import { AnimalFacts } from './animal-facts';
 import { AnimalFigures } from './animal-figures';
 import { QuickAddRow } from './quick-add-row';
@@ -15,6 +17,7 @@ export function DetailSections({ animal }: SectionProps): ReactNode {
       <QuickAddRow animal={animal} />
       <AnimalFigures animal={animal} />
       <WeightTrendCard animal={animal} />
+      {animal.status === 'active' && <TaskSection owner={{ animalId: animal.id }} />}
       <AnimalFacts animal={animal} />
     </>
   );

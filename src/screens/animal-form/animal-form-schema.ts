@@ -2,17 +2,20 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import {
+  createOptionalNumberSchema,
   createOptionalTextSchema,
   createTextSchema,
   pastDateSchema,
 } from '@/components/form/field-schemas';
 import { recordSchemas, type Row } from '@/database/record-types';
 import { truncateHatchDate } from '@/domain/animals/hatch-date';
+import type { Recurrence } from '@/domain/tasks/recurrence';
+import type { Formatters } from '@/i18n/formatters';
 import type { PreparedPhoto } from '@/services/camera';
 
 const fields = recordSchemas.animal.shape;
 
-export const animalFormSchema = z
+const detailsSchema = z
   .object({
     /** A new cover. Its files stay in the system's cache until the form is saved. */
     photo: z.custom<PreparedPhoto | null>(),
@@ -45,10 +48,26 @@ export const animalFormSchema = z
     },
   );
 
-export type AnimalFormValues = z.input<typeof animalFormSchema>;
-export type AnimalFormOutput = z.output<typeof animalFormSchema>;
+export type AnimalFormValues = z.input<typeof detailsSchema> & { feedingInterval: string };
+export type AnimalFormOutput = z.output<typeof detailsSchema> & { feedingInterval: number | null };
 
-export function toAnimalFormValues(animal: Row<'animal'> | null): AnimalFormValues {
+export function createAnimalFormSchema(
+  formatters: Formatters,
+): z.ZodType<AnimalFormOutput, AnimalFormValues> {
+  const feedingInterval = createOptionalNumberSchema(
+    recordSchemas.task.shape.repeatDays,
+    formatters,
+  );
+  return detailsSchema.and(z.object({ feedingInterval }));
+}
+
+export interface AnimalFormProps {
+  /** `null` for a new animal. */
+  animal: Row<'animal'> | null;
+  feedSchedule: Recurrence | null;
+}
+
+export function toAnimalFormValues({ animal, feedSchedule }: AnimalFormProps): AnimalFormValues {
   return {
     photo: null,
     name: animal?.name ?? '',
@@ -65,5 +84,6 @@ export function toAnimalFormValues(animal: Row<'animal'> | null): AnimalFormValu
     enclosureId: animal?.enclosureId ?? null,
     referenceCode: animal?.referenceCode ?? '',
     notes: animal?.notes ?? '',
+    feedingInterval: String(feedSchedule?.repeatDays ?? ''),
   };
 }

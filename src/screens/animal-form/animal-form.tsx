@@ -5,10 +5,13 @@ import { EnclosureField } from '@/components/enclosure/enclosure-picker';
 import { ChoiceField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
 import { FormSheet } from '@/components/form/form-sheet';
-import { TextField } from '@/components/form/text-field';
+import { NumberField, TextField } from '@/components/form/text-field';
 import { RowGroup } from '@/components/row-group';
-import { recordSchemas, type Row } from '@/database/record-types';
+import { recordSchemas } from '@/database/record-types';
+import { useFormatters } from '@/hooks/use-formatters';
+import { describeRecurrence } from '@/i18n/describe-task';
 
+import type { AnimalFormProps } from './animal-form-schema';
 import { HatchDateField } from './hatch-date-field';
 import { PhotoField } from './photo-field';
 import { SpeciesField } from './species-field';
@@ -16,9 +19,11 @@ import { useAnimalForm } from './use-animal-form';
 
 const SEXES = recordSchemas.animal.shape.sex.options;
 
-export function AnimalForm({ animal }: { animal: Row<'animal'> | null }): ReactNode {
+export function AnimalForm(props: AnimalFormProps): ReactNode {
+  const { animal, feedSchedule } = props;
   const { t } = useTranslation();
-  const form = useAnimalForm(animal);
+  const form = useAnimalForm(props);
+  const formatters = useFormatters();
   const { control } = form;
   const optional = t('common.form.optional');
 
@@ -52,6 +57,23 @@ export function AnimalForm({ animal }: { animal: Row<'animal'> | null }): ReactN
           name="sex"
           label={t('animals.form.sex')}
           options={SEXES.map((sex) => ({ value: sex, label: t(`animals.sex.${sex}`) }))}
+        />
+      </RowGroup>
+      <RowGroup>
+        <NumberField
+          control={control}
+          name="feedingInterval"
+          kind="integer"
+          label={t('tasks.form.feedEvery')}
+          placeholder={optional}
+          unit={t('tasks.form.dayUnit')}
+          hint={
+            feedSchedule?.repeatWeekdays
+              ? t('tasks.form.feedWeekdaysHint', {
+                  schedule: describeRecurrence(feedSchedule, formatters),
+                })
+              : t('tasks.form.feedEveryHint')
+          }
         />
       </RowGroup>
       <RowGroup>

@@ -1,35 +1,43 @@
 import { useTranslation } from 'react-i18next';
 
 import { importPhotos } from '@/components/photo/import-photos';
-import type { Row } from '@/database/record-types';
 import { createAnimal, updateAnimal } from '@/domain/animals/animal-actions';
 import { addPhotos } from '@/domain/photos/photos';
+import { setFeedingInterval } from '@/domain/tasks/feed-schedule';
 import { useAccount } from '@/hooks/use-account';
+import { useFormatters } from '@/hooks/use-formatters';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
 import { useLimitedWrite, type LimitedWrite } from '@/screens/subscription/use-limited-write';
 import { showToast } from '@/state/toast';
 
 import {
-  animalFormSchema,
+  createAnimalFormSchema,
   toAnimalFormValues,
   type AnimalFormOutput,
+  type AnimalFormProps,
   type AnimalFormValues,
 } from './animal-form-schema';
 
 export type AnimalFormModel = ValidatedForm<AnimalFormValues, AnimalFormOutput> &
   Pick<LimitedWrite, 'paywall'>;
 
-export function useAnimalForm(animal: Row<'animal'> | null): AnimalFormModel {
+export function useAnimalForm(props: AnimalFormProps): AnimalFormModel {
+  const { animal, feedSchedule } = props;
   const { t } = useTranslation();
   const { media } = useAccount();
   const { write, paywall } = useLimitedWrite();
 
-  async function saveAnimal({ photo, ...values }: AnimalFormOutput): Promise<boolean> {
+  async function saveAnimal(output: AnimalFormOutput): Promise<boolean> {
+    const { photo, feedingInterval, ...values } = output;
     const result = await importPhotos(media, photo ? [photo] : [], (photos) =>
       write(async (writer) => {
         if (animal) await updateAnimal(writer, animal.id, values);
         const animalId = animal?.id ?? (await createAnimal(writer, values));
         await addPhotos(writer, animalId, photos, { isCover: true });
+        // An untouched field keeps a snooze, and a schedule on weekdays.
+        if (feedingInterval !== (feedSchedule?.repeatDays ?? null)) {
+          await setFeedingInterval(writer, [animalId], feedingInterval);
+        }
       }),
     );
     if (result === false) return false;
@@ -40,8 +48,8 @@ export function useAnimalForm(animal: Row<'animal'> | null): AnimalFormModel {
   }
 
   const form = useValidatedForm({
-    schema: animalFormSchema,
-    defaultValues: toAnimalFormValues(animal),
+    schema: createAnimalFormSchema(useFormatters()),
+    defaultValues: toAnimalFormValues(props),
     save: saveAnimal,
   });
   return { ...form, paywall };

@@ -11,6 +11,7 @@ import { QueryView } from '@/components/query-view';
 import { GroupedRow, RowGroup } from '@/components/row-group';
 import { ScreenHeader } from '@/components/screen-header';
 import { SegmentedControl } from '@/components/segmented-control';
+import { TaskSection } from '@/components/task/task-section';
 import { getEnclosureLabel } from '@/domain/enclosures/enclosure-label';
 import {
   loadEnclosureOverview,
@@ -90,6 +91,7 @@ function EnclosureDetail({ enclosure }: { enclosure: EnclosureOverview }): React
       <ClimateTiles enclosure={enclosure} />
       {hasReadings && <ClimateChart enclosure={enclosure} />}
       <ResidentsSection enclosure={enclosure} />
+      <TaskSection owner={{ enclosureId: enclosure.id }} />
       <ListTitle title={t(hasNotes ? 'enclosures.detail.log' : 'enclosures.detail.readings')} />
       {hasNotes && (
         <SegmentedControl

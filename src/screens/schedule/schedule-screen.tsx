@@ -1,19 +1,105 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FirstAnimalState } from '@/components/animal/first-animal-state';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { IconButton } from '@/components/icon-button';
+import { QueryView } from '@/components/query-view';
 import { ScreenHeader } from '@/components/screen-header';
-import { ScrollScreen } from '@/components/scroll-screen';
+import { Section } from '@/components/section';
+import { SectionListScreen } from '@/components/section-list-screen';
+import { Text } from '@/components/text';
+import type { Agenda } from '@/domain/schedule/agenda';
+import { getLaterDay } from '@/domain/tasks/recurrence';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { CalendarDate } from '@/utils/calendar-date';
+
+import { ClosedTaskRow, PlannedTaskRow } from './agenda-rows';
+import { MonthCalendar } from './month-calendar';
+import { useSchedule, type ScheduleModel } from './use-schedule';
+
+function openNewTask(dueOn: CalendarDate): void {
+  router.push({ pathname: '/tasks/new', params: { dueOn } });
+}
 
 export function ScheduleScreen(): ReactNode {
   const { t } = useTranslation();
+  const { today } = useFormatters();
+  const schedule = useSchedule();
 
   return (
     <>
-      <ScreenHeader variant="large" title={t('common.areas.schedule')} />
-      <ScrollScreen>
-        <FirstAnimalState />
-      </ScrollScreen>
+      <ScreenHeader
+        variant="large"
+        title={t('common.areas.schedule')}
+        actions={
+          <>
+            <IconButton
+              icon="task"
+              label={t('tasks.list.title')}
+              onPress={() => router.push('/tasks')}
+            />
+            <IconButton
+              icon="add"
+              variant="primary"
+              label={t('tasks.add')}
+              onPress={() => openNewTask(getLaterDay(schedule.selectedDay, today))}
+            />
+          </>
+        }
+      />
+      <QueryView query={schedule.agendaQuery}>
+        {(agenda) => <ScheduleList schedule={schedule} agenda={agenda} />}
+      </QueryView>
     </>
+  );
+}
+
+/** An area adds to the agenda by reading its own query for `day` here and adding rows. */
+function ScheduleList({
+  schedule,
+  agenda,
+}: {
+  schedule: ScheduleModel;
+  agenda: Agenda;
+}): ReactNode {
+  const { formatWeekdayDate } = useFormatters();
+  const { day, plannedTasks, closedTasks } = agenda;
+  const rows = [
+    ...plannedTasks.map((task) => <PlannedTaskRow key={task.id} task={task} day={day} />),
+    ...closedTasks.map((task) => <ClosedTaskRow key={task.id} task={task} />),
+  ];
+
+  return (
+    <SectionListScreen
+      header={<MonthCalendar {...schedule} />}
+      sections={[{ title: formatWeekdayDate(day), rows }]}
+      trailer={rows.length === 0 && <EmptyAgenda day={day} />}
+    />
+  );
+}
+
+function EmptyAgenda({ day }: { day: CalendarDate }): ReactNode {
+  const { t } = useTranslation();
+  const { today, formatWeekdayDate } = useFormatters();
+  const isPast = day < today;
+
+  return (
+    <Section title={formatWeekdayDate(day)}>
+      <Card>
+        <Text color="textSecondary" align="center">
+          {t(isPast ? 'tasks.schedule.nothingDone' : 'tasks.schedule.nothingPlanned')}
+        </Text>
+        {!isPast && (
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('tasks.schedule.planTask')}
+            onPress={() => openNewTask(day)}
+          />
+        )}
+      </Card>
+    </Section>
   );
 }

@@ -33,6 +33,12 @@ export function SettingsScreen(): ReactNode {
             subtitle={t(`subscription.status.${status}`)}
             href="/settings/subscription"
           />
+          <LinkRow
+            icon="reminder"
+            category="environment"
+            title={t('tasks.reminders.title')}
+            href="/settings/reminders"
+          />
         </RowGroup>
         <AppearanceSection />
         <UnitsSection />

@@ -30,6 +30,8 @@ export function getFixHref({ type, id, fields }: Rejection): Href | null {
     case 'shed':
     case 'note':
       return { pathname: `/log/${type}`, params: { id } };
+    case 'task':
+      return `/tasks/${id}`;
     case 'healthEvent':
       return { pathname: '/log/health', params: { id } };
     default:

@@ -12,7 +12,8 @@ import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { radius, spacing } from '@/constants/theme';
-import type { NextDueDay, Today } from '@/domain/today/today-query';
+import type { FirstDueDay } from '@/domain/tasks/task-queries';
+import type { Today } from '@/domain/today/today-query';
 import { useFormatters } from '@/hooks/use-formatters';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { joinCaption } from '@/utils/text';
@@ -55,7 +56,7 @@ export function AllDoneCard({ today: { doneCount, nextDueDay } }: { today: Today
   );
 }
 
-function NextDueSection({ day, taskCount }: NextDueDay): ReactNode {
+function NextDueSection({ day, taskCount }: FirstDueDay): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDay, formatWeekdayDate } = useFormatters();
   return (

@@ -13,6 +13,7 @@ import { spacing } from '@/constants/theme';
 import { loadToday, type Today } from '@/domain/today/today-query';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
+import { ReminderOffer } from '@/screens/reminders/reminder-offer';
 
 import { AllDoneCard } from './all-done-card';
 import { BatchFeedingCard } from './batch-feeding-card';
@@ -75,6 +76,7 @@ function TodayList({ today }: { today: Today }): ReactNode {
               {t('tasks.today.gestureHint')}
             </Text>
           )}
+          {(today.tasks.length > 0 || today.nextDueDay) && <ReminderOffer />}
         </>
       }
     />

@@ -9,6 +9,7 @@ import type { Services } from '../services';
 import { deviceCamera } from './device-camera';
 import { deviceControls } from './device-controls';
 import { deviceDialogs } from './device-dialogs';
+import { deviceNotifications } from './device-notifications';
 import { deviceSharing } from './device-sharing';
 import { deleteExpoDatabase, openExpoSqlConnection } from './expo-sql-connection';
 import { openMediaDirectory } from './media-directory';
@@ -23,6 +24,7 @@ export const deviceServices: Services = {
   camera: deviceCamera,
   controls: deviceControls,
   dialogs: deviceDialogs,
+  notifications: deviceNotifications,
   sharing: deviceSharing,
   session: createSessionManager(deviceSecureStorage, Constants.expoConfig?.extra?.apiUrl),
   createBilling: createServerBilling,

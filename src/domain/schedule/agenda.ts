@@ -1,0 +1,44 @@
+import type { Database } from '@/database/tables';
+import { getDayBounds, type CalendarDate } from '@/utils/calendar-date';
+
+import { listDueDays } from '../tasks/recurrence';
+import {
+  compareTasks,
+  hasActiveSubject,
+  isActiveTask,
+  isDueBy,
+  selectTaskSummaries,
+  type TaskSummary,
+} from '../tasks/task-queries';
+
+export interface Agenda {
+  day: CalendarDate;
+  /** Open tasks that fall on the day, or whose future repeats do. A late task falls on today. */
+  plannedTasks: TaskSummary[];
+  /** Done or skipped on the day. */
+  closedTasks: TaskSummary[];
+}
+
+export async function loadAgenda(
+  database: Database,
+  day: CalendarDate,
+  today: CalendarDate,
+): Promise<Agenda> {
+  const { start, end } = getDayBounds(day);
+  const summaries = selectTaskSummaries(database);
+  const openTasks =
+    day < today ? [] : await summaries.where(isDueBy(day)).where(isActiveTask).execute();
+  const closedTasks = await summaries
+    .where('task.completedAt', '>=', start)
+    .where('task.completedAt', '<', end)
+    .where(hasActiveSubject)
+    .execute();
+
+  return {
+    day,
+    plannedTasks: openTasks
+      .filter((task) => listDueDays(task, today, { firstDay: day, lastDay: day }).length > 0)
+      .sort(compareTasks),
+    closedTasks: closedTasks.sort(compareTasks),
+  };
+}

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+
+import { repairSeries } from '@/domain/tasks/series-repair';
+import { useAccount } from '@/hooks/use-account';
+import { useServices } from '@/hooks/use-services';
+import { isBubbleHomeOpen$ } from '@/state/bubble-home';
+import { startReminders } from '@/state/reminders';
+import { syncStatus$ } from '@/state/sync-status';
+
+function openToday(): void {
+  if (router.canDismiss()) router.dismissAll();
+  isBubbleHomeOpen$.set(false);
+  router.navigate('/');
+}
+
+/** Schedules reminders, opens Today on a tap of one, and repairs task series after each sync. */
+export function TaskMonitor(): ReactNode {
+  const { notifications } = useServices();
+  const { store } = useAccount();
+
+  useEffect(() => startReminders(notifications, store), [notifications, store]);
+  useEffect(() => notifications.subscribeToTaps(openToday), [notifications]);
+  useEffect(() => {
+    // The next sync repeats a repair that failed.
+    return syncStatus$.lastSyncedAt.onChange(() => void store.write(repairSeries).catch(() => {}));
+  }, [store]);
+  return null;
+}
