@@ -34,6 +34,14 @@ export function getFixHref({ type, id, fields }: Rejection): Href | null {
       return `/tasks/${id}`;
     case 'healthEvent':
       return { pathname: '/log/health', params: { id } };
+    case 'enclosure':
+      return `/enclosures/${id}/edit`;
+    case 'envReading':
+      return { pathname: '/log/reading', params: { id } };
+    case 'inventoryItem':
+      return `/inventory/${id}/edit`;
+    case 'stockAdjustment':
+      return `/inventory/${fields.inventoryItemId}`;
     default:
       return fields.animalId ? `/animals/${fields.animalId}` : null;
   }
