@@ -1,0 +1,104 @@
+import { openWithLayout } from '../support/layouts';
+import type { ScreenState } from '../support/screen-states';
+import {
+  addActiveAnimals,
+  mockExpiredEntitlement,
+  redeemCode,
+  submitNewAnimal,
+} from '../support/subscription';
+
+function createPageState(name: string, path: string, text: string): ScreenState {
+  return {
+    name,
+    account: 'empty',
+    async open(page) {
+      await page.goto(path);
+      await page.getByText(text).first().waitFor();
+    },
+  };
+}
+
+export const screens: ScreenState[] = [
+  createPageState('settings', '/settings', 'Temperature'),
+  createPageState('layout', '/settings/layout', 'Round buttons'),
+  createPageState('privacy', '/settings/privacy', 'Quality data'),
+  createPageState('privacy-policy', '/settings/privacy-policy', 'What the server stores'),
+  createPageState('help', '/settings/help', 'The four layouts'),
+  createPageState('about', '/settings/about', 'Credits'),
+  createPageState('subscription', '/settings/subscription', '0 of 10 active animals'),
+  {
+    name: 'insights-preview',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/settings/privacy');
+      await page.getByRole('button', { name: 'See exactly what would be sent' }).click();
+      await page.getByText('App version', { exact: true }).waitFor();
+    },
+  },
+  {
+    name: 'subscription-active',
+    account: 'empty',
+    variants: ['light', 'dark'],
+    async open(page) {
+      await page.goto('/settings/subscription');
+      await redeemCode(page, 'VALID');
+      await page.getByText('Thank you').waitFor();
+    },
+  },
+  {
+    name: 'subscription-expired',
+    account: 'demo',
+    variants: ['light'],
+    async open(page) {
+      await mockExpiredEntitlement(page);
+      await page.goto('/settings/subscription');
+      await page.getByText('Your Premium ended').waitFor();
+    },
+  },
+  {
+    name: 'paywall-refused',
+    account: 'empty',
+    async open(page, account) {
+      await addActiveAnimals(account, 10);
+      await submitNewAnimal(page, 'Juniper');
+      await redeemCode(page, 'GUESS');
+      await page.getByText('That code wasn’t accepted').waitFor();
+    },
+  },
+  {
+    name: 'bubble',
+    account: 'demo',
+    async open(page) {
+      await openWithLayout(page, 'Bubble', '/');
+      await page.getByRole('button', { name: /^Management, / }).waitFor();
+    },
+  },
+  {
+    name: 'bubble-area',
+    account: 'demo',
+    variants: ['light', 'narrow'],
+    async open(page) {
+      await openWithLayout(page, 'Bubble', '/management');
+      await page.getByRole('button', { name: /^Biscuit/ }).waitFor();
+    },
+  },
+  {
+    name: 'split-grid',
+    account: 'demo',
+    variants: ['tablet'],
+    async open(page) {
+      await page.goto('/management');
+      await page.getByText('Choose an animal').waitFor();
+    },
+  },
+  {
+    name: 'split-animal',
+    account: 'demo',
+    variants: ['tablet'],
+    async open(page) {
+      await page.goto('/management');
+      await page.getByRole('button', { name: /^Biscuit/ }).click();
+      await page.getByRole('heading', { name: 'Biscuit' }).waitFor();
+    },
+  },
+];
