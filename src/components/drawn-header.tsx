@@ -17,6 +17,7 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
+export const DRAWN_HEADER_HEIGHT = spacing.lg + TOUCH_TARGET + spacing.sm;
 const LARGE_TITLE_SIZE = 30;
 
 /** A header made of views, for a pane, which has no native one. */
@@ -49,7 +50,7 @@ export function DrawnHeader({ title, variant, leading, actions }: HeaderProps): 
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 68,
+    minHeight: DRAWN_HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

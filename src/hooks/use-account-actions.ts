@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/api/api-error';
 import { deleteAccount as requestAccountDeletion } from '@/api/generated/sdk.gen';
 import { RuleError } from '@/domain/rule-error';
+import { entitlements$ } from '@/state/entitlements';
+import { insightsSentAt$ } from '@/state/insights';
 import { countUnsyncedChanges, loadQueueStatus } from '@/sync/sync-status';
 
 import { useAccount } from './use-account';
@@ -46,6 +48,8 @@ export function useAccountActions(): AccountActions {
     });
     await session.signOut();
     await account.close();
+    entitlements$[account.accountId]?.delete();
+    insightsSentAt$[account.accountId]?.delete();
     await Promise.all([deleteDatabase(account.accountId), account.media.directory.deleteAll()]);
   }
 

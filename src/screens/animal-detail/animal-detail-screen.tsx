@@ -1,11 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { goBack } from '@/navigation/go-back';
-
 import { AnimalDetailView } from './animal-detail-view';
 
 export function AnimalDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <AnimalDetailView key={id} animalId={id} onDeleted={goBack} />;
+  return <AnimalDetailView key={id} animalId={id} />;
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/empty-state';
 import { IconButton, MenuButton } from '@/components/icon-button';
+import { useCloseScreen } from '@/components/pane-context';
 import { QueryView } from '@/components/query-view';
 import { TimelineList } from '@/components/timeline/timeline-list';
 import { useContentPadding } from '@/components/use-content-padding';
@@ -19,28 +20,18 @@ import { useAnimalMenu } from './use-animal-menu';
 /** The header turns solid when the name on the photo has scrolled beneath it. */
 const SOLID_HEADER_OFFSET = 130;
 
-interface AnimalDetailViewProps {
-  animalId: string;
-  /** In a pane the view draws its own header, and leaves the screen's header alone. */
-  isPane?: boolean;
-  onDeleted?(): void;
-}
-
 /** Everything about one animal. Give it `key={animalId}`, which resets its filters and scrolling. */
-export function AnimalDetailView({ animalId, ...props }: AnimalDetailViewProps): ReactNode {
+export function AnimalDetailView({ animalId }: { animalId: string }): ReactNode {
   return (
     <QueryView query={useRecordQuery(loadAnimalDetail, animalId)}>
-      {(animal) => <AnimalDetailBody animal={animal} {...props} />}
+      {(animal) => <AnimalDetailBody animal={animal} />}
     </QueryView>
   );
 }
 
-function AnimalDetailBody(
-  props: Omit<AnimalDetailViewProps, 'animalId'> & { animal: AnimalDetail },
-): ReactNode {
-  const { animal, isPane = false, onDeleted } = props;
+function AnimalDetailBody({ animal }: { animal: AnimalDetail }): ReactNode {
   const { t } = useTranslation();
-  const menu = useAnimalMenu(animal, onDeleted);
+  const menu = useAnimalMenu(animal, useCloseScreen());
   const { padding, onLayout } = useContentPadding();
   const [isScrolled, setIsScrolled] = useState(false);
 
@@ -80,7 +71,6 @@ function AnimalDetailBody(
       <DetailHeader
         title={animal.name}
         isSolid={isScrolled}
-        isPane={isPane}
         actions={
           <>
             <IconButton icon="photos" label={t('detail.photos.title')} onPress={openPhotos} />

@@ -19,6 +19,8 @@ export interface AnimalItemProps {
   animal: AnimalGridItem;
   /** `undefined` while the grid is not selecting. */
   isSelected: boolean | undefined;
+  /** The animal shows beside the grid. */
+  isOpen: boolean;
   onPress(animalId: string): void;
   onLongPress(animalId: string): void;
 }
@@ -26,11 +28,12 @@ export interface AnimalItemProps {
 export function AnimalCard({
   animal,
   isSelected,
+  isOpen,
   onPress,
   onLongPress,
 }: AnimalItemProps): ReactNode {
   const { t } = useTranslation();
-  const { accent } = useColors();
+  const { accent, background } = useColors();
   const status = useAnimalStatus(animal);
   const description = animal.morph || animal.speciesName;
   const sexLabel = animal.sex !== 'unknown' && t(`animals.sex.${animal.sex}`);
@@ -42,6 +45,7 @@ export function AnimalCard({
         .join(', ')}
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
+      aria-selected={isOpen || undefined}
       style={styles.card}
       onPress={() => onPress(animal.id)}
       onLongPress={() => onLongPress(animal.id)}
@@ -68,6 +72,11 @@ export function AnimalCard({
           </Text>
         ) : null}
       </LinearGradient>
+      {isOpen && (
+        <View style={[styles.selectionFrame, styles.openFrame, { borderColor: accent }]}>
+          <View style={[styles.openGap, { borderColor: background }]} />
+        </View>
+      )}
       {isSelected !== undefined && (
         <View style={[styles.selectionFrame, isSelected && { borderColor: accent }]}>
           <CheckMark isChecked={isSelected} />
@@ -102,6 +111,8 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radius.card,
   },
+  openFrame: { padding: 0, alignItems: 'stretch' },
+  openGap: { flex: 1, borderWidth: 2, borderRadius: radius.card - 3 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
 });

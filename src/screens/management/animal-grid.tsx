@@ -1,10 +1,10 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/empty-state';
+import type { ListControls } from '@/components/list-detail';
 import { ListScreen } from '@/components/list-screen';
 import { GroupedRow } from '@/components/row-group';
 import { useContentPadding } from '@/components/use-content-padding';
@@ -23,11 +23,11 @@ const GRID_MAX_WIDTH = 1100;
 const CARD_GAP = spacing.md;
 const CARD_MIN_WIDTH = 180;
 
-function openAnimal(id: string): void {
-  router.push({ pathname: '/animals/[id]', params: { id } });
+interface AnimalGridProps extends ListControls {
+  animals: AnimalGridItem[];
 }
 
-export function AnimalGrid({ animals }: { animals: AnimalGridItem[] }): ReactNode {
+export function AnimalGrid({ animals, openId, onOpen }: AnimalGridProps): ReactNode {
   const { t } = useTranslation();
   const grid = useAnimalGrid(animals);
   const { selectedIds, selectAnimals, toggleAnimal, endSelection } = useAnimalSelection();
@@ -42,7 +42,8 @@ export function AnimalGrid({ animals }: { animals: AnimalGridItem[] }): ReactNod
     const itemProps = {
       animal: item,
       isSelected: selectedIds?.has(item.id),
-      onPress: selectedIds ? toggleAnimal : openAnimal,
+      isOpen: !selectedIds && item.id === openId,
+      onPress: selectedIds ? toggleAnimal : onOpen,
       onLongPress: toggleAnimal,
     };
     if (grid.isListView) {
