@@ -40,12 +40,24 @@ function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
+test('two taps from Today feed 20 animals their last meal', async ({ page, account }) => {
+  await addDueAnimals(account, 20);
+  await page.goto('/');
+
+  await getButton(page, /^Start/).tap();
+  await getButton(page, 'Save 20 eaten').tap();
+
+  await expect
+    .poll(() => loadNewFeedings(account))
+    .toMatchObject(Array(20).fill({ foodLabel: 'Small rat', accepted: 'eaten' }));
+});
+
 test('a refusal is logged and a skipped animal stays due', async ({ page, account }) => {
   await addDueAnimals(account, 3);
   await page.goto('/batch-feeding');
   await getButton(page, 'Snake 2, Ate').tap();
   await getButton(page, 'Snake 3, Ate').dblclick();
-  await expect(page.getByText('2 small rats')).toBeVisible();
+  await expect(page.getByText('2 small rats', { exact: true })).toBeVisible();
 
   await getButton(page, 'Save 1 eaten, 1 refused').tap();
 
@@ -68,6 +80,18 @@ test('one Undo takes back the whole round, also after a double tap', async ({ pa
   await expect.poll(() => loadNewFeedings(account)).toEqual([]);
 });
 
+test('an undone round keeps its marks', async ({ page, account }) => {
+  await addDueAnimals(account, 20);
+  await page.goto('/batch-feeding');
+  await getButton(page, 'Snake 2, Ate').tap();
+  await getButton(page, 'Save 19 eaten, 1 refused').tap();
+
+  await getButton(page, 'Undo').tap();
+  await getButton(page, /^Start/).tap();
+
+  await expect(getButton(page, 'Snake 2, Refused')).toBeVisible();
+});
+
 test('food changed in a row updates the thaw list', async ({ page, account }) => {
   await addDueAnimals(account, 3);
   await page.goto('/batch-feeding');
@@ -77,8 +101,8 @@ test('food changed in a row updates the thaw list', async ({ page, account }) =>
   await getButton(page, 'One more').tap();
   await getButton(page, 'Done').tap();
 
-  await expect(page.getByText('2 small rats')).toBeVisible();
-  await expect(page.getByText('2 adult mice')).toHaveCount(2);
+  await expect(page.getByText('2 small rats', { exact: true })).toBeVisible();
+  await expect(getButton(page, 'Change food for Snake 1, 2 adult mice')).toBeVisible();
 });
 
 test('one food is applied to every animal without a last meal', async ({ page, account }) => {

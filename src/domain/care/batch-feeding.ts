@@ -90,6 +90,14 @@ export function buildFeedings(
   });
 }
 
+/** Each animal's meal. That of a skipped animal has a quantity of 0. */
+export function getOfferedMeals(animals: readonly BatchAnimal[], entries: BatchEntries): Meal[] {
+  return animals.map((animal) => {
+    const { result, meal } = resolveEntry(animal, entries[animal.id]);
+    return result === 'skipped' ? { ...meal, quantity: 0 } : meal;
+  });
+}
+
 /**
  * What is left of `draft` to resume, or `null`. On the same day it loses the animals that were
  * fed since. On a later day, one such animal means that the batch was finished another way.

@@ -21,6 +21,8 @@ export interface BatchEntriesModel {
   discardEntries(): void;
   /** After a save. The marks of animals outside the scope remain for a later batch. */
   releaseSavedEntries(): void;
+  /** After an Undo, so that correcting one mark does not cost all the others. */
+  restoreDraft(): void;
 }
 
 /** The keeper's marks, written to the account's draft on every change. */
@@ -37,10 +39,14 @@ export function useBatchEntries(
   const [entries$] = useState(() => observable<BatchEntries>({ ...resumedDraft?.entries }));
   const animalIds = scopedAnimals.map((animal) => animal.id);
 
-  function changeEntries(changes: BatchEntries): void {
-    entries$.assign(changes);
+  function saveDraft(): void {
     const entries = { ...entries$.peek() };
     setBatchDraft(accountId, { scope, animalIds, entries, changedAt: new Date().toISOString() });
+  }
+
+  function changeEntries(changes: BatchEntries): void {
+    entries$.assign(changes);
+    saveDraft();
   }
 
   function discardEntries(): void {
@@ -60,5 +66,12 @@ export function useBatchEntries(
     }
   }
 
-  return { entries$, resumedDraft, changeEntries, discardEntries, releaseSavedEntries };
+  return {
+    entries$,
+    resumedDraft,
+    changeEntries,
+    discardEntries,
+    releaseSavedEntries,
+    restoreDraft: saveDraft,
+  };
 }

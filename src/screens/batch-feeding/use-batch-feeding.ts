@@ -62,6 +62,7 @@ export function useBatchFeeding(
         return loadOverdrawnItems(writer.database, feedings);
       },
       {
+        onUndo: entriesModel.restoreDraft,
         undoMessage: (overdrawnItems) =>
           appendShortages(
             t('care.batchFeeding.logged', { count: feedings.length }),

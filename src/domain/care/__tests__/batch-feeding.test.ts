@@ -1,7 +1,12 @@
 import { toDueAt } from '@/domain/tasks/open-task';
 import { openTestStore } from '@dev/testing/test-store';
 
-import { buildFeedings, getResumableDraft, loadBatchAnimals } from '../batch-feeding';
+import {
+  buildFeedings,
+  getOfferedMeals,
+  getResumableDraft,
+  loadBatchAnimals,
+} from '../batch-feeding';
 import { filterByScope } from '../batch-scope';
 import { UNSPECIFIED_MEAL } from '../meals';
 import { logDailyFeedings, toInstant } from './care-fixture';
@@ -83,6 +88,15 @@ test('a skipped animal gets no feeding', async () => {
   const entries = { [await store.addAnimal()]: { result: 'skipped', meal: UNSPECIFIED_MEAL } };
 
   expect(buildFeedings(await loadBatchAnimals(store.database), entries)).toEqual([]);
+});
+
+test('the food of a skipped animal counts as 0', async () => {
+  const meal = { foodLabel: 'Chick', quantity: 2, inventoryItemId: null };
+  const entries = { [await store.addAnimal()]: { result: 'skipped', meal } };
+
+  expect(getOfferedMeals(await loadBatchAnimals(store.database), entries)).toEqual([
+    { ...meal, quantity: 0 },
+  ]);
 });
 
 describe('an interrupted batch', () => {
