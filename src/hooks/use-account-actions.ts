@@ -5,6 +5,7 @@ import { deleteAccount as requestAccountDeletion } from '@/api/generated/sdk.gen
 import { RuleError } from '@/domain/rule-error';
 import { entitlements$ } from '@/state/entitlements';
 import { insightsSentAt$ } from '@/state/insights';
+import { setBatchDraft } from '@/state/batch-feeding-drafts';
 import { countUnsyncedChanges, loadQueueStatus } from '@/sync/sync-status';
 
 import { useAccount } from './use-account';
@@ -48,6 +49,7 @@ export function useAccountActions(): AccountActions {
     });
     await session.signOut();
     await account.close();
+    setBatchDraft(account.accountId, null);
     entitlements$[account.accountId]?.delete();
     insightsSentAt$[account.accountId]?.delete();
     await Promise.all([deleteDatabase(account.accountId), account.media.directory.deleteAll()]);
