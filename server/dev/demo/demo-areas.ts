@@ -3,7 +3,9 @@ import type { DemoContext } from './demo-context.js';
 import { addEnclosures } from './enclosures.js';
 import { addFeedings } from './feedings.js';
 import { addHealthEvents } from './health-events.js';
+import { addInventory } from './inventory.js';
 import { addNotes } from './notes.js';
+import { addReadings } from './readings.js';
 import { addSheds } from './sheds.js';
 import { addWeights } from './weights.js';
 
@@ -16,4 +18,6 @@ export const demoAreas: ((demo: DemoContext) => void | Promise<void>)[] = [
   addSheds,
   addHealthEvents,
   addNotes,
+  addReadings,
+  addInventory,
 ];

@@ -1,6 +1,7 @@
 import { type AnimalProfile, getHistorySpan } from './animal-profile.js';
 import { animalProfiles } from './animals.js';
 import { type DemoContext, getDemoId } from './demo-context.js';
+import { getFoodItemId } from './inventory.js';
 
 const REFUSAL_NOTES = [null, 'In shed.', 'Showed no interest.', 'Left overnight, untouched.'];
 
@@ -26,7 +27,7 @@ export function addFeedings(demo: DemoContext): void {
         foodLabel,
         quantity,
         accepted: wasRefused ? 'refused' : 'eaten',
-        inventoryItemId: null,
+        inventoryItemId: getFoodItemId(foodLabel),
         note: wasRefused ? demo.random.helpers.arrayElement(REFUSAL_NOTES) : null,
       });
     }

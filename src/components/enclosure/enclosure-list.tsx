@@ -149,7 +149,7 @@ function RackRow(props: { rackName: string; slots: EnclosureOverview[] | null })
         subtitle={joinCaption(
           slots && t('enclosures.rack.slots', { count: slots.length }),
           vacantCount > 0 && t('enclosures.rack.vacantCount', { count: vacantCount }),
-          outOfRangeCount > 0 && t('enclosures.rack.outOfRangeCount', { count: outOfRangeCount }),
+          outOfRangeCount > 0 && t('enclosures.outOfRangeCount', { count: outOfRangeCount }),
         )}
         onPress={() => router.push({ pathname: '/rack', params: { rackName } })}
       />

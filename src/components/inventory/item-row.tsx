@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { spacing } from '@/constants/theme';
+import { spacing, type Tone } from '@/constants/theme';
 import type { StockItem } from '@/domain/inventory/inventory-queries';
-import { getItemFlags } from '@/domain/inventory/item-flags';
+import { getItemFlags, type ItemFlag } from '@/domain/inventory/item-flags';
 import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 
@@ -22,6 +22,12 @@ const CATEGORY_ICONS: Record<StockItem['category'], IconName> = {
   supplement: 'clean',
   medicine: 'health',
   other: 'inventory',
+};
+
+export const FLAG_TONES: Record<ItemFlag, Tone> = {
+  expired: 'danger',
+  expiringSoon: 'warning',
+  low: 'warning',
 };
 
 export function openItem(id: string): void {
@@ -42,7 +48,7 @@ export function ItemBadges({ item }: { item: StockItem }): ReactNode {
     <Badge
       key={flag}
       label={t(`inventory.flags.${flag === 'low' && item.quantity === 0 ? 'empty' : flag}`)}
-      tone={flag === 'expired' ? 'danger' : 'warning'}
+      tone={FLAG_TONES[flag]}
     />
   ));
 }

@@ -63,10 +63,9 @@ export function ResidentsSection({ enclosure }: { enclosure: EnclosureOverview }
           />
         ))}
         <ListRow
-          leading={<Icon name="add" color="accent" />}
           title={t('enclosures.detail.moveIn')}
           titleColor="accent"
-          indicator={null}
+          indicator={<Icon name="add" color="accent" />}
           onPress={() => setIsMovingIn(true)}
         />
       </RowGroup>

@@ -4,21 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { FigureGrid, FigureTile } from '@/components/figure-tile';
-import { ItemBadges, ItemIcon } from '@/components/inventory/item-row';
+import { FLAG_TONES, ItemBadges, ItemIcon } from '@/components/inventory/item-row';
 import { formatQuantity } from '@/components/inventory/stock-text';
 import { Text } from '@/components/text';
-import { spacing, type Tone } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { loadShoppingList } from '@/domain/inventory/food-forecast';
 import type { StockItem } from '@/domain/inventory/inventory-queries';
-import { getItemFlags, type ItemFlag } from '@/domain/inventory/item-flags';
+import { getItemFlags } from '@/domain/inventory/item-flags';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
 import { joinCaption } from '@/utils/text';
-
-const EXPIRY_TONES: Partial<Record<ItemFlag, Tone>> = {
-  expired: 'danger',
-  expiringSoon: 'warning',
-};
 
 /** The quantity with its flags, the expiry, and how long scheduled meals make it last. */
 export function ItemSummary({ item }: { item: StockItem }): ReactNode {
@@ -71,7 +66,7 @@ export function ItemSummary({ item }: { item: StockItem }): ReactNode {
               label={t('inventory.detail.expires')}
               value={formatDate(item.expiresOn)}
               caption={formatRelativeDay(item.expiresOn)}
-              tone={flag && EXPIRY_TONES[flag]}
+              tone={flag && flag !== 'low' ? FLAG_TONES[flag] : undefined}
             />
           )}
         </FigureGrid>

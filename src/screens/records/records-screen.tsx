@@ -7,6 +7,8 @@ import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 
 import { CareSection } from './care-section';
+import { EnvironmentSection } from './environment-section';
+import { InventorySection } from './inventory-section';
 
 /** Tools by purpose. Each area has one section component, which loads its own summary. */
 export function RecordsScreen(): ReactNode {
@@ -27,6 +29,8 @@ export function RecordsScreen(): ReactNode {
       />
       <ScrollScreen>
         <CareSection />
+        <EnvironmentSection />
+        <InventorySection />
       </ScrollScreen>
     </>
   );

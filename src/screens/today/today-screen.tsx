@@ -10,6 +10,7 @@ import { ScrollScreen } from '@/components/scroll-screen';
 import { SectionListScreen } from '@/components/section-list-screen';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
+import { loadLatestReadings } from '@/domain/enclosures/enclosure-status';
 import { loadToday, type Today } from '@/domain/today/today-query';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
@@ -18,6 +19,7 @@ import { ReminderOffer } from '@/screens/reminders/reminder-offer';
 import { AllDoneCard } from './all-done-card';
 import { BatchFeedingCard } from './batch-feeding-card';
 import { DateLine } from './date-line';
+import { LatestReadings } from './latest-readings';
 import { useTodaySections } from './use-today-sections';
 
 export function TodayScreen(): ReactNode {
@@ -49,8 +51,10 @@ export function TodayScreen(): ReactNode {
 function TodayList({ today }: { today: Today }): ReactNode {
   const { t } = useTranslation();
   const { batch, sections, hasTaskRows } = useTodaySections(today);
+  const { data: readings = [] } = useRecordQuery(loadLatestReadings, useFormatters().tempUnit);
+  const hasContent = readings.length > 0 || sections.some(({ rows }) => rows.length > 0);
 
-  if (!today.hasAnimals && !today.nextDueDay && sections.every(({ rows }) => rows.length === 0)) {
+  if (!today.hasAnimals && !today.nextDueDay && !hasContent) {
     return (
       <ScrollScreen>
         <DateLine />
@@ -71,6 +75,7 @@ function TodayList({ today }: { today: Today }): ReactNode {
       sections={sections}
       trailer={
         <>
+          <LatestReadings statuses={readings} />
           {hasTaskRows && (
             <Text variant="caption" color="textSecondary" style={{ paddingHorizontal: spacing.xs }}>
               {t('tasks.today.gestureHint')}

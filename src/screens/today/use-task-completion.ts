@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { appendShortages } from '@/components/inventory/stock-text';
+import { loadOverdrawnItems } from '@/domain/inventory/feeding-stock';
 import { completeTask } from '@/domain/tasks/complete-task';
 import { isFeedingTask, type TodayTask } from '@/domain/today/today-query';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -28,11 +30,16 @@ export function useTaskCompletion(task: TodayTask): TaskCompletion {
 
   async function saveCompletion(): Promise<void> {
     const meal = task.meal ? describeMeal(task.meal, formatters) : '';
-    await write((writer) => completeTask(writer, task.id), {
-      undoMessage: meal
-        ? t('tasks.toasts.fed', { name: task.animalName, meal })
-        : t('tasks.toasts.completed', { title: describeTask(task).title }),
-    });
+    const message = meal
+      ? t('tasks.toasts.fed', { name: task.animalName, meal })
+      : t('tasks.toasts.completed', { title: describeTask(task).title });
+    await write(
+      async (writer) => {
+        await completeTask(writer, task.id);
+        return loadOverdrawnItems(writer.database, task.meal ? [task.meal] : []);
+      },
+      { undoMessage: (overdrawnItems) => appendShortages(message, overdrawnItems) },
+    );
   }
 
   function showFailure(error: unknown): void {
