@@ -17,6 +17,7 @@ import { joinCaption } from '@/utils/text';
 import { CategoryIcon } from '../category-icon';
 import { EmptyState } from '../empty-state';
 import { MenuButton } from '../icon-button';
+import type { ListControls } from '../list-detail';
 import { ListRow } from '../list-row';
 import { ListScreen } from '../list-screen';
 import { QueryView } from '../query-view';
@@ -50,17 +51,22 @@ export function AddEnclosureMenu(): ReactNode {
   );
 }
 
-/** Every enclosure by rack, as the body of a screen. `header` scrolls above it. */
-export function EnclosureList({ header }: { header?: ReactNode }): ReactNode {
+interface EnclosureListProps extends ListControls {
+  /** Scrolls above the search field. */
+  header?: ReactNode;
+}
+
+/** Every enclosure by rack, as the body of a screen. */
+export function EnclosureList(props: EnclosureListProps): ReactNode {
   const { t } = useTranslation();
   return (
     <QueryView query={useRecordQuery(loadEnclosureOverviews, useSettings().tempUnit)}>
       {(enclosures) =>
         enclosures.length > 0 ? (
-          <RackList enclosures={enclosures} header={header} />
+          <RackList enclosures={enclosures} {...props} />
         ) : (
           <ScrollScreen>
-            {header}
+            {props.header}
             <EmptyState
               title={t('enclosures.empty.title')}
               hint={t('enclosures.empty.hint')}
@@ -74,8 +80,8 @@ export function EnclosureList({ header }: { header?: ReactNode }): ReactNode {
   );
 }
 
-function RackList(props: { enclosures: EnclosureOverview[]; header: ReactNode }): ReactNode {
-  const { enclosures, header } = props;
+function RackList(props: EnclosureListProps & { enclosures: EnclosureOverview[] }): ReactNode {
+  const { enclosures, header, ...controls } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const { contentWidth, onLayout } = useContentPadding();
@@ -89,7 +95,14 @@ function RackList(props: { enclosures: EnclosureOverview[]; header: ReactNode })
       case 'rack':
         return <RackRow rackName={item.rackName} slots={isSearching ? null : item.slots} />;
       case 'slots':
-        return <SlotRow slots={item.slots} columnCount={columnCount} isLast={item.isLast} />;
+        return (
+          <SlotRow
+            slots={item.slots}
+            columnCount={columnCount}
+            isLast={item.isLast}
+            {...controls}
+          />
+        );
       case 'heading':
         return (
           <SectionHeader title={t('enclosures.list.outsideRacks')} detail={item.enclosureCount} />
@@ -98,7 +111,7 @@ function RackList(props: { enclosures: EnclosureOverview[]; header: ReactNode })
         return (
           <View style={item.isLast && styles.panelEnd}>
             <GroupedRow isFirst={item.isFirst} isLast={item.isLast}>
-              <EnclosureRow enclosure={item.enclosure} />
+              <EnclosureRow enclosure={item.enclosure} {...controls} />
             </GroupedRow>
           </View>
         );

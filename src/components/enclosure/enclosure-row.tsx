@@ -9,6 +9,7 @@ import { joinCaption } from '@/utils/text';
 
 import { AnimalAvatar } from '../animal/animal-photo';
 import { CategoryIcon } from '../category-icon';
+import type { ListControls } from '../list-detail';
 import { ListRow } from '../list-row';
 import { formatStaleAge } from './climate-text';
 import { ReadingFigures } from './reading-figures';
@@ -25,7 +26,15 @@ export function describeOccupants({ animals, kind }: EnclosureOverview): string 
   return t('enclosures.list.moreAnimals', { name: animal.name, count: animals.length - 1 });
 }
 
-export function EnclosureRow({ enclosure }: { enclosure: EnclosureOverview }): ReactNode {
+interface EnclosureRowProps extends Partial<ListControls> {
+  enclosure: EnclosureOverview;
+}
+
+export function EnclosureRow({
+  enclosure,
+  openId,
+  onOpen = openEnclosure,
+}: EnclosureRowProps): ReactNode {
   const formatters = useFormatters();
   const nowMs = useCurrentTime();
   const { id, name, kind, animals, measurements } = enclosure;
@@ -43,13 +52,14 @@ export function EnclosureRow({ enclosure }: { enclosure: EnclosureOverview }): R
         )
       }
       title={name}
+      titleColor={id === openId ? 'accent' : undefined}
       subtitle={joinCaption(
         describeOccupants(enclosure),
         oldestAt && formatStaleAge(oldestAt, nowMs, formatters),
       )}
       detail={oldestAt && <ReadingFigures assessments={measurements} />}
       indicator={oldestAt ? null : undefined}
-      onPress={() => openEnclosure(id)}
+      onPress={() => onOpen(id)}
     />
   );
 }

@@ -8,33 +8,34 @@ import { joinCaption } from '@/utils/text';
 
 import { AnimalPhoto } from '../animal/animal-photo';
 import { Icon } from '../icon';
+import type { ListControls } from '../list-detail';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { listDeviations } from './climate-text';
-import { describeOccupants, openEnclosure } from './enclosure-row';
+import { describeOccupants } from './enclosure-row';
 
-interface SlotRowProps {
+interface SlotRowProps extends ListControls {
   slots: EnclosureOverview[];
   columnCount: number;
   isLast: boolean;
 }
 
 /** One level of a rack's grid. It continues the panel that the rack's heading row begins. */
-export function SlotRow({ slots, columnCount, isLast }: SlotRowProps): ReactNode {
+export function SlotRow({ slots, columnCount, isLast, ...controls }: SlotRowProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.row, isLast && styles.lastRow]}>
       {slots.map((slot, columnIndex) => (
         // Keyed by column, so that a recycled row reuses its views.
         <View key={columnIndex} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-          <SlotTile slot={slot} />
+          <SlotTile slot={slot} {...controls} />
         </View>
       ))}
     </View>
   );
 }
 
-function SlotTile({ slot }: { slot: EnclosureOverview }): ReactNode {
+function SlotTile({ slot, openId, onOpen }: { slot: EnclosureOverview } & ListControls): ReactNode {
   const styles = useStyles();
   const [animal] = slot.animals;
   const occupants = describeOccupants(slot);
@@ -43,8 +44,13 @@ function SlotTile({ slot }: { slot: EnclosureOverview }): ReactNode {
   return (
     <Touchable
       aria-label={joinCaption(slot.name, occupants, ...listDeviations(slot.measurements))}
-      style={[styles.tile, !animal && styles.vacantTile, isOutOfRange && styles.alertTile]}
-      onPress={() => openEnclosure(slot.id)}
+      style={[
+        styles.tile,
+        !animal && styles.vacantTile,
+        isOutOfRange && styles.alertTile,
+        slot.id === openId && styles.openTile,
+      ]}
+      onPress={() => onOpen(slot.id)}
     >
       {animal ? (
         <AnimalPhoto animal={animal} size="small" style={styles.photo} />
@@ -97,6 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   vacantTile: { borderStyle: 'dashed', borderColor: colors.textSecondary },
   alertTile: { borderColor: colors.danger, backgroundColor: colors.dangerSurface },
+  openTile: { borderColor: colors.accent, boxShadow: `0 0 0 2px ${colors.accent}` },
   photo: { width: '100%', aspectRatio: 1.35 },
   vacantPhoto: { alignItems: 'center', justifyContent: 'center' },
   texts: { paddingHorizontal: 7, paddingVertical: spacing.xs },

@@ -31,7 +31,12 @@ const LOG_KINDS = ['readings', 'notes'] as const;
 
 export function EnclosureDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useRecordQuery(loadEnclosureOverview, useSettings().tempUnit, id);
+  return <EnclosureDetailView key={id} enclosureId={id} />;
+}
+
+/** As a screen of its own, or as the pane beside the list. */
+export function EnclosureDetailView({ enclosureId }: { enclosureId: string }): ReactNode {
+  const query = useRecordQuery(loadEnclosureOverview, useSettings().tempUnit, enclosureId);
 
   return (
     <>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddEnclosureMenu, EnclosureList } from '@/components/enclosure/enclosure-list';
+import { openEnclosure } from '@/components/enclosure/enclosure-row';
 import { ScreenHeader } from '@/components/screen-header';
 
 export function EnclosuresScreen(): ReactNode {
@@ -9,7 +10,7 @@ export function EnclosuresScreen(): ReactNode {
   return (
     <>
       <ScreenHeader title={t('enclosures.title')} actions={<AddEnclosureMenu />} />
-      <EnclosureList />
+      <EnclosureList openId={null} onOpen={openEnclosure} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { useCloseScreen } from '@/components/pane-context';
 import {
   countEnclosureDependents,
   deleteEnclosures,
@@ -8,7 +9,6 @@ import {
 import { useAccount } from '@/hooks/use-account';
 import { useServices } from '@/hooks/use-services';
 import { useWrite } from '@/hooks/use-write';
-import { goBack } from '@/navigation/go-back';
 import { showErrorToast } from '@/state/toast';
 
 function describeDependents(dependents: EnclosureDependents, slotCount: number): string {
@@ -38,6 +38,7 @@ export function useEnclosureDeletion(): (name: string, enclosureIds: string[]) =
   const { store } = useAccount();
   const { dialogs } = useServices();
   const write = useWrite();
+  const closeScreen = useCloseScreen();
 
   async function confirmAndDelete(name: string, enclosureIds: string[]): Promise<void> {
     const dependents = await countEnclosureDependents(store.database, enclosureIds);
@@ -51,7 +52,7 @@ export function useEnclosureDeletion(): (name: string, enclosureIds: string[]) =
     await write((writer) => deleteEnclosures(writer, enclosureIds), {
       undoMessage: t('enclosures.deletion.done', { name }),
     });
-    goBack();
+    closeScreen();
   }
 
   return (name, enclosureIds) => void confirmAndDelete(name, enclosureIds).catch(showErrorToast);

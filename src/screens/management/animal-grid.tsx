@@ -25,9 +25,11 @@ const CARD_MIN_WIDTH = 180;
 
 interface AnimalGridProps extends ListControls {
   animals: AnimalGridItem[];
+  /** Scrolls above the search field. */
+  header: ReactNode;
 }
 
-export function AnimalGrid({ animals, openId, onOpen }: AnimalGridProps): ReactNode {
+export function AnimalGrid({ animals, header, openId, onOpen }: AnimalGridProps): ReactNode {
   const { t } = useTranslation();
   const grid = useAnimalGrid(animals);
   const { selectedIds, selectAnimals, toggleAnimal, endSelection } = useAnimalSelection();
@@ -72,13 +74,16 @@ export function AnimalGrid({ animals, openId, onOpen }: AnimalGridProps): ReactN
         keyExtractor={(animal) => animal.id}
         renderItem={renderAnimal}
         header={
-          <AnimalFilterBar
-            animals={animals}
-            filter={grid.filter}
-            onChange={grid.changeFilter}
-            isSelecting={selectedIds !== null}
-            onToggleSelecting={selectedIds ? endSelection : () => selectAnimals([])}
-          />
+          <>
+            {header}
+            <AnimalFilterBar
+              animals={animals}
+              filter={grid.filter}
+              onChange={grid.changeFilter}
+              isSelecting={selectedIds !== null}
+              onToggleSelecting={selectedIds ? endSelection : () => selectAnimals([])}
+            />
+          </>
         }
         footer={
           selectedIds && (

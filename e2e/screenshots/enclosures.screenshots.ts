@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+
+import type { TestAccount } from '../support/account';
+import type { ScreenState } from '../support/screen-states';
+
+async function findOverheatedTub(account: TestAccount): Promise<string | undefined> {
+  const enclosures = await account.loadRecords('enclosure');
+  return enclosures.find(({ name, rackName }) => name === 'Tub 3' && rackName === 'Rack A')?.id;
+}
+
+async function openDetail(page: Page, account: TestAccount): Promise<void> {
+  await page.goto(`/enclosures/${await findOverheatedTub(account)}`);
+  await page.getByRole('img', { name: /Temperature/ }).waitFor();
+}
+
+export const screens: ScreenState[] = [
+  {
+    name: 'list',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/management');
+      await page.getByRole('radio', { name: /Enclosures/ }).click();
+      await page.getByText('Rack A', { exact: true }).waitFor();
+    },
+  },
+  {
+    name: 'search',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/enclosures');
+      await page.getByRole('searchbox').fill('an');
+      await page.getByText('Not in a rack').waitFor();
+    },
+  },
+  {
+    name: 'empty',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/enclosures');
+      await page.getByText('No enclosures yet').waitFor();
+    },
+  },
+  {
+    name: 'rack',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/rack?rackName=Rack A');
+      await page.getByText('Feed this rack').waitFor();
+    },
+  },
+  {
+    name: 'rack-form',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/racks/new');
+      await page.getByLabel('Rack name').fill('Rack A');
+      await page.getByLabel('Number of slots').fill('24');
+    },
+  },
+  { name: 'detail', account: 'demo', open: openDetail },
+  {
+    name: 'detail-log',
+    account: 'demo',
+    async open(page, account) {
+      await openDetail(page, account);
+      await page.getByText('Add task').evaluate((element) => element.scrollIntoView());
+      await page.getByText('Too warm').first().waitFor();
+    },
+  },
+  {
+    name: 'detail-new',
+    account: 'empty',
+    async open(page, account) {
+      const fields = { name: 'Quarantine', kind: 'tub', targetTempMinC: 28 } as const;
+      await page.goto(`/enclosures/${await account.addRecord('enclosure', fields)}`);
+      await page.getByText('Lives here').waitFor();
+    },
+  },
+  {
+    name: 'form-error',
+    account: 'demo',
+    async open(page, account) {
+      await page.goto(`/enclosures/${await findOverheatedTub(account)}/edit`);
+      await page.getByLabel('Lowest temperature').fill('35');
+      await page.getByRole('button', { name: 'Save enclosure' }).click();
+      await page.getByText('can’t be above the highest').waitFor();
+    },
+  },
+  {
+    name: 'reading-form',
+    account: 'demo',
+    async open(page, account) {
+      await page.goto(`/log/reading?enclosureId=${await findOverheatedTub(account)}`);
+      await page.getByRole('textbox', { name: 'Temperature' }).fill('31.4');
+    },
+  },
+  {
+    name: 'today',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/');
+      await page.getByText('Food and supplies').waitFor({ state: 'attached' });
+      await page.getByText('Latest readings').evaluate((element) => element.scrollIntoView());
+    },
+  },
+];

@@ -1,0 +1,100 @@
+import type { TestAccount } from '../support/account';
+import type { ScreenState } from '../support/screen-states';
+
+async function findItemPath(account: TestAccount, name: string): Promise<string> {
+  const items = await account.loadRecords('inventoryItem');
+  return `/inventory/${items.find((item) => item.name === name)?.id}`;
+}
+
+export const screens: ScreenState[] = [
+  {
+    name: 'list',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/inventory');
+      await page.getByText('Adult mice').waitFor();
+    },
+  },
+  {
+    name: 'empty',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/inventory');
+      await page.getByText('Nothing in stock yet').waitFor();
+    },
+  },
+  {
+    name: 'detail',
+    account: 'demo',
+    async open(page, account) {
+      await page.goto(await findItemPath(account, 'Adult mice'));
+      await page.getByText('History').waitFor();
+    },
+  },
+  {
+    name: 'item-form',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/inventory/new');
+      await page.getByText('Save item').waitFor();
+    },
+  },
+  {
+    name: 'use-too-much',
+    account: 'demo',
+    async open(page, account) {
+      await page.goto(`${await findItemPath(account, 'Coconut husk')}/adjust?kind=use`);
+      await page.getByRole('textbox', { name: 'Used' }).fill('4');
+      await page.getByText(/stock stops at 0/).waitFor();
+    },
+  },
+  {
+    name: 'shopping-list',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/inventory/shopping-list');
+      await page.getByText('Share list').waitFor();
+    },
+  },
+  {
+    name: 'shopping-list-empty',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/inventory/shopping-list');
+      await page.getByText('Nothing to buy').waitFor();
+    },
+  },
+  {
+    name: 'feeding-offer',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/log/feeding?food=small rat');
+      await page.getByText('Take from Small rats').waitFor();
+    },
+  },
+  {
+    name: 'feeding-shortage',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/log/feeding?food=Adult mouse&quantity=3&accepted=refused');
+      await page.getByText('Take from Adult mice').click();
+      await page.getByText(/stock stops at 0/).waitFor();
+    },
+  },
+  {
+    name: 'thaw-list',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/batch-feeding?rackName=Rack A');
+      await page.getByText('31 in stock').waitFor();
+    },
+  },
+  {
+    name: 'records-hub',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/records');
+      await page.getByText('1 expired').evaluate((element) => element.scrollIntoView(false));
+    },
+  },
+];
