@@ -16,6 +16,7 @@ import { ListScreen, type ListScreenProps } from '../list-screen';
 import { QueryView } from '../query-view';
 import { GroupedRow } from '../row-group';
 import { SectionHeader } from '../section';
+import { Text } from '../text';
 import { DayRangeFilter } from './day-range-filter';
 import { ENTRY_TYPES } from './entry-types';
 import { TimelineRow } from './timeline-row';
@@ -23,7 +24,7 @@ import { TimelineRow } from './timeline-row';
 const NO_FILTER: Omit<TimelineFilter, 'animalId'> = { type: null, firstDay: null, lastDay: null };
 
 interface TimelineListProps extends Omit<ListScreenProps<TimelineEntry>, 'data' | 'renderItem'> {
-  /** `null` lists the records of all animals, grouped by day. */
+  /** `null` lists the records of all animals, grouped by day instead of by month. */
   animalId: string | null;
   /** Shown when there are no records at all. */
   emptyState: ReactNode;
@@ -33,27 +34,28 @@ interface TimelineListProps extends Omit<ListScreenProps<TimelineEntry>, 'data' 
 export function TimelineList(props: TimelineListProps): ReactNode {
   const { animalId, emptyState, header, ...listProps } = props;
   const { t } = useTranslation();
-  const { formatDay } = useFormatters();
+  const { formatDay, formatMonth } = useFormatters();
   const [filter, setFilter] = useState(NO_FILTER);
   const query = usePagedRecordQuery(loadTimeline, { ...filter, animalId });
   const entries = query.data ?? [];
   const isFiltered = filter.type !== null || filter.firstDay !== null;
 
-  function getGroupKey(index: number): string | undefined {
+  function getGroupTitle(index: number): string | undefined {
     const entry = entries[index];
-    return entry && (animalId ?? toCalendarDate(entry.date));
+    return entry && (animalId ? formatMonth : formatDay)(toCalendarDate(entry.date));
   }
 
   function renderEntry({ item, index }: ListRenderItemInfo<TimelineEntry>): ReactElement {
-    const isFirst = getGroupKey(index - 1) !== getGroupKey(index);
+    const groupTitle = getGroupTitle(index);
+    const isFirst = getGroupTitle(index - 1) !== groupTitle;
     return (
       <>
-        {isFirst && animalId === null && (
-          <View style={index > 0 && styles.dayHeading}>
-            <SectionHeader title={formatDay(toCalendarDate(item.date))} />
+        {isFirst && groupTitle && (
+          <View style={index > 0 && styles.groupHeading}>
+            <SectionHeader title={groupTitle} />
           </View>
         )}
-        <GroupedRow isFirst={isFirst} isLast={getGroupKey(index + 1) !== getGroupKey(index)}>
+        <GroupedRow isFirst={isFirst} isLast={getGroupTitle(index + 1) !== groupTitle}>
           <TimelineRow entry={item} />
         </GroupedRow>
       </>
@@ -63,7 +65,9 @@ export function TimelineList(props: TimelineListProps): ReactNode {
   const filterBar = (
     <View>
       <View style={styles.titleRow}>
-        <SectionHeader title={t(animalId ? 'detail.timeline.title' : 'detail.history.subtitle')} />
+        <Text role="heading" variant="heading" style={styles.title}>
+          {t(animalId ? 'detail.timeline.title' : 'detail.history.subtitle')}
+        </Text>
         <DayRangeFilter range={filter} onChange={(range) => setFilter({ ...filter, ...range })} />
       </View>
       <ChipRow>
@@ -117,5 +121,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  dayHeading: { paddingTop: spacing.md },
+  title: { paddingHorizontal: spacing.xs },
+  groupHeading: { paddingTop: spacing.md },
 });

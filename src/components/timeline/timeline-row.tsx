@@ -15,7 +15,9 @@ import { MediaImage } from '../photo/media-image';
 import { Text } from '../text';
 import { describeEntry, ENTRY_TYPES } from './entry-types';
 
-/** Among all animals' records a row leads with its animal, below a heading that gives the day. */
+const DAY_AND_MONTH = { day: 'numeric', month: 'short' } as const;
+
+/** In one animal's timeline a row leads with its type. Among all animals it leads with its animal. */
 export function TimelineRow({ entry }: { entry: TimelineEntry }): ReactNode {
   const styles = useStyles();
   const formatters = useFormatters();
@@ -68,7 +70,9 @@ export function TimelineRow({ entry }: { entry: TimelineEntry }): ReactNode {
       subtitle={subtitle}
       detail={
         <>
-          <Text variant="figureSmall">{formatters.formatDay(toCalendarDate(entry.date))}</Text>
+          <Text variant="figureSmall">
+            {formatters.formatDateParts(toCalendarDate(entry.date), DAY_AND_MONTH)}
+          </Text>
           {aside ? (
             <Text variant="caption" color="textSecondary">
               {aside}

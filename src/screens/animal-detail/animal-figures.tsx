@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FigureGrid, FigureTile } from '@/components/figure-tile';
 import { useFormatters } from '@/hooks/use-formatters';
+import { describeNearDate } from '@/i18n/describe-near-date';
 import { countDaysBetween, toCalendarDate } from '@/utils/calendar-date';
 import { joinCaption } from '@/utils/text';
 
@@ -12,14 +13,15 @@ const NO_VALUE = '–';
 
 export function AnimalFigures({ animal }: SectionProps): ReactNode {
   const { t } = useTranslation();
-  const { today, formatDate, formatRelativeDay, formatWeight } = useFormatters();
+  const formatters = useFormatters();
+  const { today, formatRelativeDay, formatWeight } = formatters;
   const { lastAteAt, refusalCount, lastShedAt, lastShedQuality } = animal;
   const lastWeight = animal.weights.at(-1);
   const nextFeedingOn = animal.status === 'active' ? animal.nextFeedingOn : null;
   const lateDayCount = countDaysBetween(nextFeedingOn ?? today, today);
 
   const formatValue = (instant: string | null): string =>
-    instant ? formatDate(toCalendarDate(instant)) : NO_VALUE;
+    instant ? describeNearDate(toCalendarDate(instant), formatters) : NO_VALUE;
   const formatCaption = (instant: string | null | undefined): string =>
     instant ? formatRelativeDay(toCalendarDate(instant)) : t('detail.figures.none');
 
@@ -56,7 +58,7 @@ export function AnimalFigures({ animal }: SectionProps): ReactNode {
       />
       <FigureTile
         label={t('detail.figures.nextMeal')}
-        value={nextFeedingOn ? formatDate(nextFeedingOn) : NO_VALUE}
+        value={nextFeedingOn ? describeNearDate(nextFeedingOn, formatters) : NO_VALUE}
         tone={lateDayCount > 0 ? 'danger' : undefined}
         caption={describeNextMeal()}
       />

@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { Icon } from '@/components/icon';
+import { EggMark } from '@/components/egg-mark';
 import { IconButton } from '@/components/icon-button';
 import { PhotoPickerNotice } from '@/components/photo/photo-picker-notice';
 import { usePhotoPicker } from '@/components/photo/use-photo-picker';
@@ -42,7 +42,7 @@ export function PhotoField({ control, animalId }: PhotoFieldProps): ReactNode {
     <>
       <Card style={[styles.card, !isLargeText && styles.row]}>
         <View style={styles.preview}>
-          {!uri && !picker.isBusy && <Icon name="animal" size={36} color="textSecondary" />}
+          {!uri && !picker.isBusy && <EggMark width={56} />}
           {uri && (
             <Image source={uri} alt={t('detail.photos.cover')} style={StyleSheet.absoluteFill} />
           )}

@@ -9,6 +9,7 @@ import type { ComparedAnimal } from '@/domain/compare/comparison';
 import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import { createThemedStyles } from '@/hooks/use-theme';
+import { describeNearDate } from '@/i18n/describe-near-date';
 import { toCalendarDate } from '@/utils/calendar-date';
 
 import { ComparedAnimalButton } from './compared-animal-button';
@@ -26,9 +27,10 @@ interface Metric {
 
 function useMetrics(): Metric[] {
   const { t } = useTranslation();
-  const { weightUnit, formatDate, formatNumber, formatWeightValue } = useFormatters();
+  const formatters = useFormatters();
+  const { weightUnit, formatNumber, formatWeightValue } = formatters;
   const formatInstant = (instant: string | null): string | null =>
-    instant && formatDate(toCalendarDate(instant));
+    instant && describeNearDate(toCalendarDate(instant), formatters);
 
   return [
     {

@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Section } from '@/components/section';
 import { spacing } from '@/constants/theme';
-import { countCareRecordsSince } from '@/domain/timeline/daily-count';
+import { loadCareSummary } from '@/domain/timeline/care-summary';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
 
 import { CARE_KINDS } from '../care/use-care-form';
+import { BatchRows } from './batch-rows';
 import { ToolTile } from './tool-tile';
 
 export function CareSection(): ReactNode {
   const { t } = useTranslation();
-  const { data: count } = useRecordQuery(countCareRecordsSince, useFormatters().today);
+  const { data: summary = null } = useRecordQuery(loadCareSummary, useFormatters().today);
+  const count = summary?.todayRecordCount;
 
   return (
     <Section
@@ -36,6 +38,7 @@ export function CareSection(): ReactNode {
           href="/compare"
         />
       </View>
+      <BatchRows summary={summary} />
     </Section>
   );
 }

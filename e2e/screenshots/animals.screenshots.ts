@@ -1,0 +1,166 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import type { TestAccount } from '../support/account';
+import {
+  chooseFromLibrary,
+  chooseMenuItem,
+  denyCamera,
+  findAnimalIds,
+  getInstantDaysAgo,
+} from '../support/animals';
+import type { ScreenState } from '../support/screen-states';
+
+const { DEMO_PHOTO_DIRECTORY } = process.env;
+const PHOTO_PATHS = DEMO_PHOTO_DIRECTORY
+  ? [1, 2, 3].map((number) => path.join(DEMO_PHOTO_DIRECTORY, `ball-python-${number}.jpg`))
+  : ['icon', 'icon-dark', 'icon-tinted'].map((name) =>
+      path.join(__dirname, `../../assets/images/${name}.png`),
+    );
+
+type Open = ScreenState['open'];
+
+function defineState(name: string, account: ScreenState['account'], ...steps: Open[]): ScreenState {
+  return {
+    name,
+    account,
+    async open(page, testAccount) {
+      for (const step of steps) await step(page, testAccount);
+    },
+  };
+}
+
+const visit = (url: string) => (page: Page) => page.goto(url);
+const waitForText = (text: string | RegExp) => (page: Page) =>
+  page.getByText(text).first().waitFor();
+const tapButton = (name: string | RegExp) => (page: Page) =>
+  page.getByRole('button', { name }).first().tap();
+const tapRadio = (name: string) => (page: Page) => page.getByRole('radio', { name }).tap();
+const chooseItem = (menuName: string, itemName: string) => (page: Page) =>
+  chooseMenuItem(page, menuName, itemName);
+
+const openDemoAnimal = (name: string) => async (page: Page, account: TestAccount) => {
+  await page.goto(`/animals/${await findAnimalIds(account, name)}`);
+  await page.getByText('Timeline').waitFor();
+};
+
+async function openNewAnimal(page: Page, account: TestAccount) {
+  await page.goto(`/animals/${await account.addAnimal({ name: 'Fern' })}`);
+  await page.getByText('No records yet').waitFor();
+}
+
+async function openLongNamedAnimal(page: Page, account: TestAccount) {
+  const animalId = await account.addAnimal({
+    name: 'Her Serene Highness Wilhelmina Noodleton the Third of Rack A',
+    morph: 'Super Pastel Enchi Yellow Belly 66% possible het Desert Ghost',
+    speciesName: 'Ball python',
+    sex: 'female',
+    hatchDate: '2019-01-01',
+    hatchDatePrecision: 'year',
+  });
+  await account.addRecord('weight', { animalId, date: getInstantDaysAgo(3), grams: 1.4 });
+  await page.goto(`/animals/${animalId}`);
+  await page.getByText('Timeline').waitFor();
+}
+
+const scrollTo = (text: string) => (page: Page) =>
+  page
+    .getByText(text, { exact: true })
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
+async function fillGallery(page: Page) {
+  await chooseFromLibrary(page, PHOTO_PATHS);
+  await page.getByText('3 photos added').waitFor();
+  await page.reload();
+  await page.getByRole('button', { name: /^Cover photo/ }).waitFor();
+}
+
+async function openComparison(page: Page, account: TestAccount) {
+  const animalIds = await findAnimalIds(account, 'Juniper', 'Atlas', 'Olive', 'Saffron');
+  await page.goto(`/compare?animalIds=${animalIds}`);
+  await page.getByText('Last shed').waitFor();
+}
+
+const openGrid = [visit('/management'), waitForText('Atlas')];
+const openJuniper = openDemoAnimal('Juniper');
+const openGallery = [openNewAnimal, tapButton('Photos'), waitForText('No photos yet')];
+
+export const screens: ScreenState[] = [
+  defineState('grid', 'demo', ...openGrid),
+  defineState('grid-list', 'demo', ...openGrid, chooseItem('Sort and view', 'Show as a list')),
+  defineState('grid-empty', 'empty', visit('/management'), waitForText('Add your first animal')),
+  defineState(
+    'grid-no-matches',
+    'demo',
+    ...openGrid,
+    (page) => page.getByPlaceholder('Name, morph, ID or tub').fill('axolotl'),
+    waitForText('No matches'),
+  ),
+  defineState('form', 'empty', visit('/animals/new'), waitForText('Save animal')),
+  defineState('form-edit', 'demo', openJuniper, chooseItem('More', 'Edit'), waitForText('Morph')),
+  defineState(
+    'form-invalid',
+    'empty',
+    visit('/animals/new'),
+    (page) => chooseFromLibrary(page, PHOTO_PATHS.slice(0, 1)),
+    (page) => page.getByRole('button', { name: 'Remove photo' }).waitFor(),
+    tapButton('Save animal'),
+    waitForText('Fill this in.'),
+  ),
+  defineState(
+    'form-camera-denied',
+    'empty',
+    denyCamera,
+    visit('/animals/new'),
+    tapButton('Take photo'),
+    waitForText('Open settings'),
+  ),
+  defineState('form-species', 'demo', visit('/animals/new'), tapButton(/^Species/)),
+  defineState('detail', 'demo', openJuniper),
+  defineState('detail-chart', 'demo', openJuniper, scrollTo('Weight trend'), (page) =>
+    page.getByRole('img', { name: /^Weight:/ }).tap(),
+  ),
+  defineState('detail-timeline', 'demo', openDemoAnimal('Olive'), scrollTo('Timeline')),
+  defineState('detail-empty', 'empty', openNewAnimal),
+  defineState('detail-long-name', 'empty', openLongNamedAnimal),
+  defineState('detail-deceased', 'demo', openDemoAnimal('Nox')),
+  defineState(
+    'detail-mark-deceased',
+    'empty',
+    openNewAnimal,
+    chooseItem('More', 'Mark as deceased'),
+  ),
+  defineState(
+    'detail-delete',
+    'demo',
+    openDemoAnimal('Rusty'),
+    chooseItem('More', 'Delete'),
+    waitForText('Delete Rusty?'),
+  ),
+  defineState('detail-not-found', 'empty', visit('/animals/none'), waitForText('Nothing here')),
+  defineState('gallery-empty', 'empty', ...openGallery),
+  defineState('gallery', 'empty', ...openGallery, fillGallery),
+  defineState('viewer', 'empty', ...openGallery, fillGallery, tapButton(/^Cover photo/)),
+  defineState('compare', 'demo', openComparison),
+  defineState('compare-by-age', 'demo', openComparison, tapRadio('By age')),
+  defineState(
+    'compare-limit',
+    'demo',
+    openComparison,
+    tapButton('Add or remove animals'),
+    (page) => page.getByRole('checkbox', { name: 'Basil' }).tap(),
+    waitForText('Compare up to four animals.'),
+  ),
+  defineState('compare-empty', 'empty', visit('/compare'), waitForText('Side by side')),
+  defineState('records', 'demo', visit('/records'), waitForText('Compare')),
+  defineState('history', 'demo', visit('/history'), waitForText('All animals')),
+  defineState(
+    'history-dates',
+    'demo',
+    visit('/history'),
+    chooseItem('Dates, Any time', 'Choose dates…'),
+  ),
+  defineState('history-empty', 'empty', visit('/history'), waitForText('No records yet')),
+];
