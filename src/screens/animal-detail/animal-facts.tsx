@@ -1,10 +1,15 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/card';
+import { CategoryIcon } from '@/components/category-icon';
+import { ListRow } from '@/components/list-row';
+import { RowGroup } from '@/components/row-group';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
+import { getAnimalEnclosure } from '@/domain/animals/animal-caption';
+import { getEnclosureLabel } from '@/domain/enclosures/enclosure-label';
 import { useFormatters } from '@/hooks/use-formatters';
 import { describeHatchDate } from '@/i18n/describe-age';
 
@@ -13,7 +18,7 @@ import type { SectionProps } from './section-props';
 export function AnimalFacts({ animal }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { acquiredDate, referenceCode, notes } = animal;
+  const { acquiredDate, enclosureId, referenceCode, notes } = animal;
   const facts = [
     { label: t('animals.form.hatched'), value: describeHatchDate(animal, formatters) },
     {
@@ -23,24 +28,37 @@ export function AnimalFacts({ animal }: SectionProps): ReactNode {
     { label: t('detail.referenceCode'), value: referenceCode },
     { label: t('animals.form.notes'), value: notes, isFullWidth: true },
   ].filter(({ value }) => value);
-  if (facts.length === 0) return null;
+  const enclosureLabel = getEnclosureLabel(getAnimalEnclosure(animal));
+  if (facts.length === 0 && !enclosureLabel) return null;
 
   return (
-    <Card style={styles.card}>
-      {facts.map(({ label, value, isFullWidth }) => (
-        <View key={label} accessible style={[styles.fact, isFullWidth && styles.fullWidth]}>
-          <Text variant="label" color="textSecondary">
-            {label}
-          </Text>
-          <Text selectable>{value}</Text>
+    <RowGroup>
+      {facts.length > 0 && (
+        <View style={styles.facts}>
+          {facts.map(({ label, value, isFullWidth }) => (
+            <View key={label} accessible style={[styles.fact, isFullWidth && styles.fullWidth]}>
+              <Text variant="label" color="textSecondary">
+                {label}
+              </Text>
+              <Text selectable>{value}</Text>
+            </View>
+          ))}
         </View>
-      ))}
-    </Card>
+      )}
+      {enclosureId && enclosureLabel ? (
+        <ListRow
+          leading={<CategoryIcon category="environment" icon="enclosure" />}
+          title={enclosureLabel}
+          subtitle={t('animals.form.enclosure')}
+          onPress={() => router.push({ pathname: '/enclosures/[id]', params: { id: enclosureId } })}
+        />
+      ) : null}
+    </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, padding: 14 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, padding: 14 },
   fact: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   fullWidth: { width: '100%' },
 });
