@@ -14,6 +14,15 @@ test('a fresh install shows the empty hint on Today and in the grid', async ({ p
 test.describe('the grid', () => {
   const getCards = (page: Page) => page.getByRole('button', { name: /^(Éclair|Mango|Rio|Sol)\b/ });
 
+  /** The list recycles its cards, so their order in the document is not their order on screen. */
+  const readNamesByPosition = (page: Page) =>
+    getCards(page).evaluateAll((cards) =>
+      cards
+        .map((card) => ({ label: card.ariaLabel, box: card.getBoundingClientRect() }))
+        .sort((left, right) => left.box.y - right.box.y || left.box.x - right.box.x)
+        .map(({ label }) => label?.split(',')[0]),
+    );
+
   test.beforeEach(async ({ page, account }) => {
     const [tub10, tub2] = await account.addRecords('enclosure', [
       { name: 'Tub 10', kind: 'tub' },
@@ -57,7 +66,7 @@ test.describe('the grid', () => {
   test('sorting by enclosure puts Tub 2 before Tub 10', async ({ page }) => {
     await chooseMenuItem(page, 'Sort and view', 'By enclosure');
 
-    await expect(getCards(page)).toHaveText([/Rio/, /Éclair/, /Mango/]);
+    await expect.poll(() => readNamesByPosition(page)).toEqual(['Rio', 'Éclair', 'Mango']);
   });
 });
 

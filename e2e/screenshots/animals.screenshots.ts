@@ -12,7 +12,7 @@ import {
 } from '../support/animals';
 import type { ScreenState } from '../support/screen-states';
 
-const { DEMO_PHOTO_DIRECTORY } = process.env;
+const DEMO_PHOTO_DIRECTORY = process.env.DEMO_PHOTO_DIRECTORY;
 const PHOTO_PATHS = DEMO_PHOTO_DIRECTORY
   ? [1, 2, 3].map((number) => path.join(DEMO_PHOTO_DIRECTORY, `ball-python-${number}.jpg`))
   : ['icon', 'icon-dark', 'icon-tinted'].map((name) =>
