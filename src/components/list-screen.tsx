@@ -31,6 +31,8 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
         keyboardShouldPersistTaps="handled"
         // By default a new first item would appear above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
+        // FlashList skips an item whose index alone changed, but corners and gaps depend on it.
+        extraData={listProps.data}
         contentContainerStyle={[padding, contentContainerStyle]}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         {...listProps}
