@@ -3,10 +3,12 @@ import care from './care.json';
 import common from './common.json';
 import detail from './detail.json';
 import enclosures from './enclosures.json';
+import genetics from './genetics.json';
 import help from './help.json';
 import home from './home.json';
 import inventory from './inventory.json';
 import legal from './legal.json';
+import lineage from './lineage.json';
 import privacy from './privacy.json';
 import settings from './settings.json';
 import signIn from './sign-in.json';
@@ -20,10 +22,12 @@ export const en = {
   common,
   detail,
   enclosures,
+  genetics,
   help,
   home,
   inventory,
   legal,
+  lineage,
   privacy,
   settings,
   signIn,
