@@ -1,8 +1,14 @@
-import type { Sharing } from '@/services/sharing';
+import type { SharedFile, Sharing } from '@/services/sharing';
 
+import { downloadContent } from './download';
 import { previewDialogs } from './preview-dialogs';
+import { previewFiles } from './preview-files';
 
-/** A desktop browser has no share sheet, so the preview shows the text and offers to copy it. */
+async function downloadFile({ uri, fileName, contentType }: SharedFile): Promise<void> {
+  downloadContent(await previewFiles.readBytes(uri), fileName, contentType);
+}
+
+/** A desktop browser has no share sheet, so text is offered for copying and files download. */
 export const previewSharing: Sharing = {
   async shareText(text, title) {
     const isConfirmed = await previewDialogs.confirm({
@@ -12,4 +18,8 @@ export const previewSharing: Sharing = {
     });
     if (isConfirmed) await navigator.clipboard.writeText(text);
   },
+  shareFile: downloadFile,
+  shareContent: async ({ content, fileName, contentType }) =>
+    downloadContent(content, fileName, contentType),
+  openFile: downloadFile,
 };

@@ -12,9 +12,11 @@ import { installPageStyle, previewFontScale } from './page-style';
 import { previewCamera } from './preview-camera';
 import { PreviewDatePicker } from './preview-date-picker';
 import { PreviewDialogHost, previewDialogs } from './preview-dialogs';
+import { previewFiles } from './preview-files';
 import { PreviewHeader } from './preview-header';
 import { PreviewMenu } from './preview-menu';
 import { previewNotifications } from './preview-notifications';
+import { previewPrinting } from './preview-printing';
 import { previewSharing } from './preview-sharing';
 import { PreviewSheetFrame } from './preview-sheet-frame';
 import { PreviewTabs } from './preview-tabs';
@@ -32,7 +34,9 @@ const previewServices: Services = {
     modalProps: { transparent: true },
   },
   dialogs: previewDialogs,
+  files: previewFiles,
   notifications: previewNotifications,
+  printing: previewPrinting,
   sharing: previewSharing,
   session: createSessionManager(previewSecureStorage, getDevServerUrl(location.hostname)),
   createBilling: createFakeBilling,

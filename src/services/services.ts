@@ -9,7 +9,9 @@ import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { Controls } from './controls';
 import type { Dialogs } from './dialogs';
+import type { Files } from './files';
 import type { Notifications } from './notifications';
+import type { Printing } from './printing';
 import type { Sharing } from './sharing';
 
 /** Everything that differs between a phone, the browser preview and a test. */
@@ -17,7 +19,9 @@ export interface Services {
   camera: Camera;
   controls: Controls;
   dialogs: Dialogs;
+  files: Files;
   notifications: Notifications;
+  printing: Printing;
   sharing: Sharing;
   session: SessionManager;
   createBilling(client: ApiClient, accountId: string): Billing;

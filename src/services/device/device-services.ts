@@ -9,7 +9,9 @@ import type { Services } from '../services';
 import { deviceCamera } from './device-camera';
 import { deviceControls } from './device-controls';
 import { deviceDialogs } from './device-dialogs';
+import { deviceFiles } from './device-files';
 import { deviceNotifications } from './device-notifications';
+import { devicePrinting } from './device-printing';
 import { deviceSharing } from './device-sharing';
 import { deleteExpoDatabase, openExpoSqlConnection } from './expo-sql-connection';
 import { openMediaDirectory } from './media-directory';
@@ -24,7 +26,9 @@ export const deviceServices: Services = {
   camera: deviceCamera,
   controls: deviceControls,
   dialogs: deviceDialogs,
+  files: deviceFiles,
   notifications: deviceNotifications,
+  printing: devicePrinting,
   sharing: deviceSharing,
   session: createSessionManager(deviceSecureStorage, Constants.expoConfig?.extra?.apiUrl),
   createBilling: createServerBilling,
