@@ -76,6 +76,13 @@ export type Tone = keyof typeof toneColors;
 /** Backgrounds of the scale pattern that covers an animal without a photo. */
 export const coverColors = ['#5F7F5A', '#8A6B45', '#4F7778', '#77688F', '#94605A', '#6F7245'];
 
+/** Shells are the same in both themes, and carry `onCategory` text. */
+export const eggColors = {
+  viable: { shell: '#F3E7C4', shade: '#E3D5AE' },
+  hatched: { shell: '#C5DBB4', shade: '#B0CA9D' },
+  lost: { shell: '#BDB8A6', shade: '#ADA896' },
+};
+
 /** The same in both themes. */
 export const brandGradient = ['#2F5D3F', '#1F3F2A'] as const;
 export const bubbleGradients = {

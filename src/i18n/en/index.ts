@@ -1,4 +1,5 @@
 import animals from './animals.json';
+import breeding from './breeding.json';
 import care from './care.json';
 import common from './common.json';
 import detail from './detail.json';
@@ -18,6 +19,7 @@ import tasks from './tasks.json';
 
 export const en = {
   animals,
+  breeding,
   care,
   common,
   detail,

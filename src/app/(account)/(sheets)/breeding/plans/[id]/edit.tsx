@@ -1,0 +1,1 @@
+export { EditPlanScreen as default } from '@/screens/breeding/plans/plan-form-screen';

@@ -1,0 +1,1 @@
+export { NewPlanScreen as default } from '@/screens/breeding/plans/plan-form-screen';

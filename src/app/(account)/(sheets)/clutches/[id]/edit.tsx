@@ -1,0 +1,1 @@
+export { EditClutchScreen as default } from '@/screens/breeding/clutches/edit-clutch-screen';

@@ -1,0 +1,1 @@
+export { HatchScreen as default } from '@/screens/breeding/clutches/hatch-screen';

@@ -1,0 +1,1 @@
+export { NewClutchScreen as default } from '@/screens/breeding/clutches/new-clutch-screen';

@@ -1,0 +1,1 @@
+export { EventFormScreen as default } from '@/screens/breeding/plans/event-form-screen';

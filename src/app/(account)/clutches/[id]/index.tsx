@@ -1,0 +1,1 @@
+export { ClutchDetailScreen as default } from '@/screens/breeding/clutches/clutch-detail-screen';

@@ -1,0 +1,1 @@
+export { ClutchesScreen as default } from '@/screens/breeding/clutches/clutches-screen';

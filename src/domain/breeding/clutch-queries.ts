@@ -1,0 +1,100 @@
+import { sql } from 'kysely';
+
+import { loadRow } from '@/database/bulk-rows';
+import type { Row } from '@/database/record-types';
+import type { Database } from '@/database/tables';
+
+import { getEnclosureLabel } from '../enclosures/enclosure-label';
+import { loadEggs, type Egg } from './egg-queries';
+import {
+  countEggStates,
+  countViableEggs,
+  isViableEgg,
+  type EggCounts,
+  type EggState,
+} from './egg-states';
+import { isLitter } from './incubation';
+import { attachParents, type Parents } from './parents';
+
+export interface ClutchSummary extends Row<'clutch'>, Parents {
+  /** That of its plan, or else the year it was laid. */
+  season: string;
+  eggCounts: EggCounts;
+}
+
+export interface ClutchDetail extends ClutchSummary {
+  eggs: Egg[];
+  enclosureLabel: string | null;
+}
+
+export interface ClutchFilter {
+  id?: string;
+  planId?: string;
+  damId?: string;
+  /** `true` leaves out litters and the clutches without a viable egg. */
+  isIncubating?: boolean;
+}
+
+/** The sire of a `clutch` row: its own, or else the male of its plan. */
+export const clutchSireId = sql<string | null>`coalesce(clutch.sireId,
+  (select maleId from breedingPlan where breedingPlan.id = clutch.planId))`;
+
+export function isIncubating(clutch: ClutchSummary): boolean {
+  return !isLitter(clutch) && countViableEggs(clutch.eggCounts) > 0;
+}
+
+/** The latest lay first. */
+export async function loadClutches(
+  database: Database,
+  filter: ClutchFilter = {},
+): Promise<ClutchSummary[]> {
+  let query = database
+    .selectFrom('clutch')
+    .leftJoin('breedingPlan as plan', 'plan.id', 'clutch.planId')
+    .select([
+      'clutch.id',
+      'clutch.updatedAt',
+      'plan.id as planId',
+      'damId',
+      clutchSireId.as('sireId'),
+      'layDate',
+      'incubationDays',
+      'incubationTempC',
+      'enclosureId',
+      sql<string>`coalesce(plan.season, substr(layDate, 1, 4))`.as('season'),
+      sql<string>`(select json_group_array(egg.state) from egg
+        where egg.clutchId = clutch.id)`.as('eggStatesJson'),
+    ])
+    .orderBy('layDate', 'desc')
+    .orderBy('clutch.id', 'desc');
+  for (const column of ['id', 'planId', 'damId'] as const) {
+    const value = filter[column];
+    if (value !== undefined) query = query.where(`clutch.${column}`, '=', value);
+  }
+  if (filter.isIncubating) {
+    query = query.where(sql<boolean>`incubationDays > 0
+      and exists (select 1 from egg where egg.clutchId = clutch.id and ${isViableEgg})`);
+  }
+
+  const clutches = (await query.execute()).map(({ eggStatesJson, ...clutch }) => {
+    const eggStates: EggState[] = JSON.parse(eggStatesJson);
+    return { ...clutch, eggCounts: countEggStates(eggStates) };
+  });
+  return attachParents(database, clutches);
+}
+
+export async function loadClutchDetail(
+  database: Database,
+  id: string,
+): Promise<ClutchDetail | null> {
+  const [clutch] = await loadClutches(database, { id });
+  if (!clutch) return null;
+  const eggs = await loadEggs(database, id);
+  const enclosure = await loadRow(database, 'enclosure', clutch.enclosureId ?? '');
+  return {
+    ...clutch,
+    eggs,
+    eggCounts: countEggStates(eggs.map(({ state }) => state)),
+    enclosureLabel: enclosure && getEnclosureLabel(enclosure),
+  };
+}

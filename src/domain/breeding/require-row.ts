@@ -1,0 +1,15 @@
+import { loadRow } from '@/database/bulk-rows';
+import type { RecordType } from '@/database/record-types';
+import { MissingRecordError } from '@/database/record-writer';
+import type { Database, Tables } from '@/database/tables';
+
+/** Throws `MissingRecordError` for a record that sync deleted while its form was open. */
+export async function requireRow<Type extends RecordType>(
+  database: Database,
+  type: Type,
+  id: string,
+): Promise<Tables[Type]> {
+  const row = await loadRow(database, type, id);
+  if (!row) throw new MissingRecordError(type, id);
+  return row;
+}

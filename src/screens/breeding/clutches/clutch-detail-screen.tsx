@@ -1,0 +1,108 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AnimalAvatar } from '@/components/animal/animal-photo';
+import { SexIcon } from '@/components/animal/sex-icon';
+import { Button } from '@/components/button';
+import { ListRow } from '@/components/list-row';
+import { QueryView } from '@/components/query-view';
+import { RowGroup } from '@/components/row-group';
+import { ScreenHeader } from '@/components/screen-header';
+import { ScrollScreen } from '@/components/scroll-screen';
+import { Section } from '@/components/section';
+import { TaskSection } from '@/components/task/task-section';
+import { describeAnimal } from '@/domain/animals/animal-caption';
+import {
+  isIncubating,
+  loadClutchDetail,
+  type ClutchDetail,
+} from '@/domain/breeding/clutch-queries';
+import { isViable } from '@/domain/breeding/egg-states';
+import { useRecordQuery } from '@/hooks/use-record-query';
+import { describeEggCounts, getClutchWording } from '@/i18n/describe-clutch';
+import { joinCaption } from '@/utils/text';
+
+import { ClutchMenu } from './clutch-menu';
+import { ClutchHeading, IncubationCard, OutcomeCard } from './clutch-summary';
+import { EggGrid } from './egg-grid';
+import { EggSelectionBar } from './egg-selection-bar';
+import { useEggSelection } from './use-egg-selection';
+
+export function ClutchDetailScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRecordQuery(loadClutchDetail, id);
+
+  return (
+    <>
+      <ScreenHeader
+        title={query.data ? t(`breeding.${getClutchWording(query.data)}.title`) : ''}
+        actions={query.data && <ClutchMenu clutch={query.data} />}
+      />
+      <QueryView query={query}>{(clutch) => <ClutchView clutch={clutch} />}</QueryView>
+    </>
+  );
+}
+
+function ClutchView({ clutch }: { clutch: ClutchDetail }): ReactNode {
+  const { t } = useTranslation();
+  const wording = getClutchWording(clutch);
+  const selection = useEggSelection(clutch);
+  const hatchButton = clutch.eggs.some(isViable) && (
+    <Button icon="breeding" label={t(`breeding.${wording}.hatch`)} onPress={selection.hatch} />
+  );
+
+  return (
+    <ScrollScreen
+      footer={
+        selection.eggs.length > 0 ? (
+          <EggSelectionBar selection={selection} wording={wording} />
+        ) : (
+          hatchButton
+        )
+      }
+    >
+      <ClutchHeading clutch={clutch} />
+      {isIncubating(clutch) ? <IncubationCard clutch={clutch} /> : <OutcomeCard clutch={clutch} />}
+      <Section
+        title={t(`breeding.${wording}.eggs`)}
+        detail={describeEggCounts(clutch.eggCounts, wording)}
+        footer={hatchButton ? t(`breeding.${wording}.eggHint`) : undefined}
+      >
+        <EggGrid eggs={clutch.eggs} wording={wording} selection={selection} />
+      </Section>
+      <HatchlingSection clutch={clutch} />
+      {isIncubating(clutch) && <TaskSection owner={{ clutchId: clutch.id }} />}
+    </ScrollScreen>
+  );
+}
+
+function HatchlingSection({ clutch }: { clutch: ClutchDetail }): ReactNode {
+  const { t } = useTranslation();
+  const hatchlings = clutch.eggs.flatMap(({ hatchling }) => hatchling ?? []);
+  if (hatchlings.length === 0) return null;
+
+  return (
+    <Section
+      title={t(`breeding.${getClutchWording(clutch)}.hatchlings`)}
+      detail={hatchlings.length}
+    >
+      <RowGroup>
+        {hatchlings.map((animal) => (
+          <ListRow
+            key={animal.id}
+            leading={<AnimalAvatar animal={animal} />}
+            title={animal.name}
+            subtitle={joinCaption(
+              animal.status !== 'active' && t(`animals.status.${animal.status}`),
+              describeAnimal(animal),
+            )}
+            detail={<SexIcon sex={animal.sex} />}
+            onPress={() => router.push(`/animals/${animal.id}`)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

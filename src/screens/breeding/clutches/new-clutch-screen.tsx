@@ -1,0 +1,119 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AnimalAvatar } from '@/components/animal/animal-photo';
+import { ChoiceField, MenuField } from '@/components/form/choice-field';
+import { DateField } from '@/components/form/date-field';
+import { FormSheet } from '@/components/form/form-sheet';
+import { NumberField } from '@/components/form/text-field';
+import { QueryView } from '@/components/query-view';
+import { RowGroup } from '@/components/row-group';
+import { StateSheet } from '@/components/sheet';
+import { recordClutch } from '@/domain/breeding/clutch-actions';
+import { loadLaySubject, type LaySubject } from '@/domain/breeding/lay-subject';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useSnapshotQuery } from '@/hooks/use-record-query';
+import { useValidatedForm } from '@/hooks/use-validated-form';
+import { useLimitedWrite } from '@/screens/subscription/use-limited-write';
+
+import { PairingWarnings } from '../pairing-warnings';
+import { IncubationFields, SireField } from './clutch-fields';
+import { createClutchSchema, toClutchValues, type ClutchOutput } from './clutch-form-schema';
+import { DamChooser } from './dam-chooser';
+
+const KINDS = ['clutch', 'litter'] as const;
+
+/** Params: `planId` or `damId`. With neither, the keeper chooses the dam first. */
+export function NewClutchScreen(): ReactNode {
+  const params = useLocalSearchParams<{ planId?: string; damId?: string }>();
+  const [damId, setDamId] = useState(params.damId);
+  if (!params.planId && !damId) return <DamChooser onSelect={setDamId} />;
+  return <LaySubjectView planId={params.planId} damId={damId} />;
+}
+
+function LaySubjectView(source: { planId?: string; damId?: string }): ReactNode {
+  return (
+    <QueryView query={useSnapshotQuery(loadLaySubject, source)} Frame={StateSheet}>
+      {(subject) => <LayForm {...subject} />}
+    </QueryView>
+  );
+}
+
+function LayForm({ dam, plans, isLiveBirth, defaults }: LaySubject): ReactNode {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { write, paywall } = useLimitedWrite();
+  const [clutchId, setClutchId] = useState('');
+
+  async function saveClutch(values: ClutchOutput): Promise<boolean> {
+    const id = await write((writer) => recordClutch(writer, { ...values, damId: dam.id }, values));
+    if (id !== false) setClutchId(id);
+    return id !== false;
+  }
+
+  const form = useValidatedForm({
+    schema: createClutchSchema(defaults.incubationTempC, formatters),
+    defaultValues: toClutchValues(
+      { ...defaults, sireId: null, layDate: formatters.today },
+      isLiveBirth ? 'litter' : 'clutch',
+      formatters,
+    ),
+    save: saveClutch,
+  });
+  const { control } = form;
+  const [kind, planId, sireId] = useWatch({ control, name: ['kind', 'planId', 'sireId'] });
+  const plan = plans.find(({ id }) => id === planId);
+  const countProps = { control, kind: 'integer', placeholder: formatters.formatNumber(0) } as const;
+  const planOptions = plans.map(({ id, sire, season }) => ({
+    value: id,
+    label: t('breeding.clutches.planOption', {
+      sire: sire?.name ?? t('breeding.unknownParent'),
+      season,
+    }),
+  }));
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(`breeding.${kind}.add`)}
+      subtitle={dam.name}
+      leading={<AnimalAvatar animal={dam} />}
+      submitLabel={t(`breeding.${kind}.save`)}
+      onSaved={() => router.replace(`/clutches/${clutchId}`)}
+    >
+      <RowGroup>
+        <ChoiceField
+          control={control}
+          name="kind"
+          label={t('breeding.clutches.kind')}
+          options={KINDS.map((value) => ({ value, label: t(`breeding.${value}.kind`) }))}
+        />
+        <DateField control={control} name="layDate" label={t(`breeding.${kind}.date`)} />
+        <NumberField
+          {...countProps}
+          name="goodCount"
+          label={t(`breeding.${kind}.goodCount`)}
+          hint={kind === 'litter' ? t('breeding.litter.goodHint') : undefined}
+        />
+        <NumberField {...countProps} name="lostCount" label={t(`breeding.${kind}.lostCount`)} />
+        <NumberField {...countProps} name="slugCount" label={t('breeding.clutches.slugs')} />
+      </RowGroup>
+      <IncubationFields control={control} />
+      <RowGroup>
+        {plans.length > 0 && (
+          <MenuField
+            control={control}
+            name="planId"
+            label={t('breeding.clutches.plan')}
+            options={[...planOptions, { value: null, label: t('breeding.clutches.noPlan') }]}
+          />
+        )}
+        <SireField control={control} damId={dam.id} plan={plan} />
+      </RowGroup>
+      <PairingWarnings femaleId={dam.id} maleId={sireId ?? plan?.maleId ?? null} />
+      {paywall}
+    </FormSheet>
+  );
+}

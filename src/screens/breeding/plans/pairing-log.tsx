@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CategoryIcon } from '@/components/category-icon';
+import { ListRow } from '@/components/list-row';
+import { RowGroup } from '@/components/row-group';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import type { IconName } from '@/constants/icons';
+import type { Row } from '@/database/record-types';
+import type { EventKind } from '@/domain/breeding/plan-state';
+import { useFormatters } from '@/hooks/use-formatters';
+
+const EVENT_ICONS: Record<EventKind, IconName> = {
+  introduced: 'move',
+  lock: 'pairing',
+  separated: 'pause',
+  ovulation: 'breeding',
+  pre_lay_shed: 'shed',
+};
+
+export function PairingLog({ events }: { events: Row<'breedingEvent'>[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+
+  return (
+    <Section title={t('breeding.events.title')} detail={events.length || undefined}>
+      <RowGroup>
+        {events.map(({ id, kind, date, note }) => (
+          <ListRow
+            key={id}
+            leading={<CategoryIcon category="breeding" icon={EVENT_ICONS[kind]} />}
+            title={t(`breeding.events.kinds.${kind}`)}
+            subtitle={note}
+            detail={<Text variant="figureSmall">{formatDay(date)}</Text>}
+            indicator={null}
+            onPress={() => router.push({ pathname: '/log/pairing', params: { id } })}
+          />
+        ))}
+        {events.length === 0 && (
+          <ListRow
+            title={t('breeding.events.emptyTitle')}
+            subtitle={t('breeding.events.emptyHint')}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
