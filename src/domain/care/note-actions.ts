@@ -18,8 +18,8 @@ export async function logNote(
     TASK_NOTE_KINDS[task.type] === note.kind &&
     (task.animalId ?? task.enclosureId) === (note.animalId ?? note.enclosureId);
 
-  // The id is that of a tick, so a tick on another device adds no second note.
-  const id = isTaskDone ? deriveId('taskNote', task.id) : note.id;
+  // Without text it is a tick, which two devices log once. Text must never be overwritten.
+  const id = isTaskDone && note.text === '' ? deriveId('taskNote', task.id) : note.id;
   await createCareRecords(writer, 'note', [{ ...note, id }]);
   if (isTaskDone) await finishTasks(writer, [task.id], 'done', note.date);
 }
