@@ -40,7 +40,15 @@ export const screens: ScreenState[] = [
       await page.getByText('Open profile').waitFor();
     },
   },
-  ...['feeding', 'shed', 'health'].map((kind): ScreenState => ({
+  {
+    name: 'feeding',
+    account: 'demo',
+    async open(page, account) {
+      await openForm(page, account, 'feeding');
+      await page.getByRole('radio', { name: 'Small rat' }).waitFor();
+    },
+  },
+  ...['shed', 'health'].map((kind): ScreenState => ({
     name: kind,
     account: 'demo',
     open: (page, account) => openForm(page, account, kind),
@@ -60,6 +68,7 @@ export const screens: ScreenState[] = [
     async open(page, account) {
       await openForm(page, account, 'weight');
       await page.getByRole('textbox', { name: 'Weight' }).fill('1665');
+      await page.getByText(/ g since /).waitFor();
     },
   },
   {

@@ -8,6 +8,9 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** What fits across a small phone. A label longer than its share would break inside a word. */
+const LINE_CHARACTER_COUNT = 33;
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -25,6 +28,9 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
   const { label, options, value, onChange } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isEqualWidth =
+    !isLargeText &&
+    options.every((option) => option.label.length * options.length <= LINE_CHARACTER_COUNT);
 
   return (
     <View
@@ -39,7 +45,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
             key={option.label}
             role="radio"
             aria-checked={isSelected}
-            style={[styles.segment, !isLargeText && styles.equalWidth]}
+            style={[styles.segment, isEqualWidth && styles.equalWidth]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.face, isSelected && styles.selected]}>

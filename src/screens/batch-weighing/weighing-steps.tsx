@@ -77,7 +77,12 @@ function StepButtons({ model, isLast }: { model: BatchWeighingModel; isLast: boo
     <>
       {form.errorMessage && <Banner tone="danger" message={form.errorMessage} />}
       <ButtonRow>
-        <Button variant="secondary" label={t('care.batchWeighing.skip')} onPress={skipAnimal} />
+        <Button
+          variant="secondary"
+          label={t('care.batchWeighing.skip')}
+          style={styles.skip}
+          onPress={skipAnimal}
+        />
         <Button
           label={t(isLast ? 'care.batchWeighing.saveLast' : 'care.batchWeighing.saveNext')}
           isDisabled={!hasInput}
@@ -121,4 +126,4 @@ function PreviousStep({ model }: { model: BatchWeighingModel }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ save: { flexGrow: 1 } });
+const styles = StyleSheet.create({ skip: { flexGrow: 1 }, save: { flexGrow: 4 } });
