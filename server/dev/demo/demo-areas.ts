@@ -7,6 +7,7 @@ import { addInventory } from './inventory.js';
 import { addNotes } from './notes.js';
 import { addReadings } from './readings.js';
 import { addSheds } from './sheds.js';
+import { addTasks } from './tasks.js';
 import { addWeights } from './weights.js';
 
 /** Areas share one seeded random generator, so a new area goes last to keep the others' values. */
@@ -20,4 +21,5 @@ export const demoAreas: ((demo: DemoContext) => void | Promise<void>)[] = [
   addNotes,
   addReadings,
   addInventory,
+  addTasks,
 ];
