@@ -80,6 +80,7 @@ test('changing the layout runs no SQL', async ({ page, account }) => {
     expectedCount = await countSqlMessages();
     expect(expectedCount).toBe(previousCount);
   }).toPass({ intervals: [1000] });
+  expect(expectedCount).toBeGreaterThan(0);
 
   for (const layout of ['Tab', 'Bubble', 'Split', 'Automatic'] as const) {
     await chooseLayout(page, layout);
@@ -143,6 +144,28 @@ test.describe('Split', () => {
     await expect(page.getByRole('heading', { name: 'Mango' })).toBeVisible();
     await expect(getButton(page, 'Mango')).toHaveAttribute('aria-selected', 'true');
     await expect(getButton(page, 'Juniper')).toBeVisible();
+  });
+
+  test('Settings in the sidebar leaves a screen within Settings', async ({ page }) => {
+    await page.goto('/settings/sync');
+
+    await getSidebar(page).getByRole('button', { name: 'Settings' }).tap();
+
+    await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  });
+
+  test('deleting the chosen animal closes its pane', async ({ page, account }) => {
+    await account.addAnimal({ name: 'Juniper' });
+    await account.addAnimal({ name: 'Mango' });
+    await page.goto('/management');
+    await getButton(page, 'Mango').tap();
+    await getButton(page, 'More').tap();
+    await page.getByRole('menuitem', { name: 'Delete' }).tap();
+
+    await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).tap();
+
+    await expect(page.getByText('Choose an animal')).toBeVisible();
+    await expect(page).toHaveURL('/management');
   });
 
   test('narrowing the window keeps the chosen animal open', async ({ page, account }) => {

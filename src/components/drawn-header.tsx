@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_FONT_SCALE, spacing, TOUCH_TARGET, typography } from '@/constants/theme';
 import { useFontScale } from '@/hooks/use-font-scale';
@@ -18,17 +18,18 @@ export interface HeaderProps {
 }
 
 export const DRAWN_HEADER_HEIGHT = spacing.lg + TOUCH_TARGET + spacing.sm;
-const LARGE_TITLE_SIZE = 30;
+const NARROW_WINDOW_WIDTH = 360;
 
 /** A header made of views, for a pane, which has no native one. */
 export function DrawnHeader({ title, variant, leading, actions }: HeaderProps): ReactNode {
   const { background } = useColors();
+  const largeTitleSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 26 : 30;
   const isLarge = variant === 'large';
   const textVariant = isLarge ? 'display' : 'heading';
   // A native header's title does not grow with the text size.
   const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
   const titleSize = {
-    fontSize: (isLarge ? LARGE_TITLE_SIZE : typography.heading.fontSize) / fontScale,
+    fontSize: (isLarge ? largeTitleSize : typography.heading.fontSize) / fontScale,
     lineHeight: typography[textVariant].lineHeight / fontScale,
   };
 

@@ -1,6 +1,7 @@
 export interface BubbleSpec {
   name: string;
   label: string;
+  hasCaption: boolean;
   usageCount: number;
   /** Where the bubble sits across the screen's short side, from 0 (start) to 1 (end). */
   alignment: number;
@@ -26,26 +27,29 @@ export interface BubbleLayout<Spec> {
   height: number;
 }
 
-const GAP = 10;
+const GAP = 14;
 const MAX_CLUSTER_BREADTH = 560;
 /** Diameters of an unused and of the most used bubble, as fractions of the cluster's breadth. */
 const DIAMETER_FRACTIONS = { unused: 0.2, mostUsed: 0.57 };
 const SCALES = Array.from({ length: 21 }, (_, index) => 1 - index / 20);
-const FONT_SIZES = { min: 14, max: 26, perDiameter: 0.125 };
+const FONT_SIZES = { min: 14, max: 32, perDiameter: 0.125 };
 
 /** Upper bounds of the icon, label and caption together, in multiples of the label's font size. */
-export function getContentSize(label: string): { width: number; height: number } {
-  return { width: Math.max(label.length * 0.7, 4), height: 4 };
+export function getContentSize(spec: BubbleSpec): { width: number; height: number } {
+  const labelWidth = spec.label.length * 0.7;
+  return spec.hasCaption
+    ? { width: Math.max(labelWidth, 5.5), height: 4 }
+    : { width: labelWidth, height: 3 };
 }
 
-function getContentDiagonal(label: string): number {
-  const { width, height } = getContentSize(label);
+function getContentDiagonal(spec: BubbleSpec): number {
+  const { width, height } = getContentSize(spec);
   return Math.hypot(width, height);
 }
 
 /**
  * Sizes bubbles by use and packs them at the largest scale that fits the viewport: as a column, or
- * as a row in landscape. If no scale fits, the smallest legible column is returned, to be scrolled.
+ * as a row in landscape. If no scale fits, a full-size column is returned, to be scrolled.
  */
 export function layOutBubbles<Spec extends BubbleSpec>(
   specs: readonly Spec[],
@@ -65,15 +69,15 @@ export function layOutBubbles<Spec extends BubbleSpec>(
       ...circle,
       centerX: offsetX + (isRow ? circle.centerY : circle.centerX),
       centerY: offsetY + (isRow ? circle.centerX : circle.centerY),
-      fontSize: getFontSize(circle.label, circle.diameter, fontScale),
+      fontSize: getFontSize(circle, circle.diameter, fontScale),
     })),
   };
 }
 
-function getFontSize(label: string, diameter: number, fontScale: number): number {
+function getFontSize(spec: BubbleSpec, diameter: number, fontScale: number): number {
   const proportionalSize = Math.min(diameter * FONT_SIZES.perDiameter, FONT_SIZES.max);
   const preferredSize = Math.max(proportionalSize, FONT_SIZES.min * fontScale);
-  return Math.min(preferredSize, diameter / getContentDiagonal(label));
+  return Math.min(preferredSize, diameter / getContentDiagonal(spec));
 }
 
 interface Cluster<Spec> {
@@ -93,8 +97,8 @@ function fitCluster<Spec extends BubbleSpec>(
 ): Cluster<Spec> {
   const breadth = Math.min(maxBreadth, MAX_CLUSTER_BREADTH);
   const highestCount = Math.max(1, ...specs.map((spec) => spec.usageCount));
-  const getMinDiameter = ({ label }: Spec): number =>
-    Math.max(touchTarget, FONT_SIZES.min * fontScale * getContentDiagonal(label));
+  const getMinDiameter = (spec: Spec): number =>
+    Math.max(touchTarget, FONT_SIZES.min * fontScale * getContentDiagonal(spec));
 
   function packAtScale(scale: number): Cluster<Spec> {
     const { unused, mostUsed } = DIAMETER_FRACTIONS;
@@ -114,7 +118,7 @@ function fitCluster<Spec extends BubbleSpec>(
     };
   }
 
-  return packAtScale(SCALES.find((scale) => packAtScale(scale).length <= maxLength) ?? 0);
+  return packAtScale(SCALES.find((scale) => packAtScale(scale).length <= maxLength) ?? 1);
 }
 
 /** The smallest `centerY` that is below every circle in the way, with `GAP` between them. */

@@ -36,6 +36,7 @@ export function BubbleHome(): ReactNode {
         <SettingsButton />
       </View>
       <ScrollView
+        testID="bubble-viewport"
         alwaysBounceVertical={false}
         // A hidden screen reports a width of 0.
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}

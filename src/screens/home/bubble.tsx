@@ -46,7 +46,10 @@ export function Bubble(props: BubbleProps): ReactNode {
     fontSize: size / fontScale,
     lineHeight: (size * 1.25) / fontScale,
   });
-  const captionSize = Math.min(typography.caption.fontSize * fontScale, fontSize * 0.8);
+  const captionSize = Math.min(
+    Math.max(typography.caption.fontSize * fontScale, fontSize / 2),
+    fontSize * 0.8,
+  );
   const frame = {
     left: centerX - diameter / 2,
     top: centerY - diameter / 2,

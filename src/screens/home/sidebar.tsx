@@ -16,15 +16,16 @@ import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import { createThemedStyles } from '@/hooks/use-theme';
 
+type SectionName = Area['name'] | 'settings';
+
 export function useSidebarWidth(): number {
   const { left } = useSafeAreaInsets();
   return left + (useIsLargeText() ? 300 : 220);
 }
 
 /** A detail screen or a sheet belongs to the area, or to Settings, that it was opened from. */
-function useCurrentSection(): Area['name'] | 'settings' | null {
-  const segments: readonly string[] = useSegments();
-  const [lastSection, setLastSection] = useState<Area['name'] | 'settings' | null>(null);
+function useCurrentSection(segments: readonly string[]): SectionName | null {
+  const [lastSection, setLastSection] = useState<SectionName | null>(null);
   const area = AREAS.find(({ routeName }) => segments.includes(routeName));
   const section = segments.includes('settings') ? 'settings' : (area?.name ?? lastSection);
   if (section !== lastSection) setLastSection(section);
@@ -42,7 +43,10 @@ export function Sidebar({ dueCount = 0 }: { dueCount?: number }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const width = useSidebarWidth();
-  const currentSection = useCurrentSection();
+  const segments: readonly string[] = useSegments();
+  const currentSection = useCurrentSection(segments);
+  // On Android a sheet fills only the pane. It is modal, so the sidebar must not lead past it.
+  const isBehindSheet = segments.includes('(sheets)');
   const padding = {
     paddingTop: insets.top + spacing.xl,
     paddingBottom: insets.bottom + spacing.md,
@@ -51,7 +55,11 @@ export function Sidebar({ dueCount = 0 }: { dueCount?: number }): ReactNode {
 
   return (
     <View role="navigation" aria-label={t('home.sidebar')} style={[styles.sidebar, { width }]}>
-      <ScrollView contentContainerStyle={[styles.content, padding]}>
+      <ScrollView
+        aria-hidden={isBehindSheet}
+        style={isBehindSheet && styles.disabled}
+        contentContainerStyle={[styles.content, padding]}
+      >
         <Text variant="title" numberOfLines={1} style={styles.brand}>
           {t('common.appName')}
         </Text>
@@ -119,6 +127,7 @@ function SidebarItem(props: SidebarItemProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   sidebar: { borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  disabled: { opacity: 0.45, pointerEvents: 'none' },
   content: { flexGrow: 1, paddingRight: spacing.md },
   brand: { paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
   areas: { flexGrow: 1, gap: spacing.xs },

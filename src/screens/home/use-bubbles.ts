@@ -58,6 +58,8 @@ export function useBubbles(): BubbleModel[] {
     name: bubble.name,
     label: t(`home.bubbles.${bubble.name}`),
     caption: getCaption(bubble.name),
+    // True before the counts have loaded, so that their arrival moves nothing.
+    hasCaption: bubble.name === 'today' || bubble.name === 'management',
     alignment: bubble.alignment,
     usageCount: bubble.initialCount + (usage[bubble.name] ?? 0),
     onPress: () => openBubble(bubble),

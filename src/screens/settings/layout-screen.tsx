@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/banner';
 import { CheckMark } from '@/components/check-mark';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
@@ -22,7 +21,6 @@ export function LayoutScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const choice = useValue(preferences$.layout);
-  const layout = useHomeLayout();
 
   return (
     <>
@@ -33,12 +31,6 @@ export function LayoutScreen(): ReactNode {
             <LayoutOption key={option} layout={option} isSelected={option === choice} />
           ))}
         </View>
-        {choice === 'split' && layout !== 'split' && (
-          <Banner
-            tone="warning"
-            message={t('settings.layout.tooNarrow', { width: SPLIT_MIN_WIDTH })}
-          />
-        )}
         <Text variant="caption" color="textSecondary" align="center">
           {t('settings.layout.footer')}
         </Text>
@@ -53,7 +45,10 @@ function LayoutOption(props: { layout: LayoutChoice; isSelected: boolean }): Rea
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const name = t(`settings.layout.names.${layout}`);
-  const summary = t(`settings.layout.summaries.${layout}`);
+  const isTooNarrow = useHomeLayout() !== 'split' && layout === 'split' && isSelected;
+  const summary = isTooNarrow
+    ? t('settings.layout.tooNarrow', { width: SPLIT_MIN_WIDTH })
+    : t(`settings.layout.summaries.${layout}`);
 
   return (
     <Touchable
@@ -73,7 +68,11 @@ function LayoutOption(props: { layout: LayoutChoice; isSelected: boolean }): Rea
         </Text>
         <CheckMark isChecked={isSelected} />
       </View>
-      <Text variant="caption" color="textSecondary">
+      <Text
+        aria-live="polite"
+        variant={isTooNarrow ? 'captionStrong' : 'caption'}
+        color={isTooNarrow ? 'warning' : 'textSecondary'}
+      >
         {summary}
       </Text>
     </Touchable>

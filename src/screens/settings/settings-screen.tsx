@@ -13,7 +13,7 @@ import { syncStatus$ } from '@/state/sync-status';
 import { getSyncSummary } from '@/sync/sync-status';
 
 import { AccountSection } from './account-section';
-import { AppearanceSection } from './appearance-section';
+import { DeviceSection } from './device-section';
 import { LinkRow } from './link-row';
 import { UnitsSection } from './units-section';
 
@@ -33,14 +33,8 @@ export function SettingsScreen(): ReactNode {
             subtitle={t(`subscription.status.${status}`)}
             href="/settings/subscription"
           />
-          <LinkRow
-            icon="reminder"
-            category="environment"
-            title={t('tasks.reminders.title')}
-            href="/settings/reminders"
-          />
         </RowGroup>
-        <AppearanceSection />
+        <DeviceSection />
         <UnitsSection />
         <DataSection />
         <SupportSection />

@@ -12,6 +12,7 @@ const specsArbitrary = fc.tuple(
     fc.record({
       name: fc.constant(label),
       label: fc.constant(label),
+      hasCaption: fc.boolean(),
       usageCount: fc.oneof(fc.nat(20), fc.nat(1_000_000)),
       alignment: createArbitraryNumber(0, 1),
     }),
@@ -39,6 +40,7 @@ function createSpecs(usageCounts: Record<string, number> = {}): BubbleSpec[] {
   return LABELS.map((label, index) => ({
     name: label,
     label,
+    hasCaption: label === 'Today' || label === 'Management',
     usageCount: usageCounts[label] ?? 5,
     alignment: index % 2,
   }));
@@ -76,8 +78,9 @@ test('every bubble is at least a touch target', () => {
 
 test('every label fits inside its bubble', () => {
   checkEveryLayout(({ bubbles }) => {
-    for (const { label, fontSize, diameter } of bubbles) {
-      const { width, height } = getContentSize(label);
+    for (const bubble of bubbles) {
+      const { fontSize, diameter } = bubble;
+      const { width, height } = getContentSize(bubble);
       expect(Math.hypot(width, height) * fontSize).toBeLessThanOrEqual(diameter + TOLERANCE);
     }
   });
