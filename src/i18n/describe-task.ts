@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { getIncubationDay } from '@/domain/breeding/incubation';
 import { getEnclosureLabel } from '@/domain/enclosures/enclosure-label';
 import { FOLLOW_UP_TITLE } from '@/domain/tasks/follow-up-tasks';
 import { DEFAULT_TASK_TITLES } from '@/domain/tasks/open-task';
@@ -20,10 +21,9 @@ export interface TaskText {
 }
 
 export function describeTask(task: TaskSummary): TaskText {
-  const { type, title, animalName, damName } = task;
+  const { type, title, animalName } = task;
   const enclosureLabel = getEnclosureLabel({ name: task.enclosureName, rackName: task.rackName });
-  const name =
-    animalName ?? (damName ? t('tasks.titles.clutch', { name: damName }) : enclosureLabel);
+  const name = animalName ?? describeTaskClutch(task) ?? enclosureLabel;
 
   if (task.healthEventId) {
     const detail = title === FOLLOW_UP_TITLE ? '' : title;
@@ -35,6 +35,22 @@ export function describeTask(task: TaskSummary): TaskText {
   }
   const key = type === 'clean' && animalName ? 'cleanAnimal' : type;
   return { title: t(`tasks.titles.${key}`, { name }), detail: '' };
+}
+
+function describeTaskClutch({ damName, sireName }: TaskSummary): string | null {
+  if (damName === null) return null;
+  if (sireName === null) return t('tasks.titles.clutch', { name: damName });
+  return t('breeding.pair', { dam: damName, sire: sireName });
+}
+
+/** "day 52 of 60" on `day`, or "" for a task without an incubating clutch. */
+export function describeIncubation(task: TaskSummary, day: CalendarDate): string {
+  const { layDate, incubationDays } = task;
+  if (!layDate || !incubationDays) return '';
+  return t('breeding.clutches.progressInline', {
+    day: getIncubationDay({ layDate, incubationDays }, day),
+    total: incubationDays,
+  });
 }
 
 /** `weekday` 0 is Sunday. */

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
+import type { RecordWriter } from '@/database/record-writer';
+import { repairEggs } from '@/domain/breeding/egg-repair';
 import { repairSeries } from '@/domain/tasks/series-repair';
 import { useAccount } from '@/hooks/use-account';
 import { useServices } from '@/hooks/use-services';
@@ -14,7 +16,12 @@ function openToday(): void {
   router.navigate('/');
 }
 
-/** Schedules reminders, opens Today on a tap of one, and repairs task series after each sync. */
+async function repairRecords(writer: RecordWriter): Promise<void> {
+  await repairSeries(writer);
+  await repairEggs(writer);
+}
+
+/** Schedules reminders, opens Today on a tap of one, and repairs records after each sync. */
 export function TaskMonitor(): ReactNode {
   const { notifications } = useServices();
   const { store } = useAccount();
@@ -23,7 +30,7 @@ export function TaskMonitor(): ReactNode {
   useEffect(() => notifications.subscribeToTaps(openToday), [notifications]);
   useEffect(() => {
     // The next sync repeats a repair that failed.
-    return syncStatus$.lastSyncedAt.onChange(() => void store.write(repairSeries).catch(() => {}));
+    return syncStatus$.lastSyncedAt.onChange(() => void store.write(repairRecords).catch(() => {}));
   }, [store]);
   return null;
 }

@@ -1,4 +1,5 @@
 import { addAnimals } from './animals.js';
+import { addBreeding } from './breeding.js';
 import type { DemoContext } from './demo-context.js';
 import { addEnclosures } from './enclosures.js';
 import { addFeedings } from './feedings.js';
@@ -22,4 +23,5 @@ export const demoAreas: ((demo: DemoContext) => void | Promise<void>)[] = [
   addReadings,
   addInventory,
   addTasks,
+  addBreeding,
 ];

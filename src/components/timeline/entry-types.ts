@@ -5,6 +5,7 @@ import type { IconName } from '@/constants/icons';
 import type { Category } from '@/constants/theme';
 import type { TimelineEntry } from '@/domain/timeline/timeline';
 import type { TimelineRecords, TimelineType } from '@/domain/timeline/timeline-sources';
+import { describeEggCounts, describePair, getClutchWording } from '@/i18n/describe-clutch';
 import { describeMeal } from '@/i18n/describe-meal';
 import { describeWeightChange } from '@/i18n/describe-weight-change';
 import type { Formatters } from '@/i18n/formatters';
@@ -28,6 +29,8 @@ interface EntryType<Item> {
   icon?: IconName;
   /** The label of the type's filter. */
   labelKey: ParseKeys;
+  /** The record has a calendar date, with no time of day. */
+  isAllDay?: boolean;
   describe(record: Item, formatters: Formatters): EntryDescription;
 }
 
@@ -74,6 +77,30 @@ export const ENTRY_TYPES: { [Type in TimelineType]: EntryType<TimelineRecords[Ty
       assetId: thumbnailAssetId ?? remoteAssetId,
       href: { pathname: '/animals/[id]/photos/[photoId]', params: { id: animalId, photoId: id } },
     }),
+  },
+  breedingEvent: {
+    category: 'breeding',
+    icon: 'pairing',
+    labelKey: 'breeding.events.filter',
+    isAllDay: true,
+    describe: (event) => ({
+      title: t(`breeding.events.kinds.${event.kind}`),
+      subtitle: joinCaption(describePair(event), event.note),
+      href: `/breeding/plans/${event.planId}`,
+    }),
+  },
+  clutch: {
+    category: 'breeding',
+    labelKey: 'breeding.clutch.title',
+    isAllDay: true,
+    describe: (clutch) => {
+      const wording = getClutchWording(clutch);
+      return {
+        title: t(`breeding.${wording}.title`),
+        subtitle: joinCaption(describePair(clutch), describeEggCounts(clutch.eggCounts, wording)),
+        href: `/clutches/${clutch.id}`,
+      };
+    },
   },
 };
 

@@ -21,7 +21,7 @@ const DAY_AND_MONTH = { day: 'numeric', month: 'short' } as const;
 export function TimelineRow({ entry }: { entry: TimelineEntry }): ReactNode {
   const styles = useStyles();
   const formatters = useFormatters();
-  const { category, icon } = ENTRY_TYPES[entry.type];
+  const { category, icon, isAllDay } = ENTRY_TYPES[entry.type];
   const { title, subtitle, aside, isNotable, assetId, href } = describeEntry(entry, formatters);
   const rowProps = { indicator: null, onPress: () => router.push(href) };
 
@@ -47,9 +47,11 @@ export function TimelineRow({ entry }: { entry: TimelineEntry }): ReactNode {
           </>
         }
         detail={
-          <Text variant="caption" color="textSecondary">
-            {formatters.formatTime(entry.date)}
-          </Text>
+          !isAllDay && (
+            <Text variant="caption" color="textSecondary">
+              {formatters.formatTime(entry.date)}
+            </Text>
+          )
         }
       />
     );

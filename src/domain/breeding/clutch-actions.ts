@@ -1,13 +1,11 @@
-import { sql } from 'kysely';
-
 import { loadRows } from '@/database/bulk-rows';
 import type { RecordData, Row } from '@/database/record-types';
 import { MissingRecordError, type RecordWriter } from '@/database/record-writer';
-import { toSqlList } from '@/database/sql-list';
 import type { Database } from '@/database/tables';
 import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
 import { createId } from '@/utils/id';
 
+import { createsAncestorLoop, loadAncestry } from '../lineage/ancestry';
 import { RuleError } from '../rule-error';
 import { DEFAULT_TASK_TITLES } from '../tasks/open-task';
 import { getLaterDay } from '../tasks/recurrence';
@@ -140,11 +138,9 @@ async function assertNotDescendant(
   sireId: string | null,
   hatchlingIds: readonly string[],
 ): Promise<void> {
-  // `union` drops repeated rows, so a loop that arrived by sync ends the recursion.
-  const { rows } = await sql`with recursive lineage(id) as (
-      select ${sireId}
-      union select animal.sireId from animal join lineage using (id)
-      union select animal.damId from animal join lineage using (id))
-    select 1 from lineage where id in ${toSqlList(hatchlingIds)} limit 1`.execute(database);
-  if (rows.length > 0) throw new RuleError('breeding.errors.ownAncestor', {}, 'sireId');
+  if (sireId === null) return;
+  const ancestry = await loadAncestry(database, [sireId]);
+  if (hatchlingIds.some((id) => createsAncestorLoop(ancestry, id, sireId))) {
+    throw new RuleError('breeding.errors.ownAncestor', {}, 'sireId');
+  }
 }

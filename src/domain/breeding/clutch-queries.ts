@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { loadRow } from '@/database/bulk-rows';
 import type { Row } from '@/database/record-types';
+import { toSqlList } from '@/database/sql-list';
 import type { Database } from '@/database/tables';
 
 import { getEnclosureLabel } from '../enclosures/enclosure-label';
@@ -9,7 +10,7 @@ import { loadEggs, type Egg } from './egg-queries';
 import {
   countEggStates,
   countViableEggs,
-  isViableEgg,
+  hasViableEgg,
   type EggCounts,
   type EggState,
 } from './egg-states';
@@ -28,7 +29,7 @@ export interface ClutchDetail extends ClutchSummary {
 }
 
 export interface ClutchFilter {
-  id?: string;
+  ids?: readonly string[];
   planId?: string;
   damId?: string;
   /** `true` leaves out litters and the clutches without a viable egg. */
@@ -67,13 +68,13 @@ export async function loadClutches(
     ])
     .orderBy('layDate', 'desc')
     .orderBy('clutch.id', 'desc');
-  for (const column of ['id', 'planId', 'damId'] as const) {
+  for (const column of ['planId', 'damId'] as const) {
     const value = filter[column];
     if (value !== undefined) query = query.where(`clutch.${column}`, '=', value);
   }
+  if (filter.ids) query = query.where('clutch.id', 'in', toSqlList(filter.ids));
   if (filter.isIncubating) {
-    query = query.where(sql<boolean>`incubationDays > 0
-      and exists (select 1 from egg where egg.clutchId = clutch.id and ${isViableEgg})`);
+    query = query.where(sql<boolean>`incubationDays > 0 and ${hasViableEgg('clutch.id')}`);
   }
 
   const clutches = (await query.execute()).map(({ eggStatesJson, ...clutch }) => {
@@ -87,7 +88,7 @@ export async function loadClutchDetail(
   database: Database,
   id: string,
 ): Promise<ClutchDetail | null> {
-  const [clutch] = await loadClutches(database, { id });
+  const [clutch] = await loadClutches(database, { ids: [id] });
   if (!clutch) return null;
   const eggs = await loadEggs(database, id);
   const enclosure = await loadRow(database, 'enclosure', clutch.enclosureId ?? '');

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { recordSchemas, type Row } from '@/database/record-types';
 
@@ -17,8 +17,11 @@ export function isViable({ state }: { state: EggState }): boolean {
   return VIABLE_STATES.includes(state);
 }
 
-/** A condition on the `egg` table. */
-export const isViableEgg = sql<boolean>`egg.state in (${sql.join(VIABLE_STATES.map(sql.lit))})`;
+/** A condition on the clutch whose id is in `clutchIdColumn`. */
+export function hasViableEgg(clutchIdColumn: string): RawBuilder<boolean> {
+  return sql`exists (select 1 from egg where egg.clutchId = ${sql.ref(clutchIdColumn)}
+    and egg.state in (${sql.join(VIABLE_STATES.map((state) => sql.lit(state)))}))`;
+}
 
 export function countEggStates(states: readonly EggState[]): EggCounts {
   const counts = { incubating: 0, fertile: 0, infertile: 0, slug: 0, hatched: 0, died: 0 };

@@ -1,6 +1,7 @@
 import type { Database } from '@/database/tables';
 import { getDayBounds, type CalendarDate } from '@/utils/calendar-date';
 
+import { loadBreedingDates, type BreedingDates } from '../breeding/breeding-dates';
 import { listDueDays } from '../tasks/recurrence';
 import {
   compareTasks,
@@ -11,7 +12,7 @@ import {
   type TaskSummary,
 } from '../tasks/task-queries';
 
-export interface Agenda {
+export interface Agenda extends BreedingDates {
   day: CalendarDate;
   /** Open tasks that fall on the day, or whose future repeats do. A late task falls on today. */
   plannedTasks: TaskSummary[];
@@ -36,6 +37,7 @@ export async function loadAgenda(
 
   return {
     day,
+    ...(await loadBreedingDates(database, { firstDay: day, lastDay: day })),
     plannedTasks: openTasks
       .filter((task) => listDueDays(task, today, { firstDay: day, lastDay: day }).length > 0)
       .sort(compareTasks),

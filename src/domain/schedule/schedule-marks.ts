@@ -3,13 +3,22 @@ import { sql } from 'kysely';
 import type { Database } from '@/database/tables';
 import { getDayBounds, type CalendarDate } from '@/utils/calendar-date';
 
+import { loadBreedingDates } from '../breeding/breeding-dates';
 import { taskDueOn } from '../tasks/open-task';
 import { listDueDays, type DayRange } from '../tasks/recurrence';
 import { hasActiveSubject, isActiveTask, isDueBy } from '../tasks/task-queries';
 import { getMonthRange, listDays } from './month';
 
 /** In the order that a day shows them. */
-export const MARK_KINDS = ['feeding', 'upkeep', 'eggCheck', 'followUp', 'other'] as const;
+export const MARK_KINDS = [
+  'feeding',
+  'upkeep',
+  'eggCheck',
+  'hatch',
+  'pairing',
+  'followUp',
+  'other',
+] as const;
 export type MarkKind = (typeof MARK_KINDS)[number];
 
 export interface Mark {
@@ -23,7 +32,7 @@ export type DayMarks = Partial<Record<MarkKind, number>>;
 type MarkSource = (database: Database, range: DayRange, today: CalendarDate) => Promise<Mark[]>;
 
 /** An area puts its dates on the calendar by adding a source here, and its kind above. */
-const MARK_SOURCES: MarkSource[] = [loadPlannedMarks, loadDoneMarks];
+const MARK_SOURCES: MarkSource[] = [loadPlannedMarks, loadDoneMarks, loadBreedingMarks];
 
 /** The number of entries of each kind, for each day of the month that contains `day`. */
 export async function loadMonthMarks(
@@ -39,6 +48,14 @@ export async function loadMonthMarks(
     counts[mark.kind] = (counts[mark.kind] ?? 0) + mark.count;
   }
   return marksByDay;
+}
+
+async function loadBreedingMarks(database: Database, range: DayRange): Promise<Mark[]> {
+  const { hatches, pairings } = await loadBreedingDates(database, range);
+  return [
+    ...hatches.map(({ expectedHatch }): Mark => ({ day: expectedHatch, kind: 'hatch', count: 1 })),
+    ...pairings.map(({ date }): Mark => ({ day: date, kind: 'pairing', count: 1 })),
+  ];
 }
 
 const taskMarkKind = sql<MarkKind>`case

@@ -5,6 +5,8 @@ import { addCalendarDays, type CalendarDate } from '@/utils/calendar-date';
 import { compareNaturally } from '@/utils/text';
 
 import { coverAssetId } from '../animals/animal-queries';
+import { clutchSireId } from '../breeding/clutch-queries';
+import { hasViableEgg } from '../breeding/egg-states';
 import { compareEnclosures } from '../enclosures/enclosure-label';
 import { isOpenTask, loadCurrentTask, taskDueOn, type Task } from './open-task';
 
@@ -30,8 +32,11 @@ export interface TaskSummary extends Pick<Task, (typeof SUMMARY_FIELDS)[number]>
   /** The task's enclosure, or else that of its animal. */
   enclosureName: string | null;
   rackName: string | null;
-  /** The dam of the task's clutch. */
+  /** These four describe the task's clutch. */
   damName: string | null;
+  sireName: string | null;
+  layDate: CalendarDate | null;
+  incubationDays: number | null;
 }
 
 type TaskQuery<Result> = SelectQueryBuilder<Tables, 'task' | 'animal' | 'enclosure', Result>;
@@ -44,9 +49,15 @@ export const hasActiveSubject = sql<boolean>`(
     or exists (select 1 from enclosure as subject where subject.id = task.enclosureId))
   and (task.clutchId is null or exists (select 1 from clutch where clutch.id = task.clutchId)))`;
 
+/** An egg check ends with the last viable egg, and resumes if an egg becomes viable again. */
+const isEndedEggCheck = sql<boolean>`(task.type = 'egg_check' and task.clutchId is not null
+  and not ${hasViableEgg('task.clutchId')})`;
+
+const taskClutch = sql`from clutch where clutch.id = task.clutchId`;
+
 /** Open, not paused and not hidden. Today, Schedule, reminders and widgets share this condition. */
 export const isActiveTask = sql<boolean>`(${isOpenTask} and task.pausedAt is null
-  and ${hasActiveSubject})`;
+  and ${hasActiveSubject} and not ${isEndedEggCheck})`;
 
 /** A condition on the `task` table that can use the index on `dueAt`. */
 export function isDueBy(day: CalendarDate): RawBuilder<boolean> {
@@ -69,6 +80,10 @@ export function selectTaskSummaries(database: Database): TaskQuery<TaskSummary> 
       'enclosure.rackName',
       sql<string | null>`(select dam.name from clutch join animal as dam on dam.id = clutch.damId
         where clutch.id = task.clutchId)`.as('damName'),
+      sql<string | null>`(select (select name from animal as sire where sire.id = ${clutchSireId})
+        ${taskClutch})`.as('sireName'),
+      sql<CalendarDate | null>`(select layDate ${taskClutch})`.as('layDate'),
+      sql<number | null>`(select incubationDays ${taskClutch})`.as('incubationDays'),
     ]);
 }
 
@@ -155,7 +170,10 @@ export async function loadTaskSeries(
   database: Database,
   owner: TaskOwner | null,
 ): Promise<TaskSummary[]> {
-  let query = selectTaskSummaries(database).where(isOpenTask).where(hasActiveSubject);
+  let query = selectTaskSummaries(database)
+    .where(isOpenTask)
+    .where(hasActiveSubject)
+    .where((where) => where.not(isEndedEggCheck));
   if (owner && 'animalId' in owner) query = query.where('task.animalId', '=', owner.animalId);
   if (owner && 'clutchId' in owner) query = query.where('task.clutchId', '=', owner.clutchId);
   if (owner && 'enclosureId' in owner) {

@@ -5,9 +5,13 @@ import type { RecordType, Row } from '@/database/record-types';
 import { toSqlList } from '@/database/sql-list';
 import type { Database, Tables } from '@/database/tables';
 
+import { loadPairingEvents, type PairingEvent } from '../breeding/breeding-dates';
+import { loadClutches, type ClutchSummary } from '../breeding/clutch-queries';
+import { getClutchKeys, getPairingKeys } from '../breeding/timeline-keys';
+
 interface TimelineSource<Item extends { id: string }> {
   /** A table or a subquery with the columns `id`, `animalId` and `date`, which is an instant. */
-  keys: string;
+  keys: string | ((isSingleAnimal: boolean) => string);
   /** Loads what the rows of one page show. */
   loadRecords(database: Database, ids: string[]): Promise<Item[]>;
 }
@@ -20,6 +24,8 @@ export interface TimelineRecords {
   healthEvent: Row<'healthEvent'>;
   note: Row<'note'>;
   photo: Row<'photo'>;
+  breedingEvent: PairingEvent;
+  clutch: ClutchSummary;
 }
 
 export type TimelineType = keyof TimelineRecords;
@@ -32,6 +38,11 @@ export const TIMELINE_SOURCES: { [Type in TimelineType]: TimelineSource<Timeline
   healthEvent: createTableSource('healthEvent'),
   note: createTableSource('note'),
   photo: createTableSource('photo', '(select id, animalId, takenAt as date from photo)'),
+  breedingEvent: {
+    keys: getPairingKeys,
+    loadRecords: (database, ids) => loadPairingEvents(database, { ids }),
+  },
+  clutch: { keys: getClutchKeys, loadRecords: (database, ids) => loadClutches(database, { ids }) },
 };
 
 export const TIMELINE_TYPES = Object.keys(TIMELINE_SOURCES) as TimelineType[];

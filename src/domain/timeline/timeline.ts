@@ -90,13 +90,18 @@ function compileKeyQuery(cursor: TimelineCursor | null, filter: TimelineFilter):
   const pageClause = `order by date desc, id desc limit ${TIMELINE_PAGE_SIZE + 1}`;
   const selects = types.map(
     (type) => `select * from (select '${type}' as type, id, animalId, date
-      from ${TIMELINE_SOURCES[type].keys} as entry
+      from ${getSourceKeys(type, filter)} as entry
       where ${conditions.join(' and ')} ${pageClause})`,
   );
   return CompiledQuery.raw(
     `${selects.join(' union all ')} ${pageClause}`,
     types.flatMap(() => parameters),
   );
+}
+
+function getSourceKeys(type: TimelineType, filter: TimelineFilter): string {
+  const { keys } = TIMELINE_SOURCES[type];
+  return typeof keys === 'string' ? keys : keys(filter.animalId !== null);
 }
 
 function getStartInstant(day: CalendarDate): string {

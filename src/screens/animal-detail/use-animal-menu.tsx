@@ -7,6 +7,7 @@ import type { AnimalDetail } from '@/domain/animals/animal-detail';
 import type { MenuItem } from '@/services/controls';
 import { showErrorToast } from '@/state/toast';
 
+import { getBreedingMenuItems } from '../breeding/animal-menu-items';
 import { useLimitedWrite } from '../subscription/use-limited-write';
 import { DeceasedSheet } from './deceased-sheet';
 import { useAnimalDeletion } from './use-animal-deletion';
@@ -45,6 +46,7 @@ export function useAnimalMenu(animal: AnimalDetail, onDeleted?: () => void): Ani
       icon: 'compare',
       onPress: () => router.push({ pathname: '/compare', params: { animalIds: id } }),
     },
+    ...getBreedingMenuItems(animal),
     status === 'active' && { label: t('detail.status.archive'), icon: 'archive', onPress: archive },
     // An animal in a sale comes back through that sale's return or cancellation.
     status !== 'active' &&

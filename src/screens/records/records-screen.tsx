@@ -6,6 +6,7 @@ import { IconButton } from '@/components/icon-button';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 
+import { BreedingSection } from './breeding-section';
 import { CareSection } from './care-section';
 import { EnvironmentSection } from './environment-section';
 import { InventorySection } from './inventory-section';
@@ -29,6 +30,7 @@ export function RecordsScreen(): ReactNode {
       />
       <ScrollScreen>
         <CareSection />
+        <BreedingSection />
         <EnvironmentSection />
         <InventorySection />
       </ScrollScreen>

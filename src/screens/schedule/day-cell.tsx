@@ -14,6 +14,8 @@ const MARK_CATEGORIES: Record<MarkKind, Category> = {
   feeding: 'feeding',
   upkeep: 'environment',
   eggCheck: 'breeding',
+  hatch: 'breeding',
+  pairing: 'breeding',
   followUp: 'health',
   other: 'note',
 };

@@ -16,6 +16,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import type { CalendarDate } from '@/utils/calendar-date';
 
 import { ClosedTaskRow, PlannedTaskRow } from './agenda-rows';
+import { ExpectedHatchRow, PairingRow } from './breeding-rows';
 import { MonthCalendar } from './month-calendar';
 import { useSchedule, type ScheduleModel } from './use-schedule';
 
@@ -56,7 +57,6 @@ export function ScheduleScreen(): ReactNode {
   );
 }
 
-/** An area adds to the agenda by reading its own query for `day` here and adding rows. */
 function ScheduleList({
   schedule,
   agenda,
@@ -65,8 +65,10 @@ function ScheduleList({
   agenda: Agenda;
 }): ReactNode {
   const { formatWeekdayDate } = useFormatters();
-  const { day, plannedTasks, closedTasks } = agenda;
+  const { day, hatches, pairings, plannedTasks, closedTasks } = agenda;
   const rows = [
+    ...hatches.map((clutch) => <ExpectedHatchRow key={clutch.id} clutch={clutch} />),
+    ...pairings.map((event) => <PairingRow key={event.id} event={event} />),
     ...plannedTasks.map((task) => <PlannedTaskRow key={task.id} task={task} day={day} />),
     ...closedTasks.map((task) => <ClosedTaskRow key={task.id} task={task} />),
   ];

@@ -34,6 +34,14 @@ export function getFixHref({ type, id, fields }: Rejection): Href | null {
       return `/tasks/${id}`;
     case 'healthEvent':
       return { pathname: '/log/health', params: { id } };
+    case 'breedingPlan':
+      return `/breeding/plans/${id}/edit`;
+    case 'breedingEvent':
+      return { pathname: '/log/pairing', params: { id } };
+    case 'clutch':
+      return `/clutches/${id}/edit`;
+    case 'egg':
+      return `/clutches/${fields.clutchId}`;
     case 'enclosure':
       return `/enclosures/${id}/edit`;
     case 'envReading':

@@ -14,7 +14,12 @@ import type { TodayTask } from '@/domain/today/today-query';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTaskActions } from '@/hooks/use-task-actions';
 import { describeMeal } from '@/i18n/describe-meal';
-import { describeLateness, describeRecurrence, describeTask } from '@/i18n/describe-task';
+import {
+  describeIncubation,
+  describeLateness,
+  describeRecurrence,
+  describeTask,
+} from '@/i18n/describe-task';
 import { showErrorToast } from '@/state/toast';
 import { joinCaption } from '@/utils/text';
 
@@ -32,7 +37,8 @@ function TaskRowContent({ task }: { task: TodayTask }): ReactNode {
   const { title, detail } = describeTask(task);
   const lateness = describeLateness(task.dueOn, formatters.today);
   const meal = task.meal && describeMeal(task.meal, formatters);
-  const caption = joinCaption(detail, meal || describeRecurrence(task, formatters));
+  const incubation = describeIncubation(task, formatters.today);
+  const caption = joinCaption(detail, meal || incubation || describeRecurrence(task, formatters));
   const openOptions = (): void => router.push(`/tasks/${task.id}/snooze`);
 
   function runAccessibilityAction(name: string): void {
