@@ -1,8 +1,8 @@
-import type { Page } from '@playwright/test';
 import { addDays, format, subDays } from 'date-fns';
 
 import type { TestAccount } from './support/account';
 import { expect, goOffline, goOnline, test } from './support/fixtures';
+import { getField, tapButton } from './support/locators';
 
 const lastWeek = subDays(new Date(), 7).toISOString();
 const lastMeal = {
@@ -21,14 +21,6 @@ async function addWeighedAnimal(account: TestAccount, name = 'Juniper') {
   const animalId = await account.addAnimal({ name });
   await account.addRecord('weight', { animalId, date: lastWeek, grams: 100 });
   return animalId;
-}
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 async function loadGrams(account: TestAccount) {

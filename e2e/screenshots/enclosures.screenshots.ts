@@ -28,8 +28,8 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page) {
       await page.goto('/enclosures');
-      await page.getByRole('searchbox').fill('an');
-      await page.getByText('Not in a rack').waitFor();
+      await page.getByRole('searchbox').fill('ma');
+      await page.getByText('Maple').waitFor();
     },
   },
   {
@@ -81,7 +81,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page, account) {
       await page.goto(`/enclosures/${await findOverheatedTub(account)}/edit`);
-      await page.getByLabel('Lowest temperature').fill('35');
+      await page.getByLabel('Lowest humidity').fill('80');
       await page.getByRole('button', { name: 'Save enclosure' }).click();
       await page.getByText('can’t be above the highest').waitFor();
     },
@@ -91,7 +91,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page, account) {
       await page.goto(`/log/reading?enclosureId=${await findOverheatedTub(account)}`);
-      await page.getByRole('textbox', { name: 'Temperature' }).fill('31.4');
+      await page.getByRole('textbox', { name: 'Temperature' }).fill('88.5');
     },
   },
   {

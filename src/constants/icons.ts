@@ -29,6 +29,7 @@ export const icons = {
   payment: { ios: 'banknote', material: 'payments' },
   refund: { ios: 'arrow.uturn.backward', material: 'undo' },
   document: { ios: 'doc.text', material: 'description' },
+  supplement: { ios: 'pills', material: 'medication' },
   cart: { ios: 'cart', material: 'shopping_cart' },
   compare: { ios: 'chart.xyaxis.line', material: 'stacked_line_chart' },
   history: { ios: 'clock.arrow.circlepath', material: 'history' },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { Assessment } from '@/domain/enclosures/climate';
@@ -10,13 +10,17 @@ import { Badge } from '../badge';
 import { Text } from '../text';
 import { formatMeasurement, listDeviations } from './climate-text';
 
+/** Below this window width, a badge beside the values would wrap. */
+const INLINE_MIN_WIDTH = 360;
+
 /** The end of a row: what is out of range, and the values with temperature on top. */
 export function ReadingFigures({ assessments }: { assessments: Assessment[] }): ReactNode {
   const formatters = useFormatters();
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < INLINE_MIN_WIDTH;
 
   return (
-    <View style={isLargeText ? styles.stacked : styles.inline}>
+    <View style={isLargeText || isNarrow ? styles.stacked : styles.inline}>
       <View style={styles.badges}>
         {listDeviations(assessments).map((label) => (
           <Badge key={label} label={label} tone="danger" />
@@ -39,7 +43,7 @@ export function ReadingFigures({ assessments }: { assessments: Assessment[] }): 
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stacked: { flexDirection: 'column-reverse', gap: spacing.xs },
+  stacked: { flexDirection: 'column-reverse', gap: 2 },
   badges: { flexShrink: 1, alignItems: 'flex-start', gap: 2 },
   values: { alignItems: 'flex-end' },
 });

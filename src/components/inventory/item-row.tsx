@@ -19,7 +19,7 @@ import { describeExpiry, describeStock, formatQuantity } from './stock-text';
 const CATEGORY_ICONS: Record<StockItem['category'], IconName> = {
   food: 'feeding',
   substrate: 'shed',
-  supplement: 'clean',
+  supplement: 'supplement',
   medicine: 'health',
   other: 'inventory',
 };

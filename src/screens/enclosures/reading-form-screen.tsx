@@ -90,6 +90,7 @@ function ReadingForm({ subject }: { subject: ReadingSubject }): ReactNode {
           name="humidity"
           label={t('enclosures.climate.humidity')}
           hint={getHint('humidity')}
+          placeholder={t('common.form.optional')}
           unit={t('enclosures.climate.percentSymbol')}
         />
         <DateTimeField control={control} name="at" label={t('enclosures.reading.date')} />

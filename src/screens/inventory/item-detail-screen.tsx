@@ -12,6 +12,7 @@ import { ListTitle } from '@/components/list-title';
 import { QueryView } from '@/components/query-view';
 import { GroupedRow, RowGroup } from '@/components/row-group';
 import { ScreenHeader } from '@/components/screen-header';
+import { spacing } from '@/constants/theme';
 import { deleteItem } from '@/domain/inventory/inventory-actions';
 import { loadStockItem, type StockItem } from '@/domain/inventory/inventory-queries';
 import { loadStockHistoryPage } from '@/domain/inventory/stock-history';
@@ -95,7 +96,7 @@ function ItemDetail({ item }: { item: StockItem }): ReactNode {
       key={kind}
       variant={kind === 'restock' ? 'primary' : 'secondary'}
       label={t(`inventory.adjustment.kinds.${kind}`)}
-      style={kind === 'restock' && styles.mainButton}
+      style={[styles.button, kind === 'restock' && styles.mainButton]}
       onPress={() =>
         router.push({ pathname: '/inventory/[id]/adjust', params: { id: item.id, kind } })
       }
@@ -124,4 +125,7 @@ function ItemDetail({ item }: { item: StockItem }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ mainButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  mainButton: { flexGrow: 3 },
+});

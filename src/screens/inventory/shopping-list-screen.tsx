@@ -72,6 +72,9 @@ function ShoppingListView({ list }: { list: ShoppingList }): ReactNode {
       {unknownFoodCount > 0 && (
         <Banner message={t('inventory.shopping.unknownFood', { count: unknownFoodCount })} />
       )}
+      {foods.length === 0 && supplies.length > 0 && (
+        <Banner message={t('inventory.shopping.emptyHint')} />
+      )}
       {foods.length > 0 && shortFoods.length === 0 && (
         <Banner tone="accent" message={t('inventory.shopping.allCovered')} />
       )}
