@@ -20,3 +20,6 @@ jest.mock('expo-crypto', () => {
 
 // The Android preset has no mock of this native function.
 globalThis.expo.modules.ExpoUI.getMaterialColors = () => ({});
+// Nor does it have these two Android modules.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
