@@ -4,10 +4,22 @@ import type { Download, SyncApi, Upload } from '@/api/sync-api';
 
 const MAX_CLOCK_SKEW_MS = 5 * 60 * 1000;
 
+interface StoredRecord {
+  record: SyncRecord;
+  sequence: number;
+  isCreateOnly: boolean;
+}
+
+function isSuperseded(record: SyncRecord, isCreateOnly: boolean, stored: StoredRecord): boolean {
+  if (isCreateOnly && stored.record.data) return true;
+  if (stored.isCreateOnly && record.data) return false;
+  return stored.record.updatedAt >= record.updatedAt;
+}
+
 /** One account's side of the sync protocol, in memory. The e2e tests use the real server. */
 export class TestServer implements SyncApi {
   /** In cursor order. */
-  readonly records = new Map<string, { record: SyncRecord; sequence: number }>();
+  readonly records = new Map<string, StoredRecord>();
   readonly files = new Map<string, Download>();
   pageSize = 1000;
   /** Stands for validation that is stricter than the device's. */
@@ -18,21 +30,18 @@ export class TestServer implements SyncApi {
 
   async pushRecords(records: SyncRecord[]): Promise<PushReply> {
     const reply: PushReply = { rejected: [], superseded: [] };
-    records.forEach(({ isCreateOnly, ...record }, index) => {
+    records.forEach(({ isCreateOnly = false, ...record }, index) => {
       const isAhead = Date.parse(record.updatedAt) > this.getNow().getTime() + MAX_CLOCK_SKEW_MS;
       const reason = isAhead ? 'clock_skew' : this.getRejectionReason(record);
-      const stored = this.records.get(record.id)?.record;
+      const stored = this.records.get(record.id);
 
       if (reason) {
         reply.rejected.push({ index, reason });
-      } else if (
-        stored &&
-        (stored.updatedAt >= record.updatedAt || (isCreateOnly && stored.data))
-      ) {
-        reply.superseded.push(stored);
+      } else if (stored && isSuperseded(record, isCreateOnly, stored)) {
+        reply.superseded.push(stored.record);
       } else {
         this.records.delete(record.id);
-        this.records.set(record.id, { record, sequence: ++this.sequence });
+        this.records.set(record.id, { record, isCreateOnly, sequence: ++this.sequence });
       }
     });
     return reply;

@@ -97,6 +97,24 @@ describe('isCreateOnly', () => {
     ]);
   });
 
+  it('yields to an earlier edit that arrives after it', async () => {
+    await device.push({ ...laterWeight, isCreateOnly: true });
+    await device.push(weight);
+    expect(await device.pullAll()).toEqual([weight]);
+  });
+
+  it('no longer yields once it has been edited', async () => {
+    await device.push({ ...weight, isCreateOnly: true });
+    await device.push(laterWeight);
+    expect((await device.push(weight)).superseded).toEqual([laterWeight]);
+  });
+
+  it('survives an earlier tombstone that arrives after it', async () => {
+    await device.push({ ...shiftRecord(weight, 2), isCreateOnly: true });
+    await device.push(createTombstone(weight));
+    expect(await device.pullAll()).toEqual([shiftRecord(weight, 2)]);
+  });
+
   it('replaces an earlier tombstone', async () => {
     await device.push(createTombstone(weight));
     await device.push({ ...shiftRecord(weight, 2), isCreateOnly: true });

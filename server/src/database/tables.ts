@@ -77,6 +77,7 @@ export const records = pgTable(
     storedAt: instant('stored_at').notNull().defaultNow(),
     byteCount: integer('byte_count').notNull(),
     isDeleted: boolean('is_deleted').notNull(),
+    isCreateOnly: boolean('is_create_only').notNull().default(false),
     type: text('type').$type<RecordType>().notNull(),
     data: jsonb('data').$type<Record<string, unknown>>(),
   },

@@ -7,6 +7,8 @@ export interface StoredRecord {
   type: RecordType;
   updatedAtMs: number;
   isDeleted: boolean;
+  /** The stored version was generated, and no device has edited it since. */
+  isCreateOnly: boolean;
   /** Kept for a while after a delete, so that an undo by an older app loses no newer field. */
   data: Record<string, unknown> | null;
   byteCount: number;
@@ -29,6 +31,8 @@ export const ROW_OVERHEAD_BYTE_COUNT = 200;
 
 function isSuperseded(record: SyncRecord, stored: StoredRecord): boolean {
   if (record.isCreateOnly && !stored.isDeleted) return true;
+  // An edit made offline beats a generated copy that is stamped later but arrived first.
+  if (stored.isCreateOnly && record.data !== null) return false;
   return Date.parse(record.updatedAt) <= stored.updatedAtMs;
 }
 
@@ -39,6 +43,7 @@ function mergeRecord(record: SyncRecord, stored?: StoredRecord): StoredRecord {
     type: record.type,
     updatedAtMs: Date.parse(record.updatedAt),
     isDeleted: record.data === null,
+    isCreateOnly: record.isCreateOnly === true && record.data !== null,
     data,
     byteCount: ROW_OVERHEAD_BYTE_COUNT + (data ? Buffer.byteLength(JSON.stringify(data)) : 0),
   };

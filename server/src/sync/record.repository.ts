@@ -27,6 +27,7 @@ const onConflictUpdate = sql`
     updated_at = excluded.updated_at,
     stored_at = excluded.stored_at,
     is_deleted = excluded.is_deleted,
+    is_create_only = excluded.is_create_only,
     data = excluded.data,
     byte_count = excluded.byte_count
 `;
@@ -43,7 +44,7 @@ export class RecordRepository {
     const { rows } = await executor.execute<StoredRecord & Record<string, unknown>>(sql`
       select stored.* from unnest(${createArray(ids)}::uuid[]) as requested (id), lateral (
         select id, type, ${updatedAtMs} as "updatedAtMs", is_deleted as "isDeleted", data,
-          byte_count as "byteCount"
+          is_create_only as "isCreateOnly", byte_count as "byteCount"
         from records where account_id = ${accountId} and id = requested.id limit 1
       ) as stored
     `);
@@ -64,17 +65,21 @@ export class RecordRepository {
       createArray(writes.map((write) => write[key]));
     await transaction.execute(sql`
       with upserted as (
-        insert into records (account_id, sequence, id, type, updated_at, is_deleted, byte_count, data)
+        insert into records (account_id, sequence, id, type, updated_at, is_deleted, is_create_only,
+          byte_count, data)
         select ${account.id}::uuid, ${account.lastSequence}::bigint + ordinality,
-          id, type, to_timestamp(updated_at_ms / 1000), is_deleted, byte_count, nullif(data, 'null')
+          id, type, to_timestamp(updated_at_ms / 1000), is_deleted, is_create_only,
+          byte_count, nullif(data, 'null')
         from rows from (
           unnest(${getColumn('id')}::uuid[]),
           unnest(${getColumn('type')}::text[]),
           unnest(${getColumn('updatedAtMs')}::float8[]),
           unnest(${getColumn('isDeleted')}::boolean[]),
+          unnest(${getColumn('isCreateOnly')}::boolean[]),
           unnest(${getColumn('byteCount')}::integer[]),
           jsonb_array_elements(${JSON.stringify(writes.map((write) => write.data))}::jsonb)
-        ) with ordinality as writes (id, type, updated_at_ms, is_deleted, byte_count, data)
+        ) with ordinality as writes (id, type, updated_at_ms, is_deleted, is_create_only,
+          byte_count, data)
         ${hasUpdates ? onConflictUpdate : sql.empty()}
       ), counted as (
         update accounts
@@ -92,6 +97,7 @@ export class RecordRepository {
         type: records.type,
         updatedAtMs: updatedAtMs.as('updated_at_ms'),
         isDeleted: records.isDeleted,
+        isCreateOnly: records.isCreateOnly,
         data: records.data,
         byteCount: records.byteCount,
         sequence: records.sequence,

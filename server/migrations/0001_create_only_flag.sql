@@ -1,0 +1,1 @@
+ALTER TABLE "records" ADD COLUMN "is_create_only" boolean DEFAULT false NOT NULL;
