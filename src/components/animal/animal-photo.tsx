@@ -23,6 +23,12 @@ const COVER_STYLES = {
   large: { scalePath: createScalePath(100, 100, 16), initialSize: 30, initialBaseline: 54 },
 } satisfies Record<string, CoverStyle>;
 
+/** Hatchlings named like `27-JA-03` all start with one digit, so each shows its own number. */
+function getInitial(name: string): string {
+  const [firstCharacter = ''] = name.trim();
+  return /^\d.*-0?(\d{1,2})$/.exec(name)?.[1] ?? firstCharacter.toLocaleUpperCase();
+}
+
 interface AnimalPhotoProps {
   animal: AnimalCover;
   size?: keyof typeof COVER_STYLES;
@@ -34,7 +40,6 @@ export function AnimalPhoto({ animal, size = 'large', style }: AnimalPhotoProps)
   const uri = useMediaUri(animal.coverAssetId);
   const { scalePath, initialSize, initialBaseline } = COVER_STYLES[size];
   const colorIndex = parseInt(animal.id.slice(-4), 16) % coverColors.length;
-  const [initial = ''] = animal.name.trim();
 
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: coverColors[colorIndex] }, style]}>
@@ -57,7 +62,7 @@ export function AnimalPhoto({ animal, size = 'large', style }: AnimalPhotoProps)
             fontSize={initialSize}
             fill={lightColors.onPhoto}
           >
-            {initial.toLocaleUpperCase()}
+            {getInitial(animal.name)}
           </SvgText>
         </Svg>
       )}
