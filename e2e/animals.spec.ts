@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { chooseMenuItem, denyCamera, getInstantDaysAgo } from './support/animals';
 import { expect, test } from './support/fixtures';
+import { dragFingers } from './support/touch';
 
 test('a fresh install shows the empty hint on Today and in the grid', async ({ page }) => {
   await page.goto('/');
@@ -137,6 +138,17 @@ test.describe('an animal with weights of 100 g and 120 g', () => {
     await chart.tap({ position: { x: 20, y: 60 } });
 
     await expect(chart.getByText('100 g')).toBeVisible();
+  });
+
+  test('a vertical drag over the chart scrolls the screen', async ({ page }) => {
+    const chart = page.getByRole('img', { name: /^Weight: 2 points/ });
+    await chart.scrollIntoViewIfNeeded();
+    const getChartTop = async () => (await chart.boundingBox())?.y ?? 0;
+    const initialTop = await getChartTop();
+
+    await dragFingers(page, [{ x: 150, y: initialTop + 40, deltaX: 0, deltaY: -150 }]);
+
+    await expect.poll(getChartTop).toBeLessThan(initialTop - 50);
   });
 
   test('a timeline row opens its record for editing', async ({ page }) => {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { chooseFromLibrary, chooseMenuItem } from './support/animals';
 import { expect, test } from './support/fixtures';
+import { dragFingers } from './support/touch';
 
 const LOCATION_TEXT = 'GPSLatitude=51.4778';
 
@@ -93,13 +94,24 @@ test.describe('the gallery', () => {
     await expect(page.getByText(/1 of 2.*Cover/)).toBeVisible();
   });
 
-  test('a sideways scroll shows the neighbouring photo', async ({ page }) => {
+  test('a swipe shows the neighbouring photo', async ({ page }) => {
     await openSecondOfTwoPhotos(page);
 
-    await page.mouse.move(200, 300);
-    await page.mouse.wheel(-400, 0);
+    await dragFingers(page, [{ x: 60, y: 400, deltaX: 280, deltaY: 0 }]);
 
     await expect(page.getByText('1 of 2')).toBeVisible();
+  });
+
+  test('a pinch enlarges the photo', async ({ page }) => {
+    await openSecondOfTwoPhotos(page);
+    const photo = page.getByAltText('Photo of Juniper').last();
+
+    await dragFingers(page, [
+      { x: 160, y: 400, deltaX: -100, deltaY: 0 },
+      { x: 230, y: 400, deltaX: 100, deltaY: 0 },
+    ]);
+
+    await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(600);
   });
 
   test('Undo brings back a deleted photo', async ({ page }) => {

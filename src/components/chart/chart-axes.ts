@@ -21,14 +21,16 @@ const DAYS_PER_YEAR = 365.25;
 
 /** `x` is an instant in epoch milliseconds. `hasTime` adds the time of day to a touched value. */
 export function createTimeAxis(formatters: Formatters, { hasTime = false } = {}): ChartAxis {
-  const { formatDate, formatDateParts, formatTime } = formatters;
+  const { today, formatDate, formatDateParts, formatTime } = formatters;
 
-  function formatTick(date: Date, stepDayCount: number): string {
+  function formatTick(date: Date, stepDayCount: number, hasYear: boolean): string {
     const day = toCalendarDate(date);
     const isMidnight = date.getHours() === 0 && date.getMinutes() === 0;
     if (!isMidnight) return formatTime(date.toISOString());
-    if (stepDayCount < 28) return formatDateParts(day, { day: 'numeric', month: 'short' });
-    return formatDateParts(day, date.getMonth() === 0 ? { year: 'numeric' } : { month: 'short' });
+    const year = hasYear ? 'numeric' : undefined;
+    if (stepDayCount < 28) return formatDateParts(day, { day: 'numeric', month: 'short', year });
+    if (date.getMonth() === 0) return formatDateParts(day, { year: 'numeric' });
+    return formatDateParts(day, { month: 'short', year });
   }
 
   return {
@@ -37,9 +39,13 @@ export function createTimeAxis(formatters: Formatters, { hasTime = false } = {})
       const [first, second] = dates;
       const stepMs = first && second ? second.getTime() - first.getTime() : end - start;
       const stepDayCount = Math.round(stepMs / DAY_MS);
-      return dates.map((date) => ({
+      // Without a January, nothing else would say that the chart is of an earlier year.
+      const needsYear = dates.every(
+        (date) => date.getFullYear() < Number(today.slice(0, 4)) && date.getMonth() > 0,
+      );
+      return dates.map((date, index) => ({
         value: date.getTime(),
-        label: formatTick(date, stepDayCount),
+        label: formatTick(date, stepDayCount, needsYear && index === 0),
       }));
     },
     formatValue(value) {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/empty-state';
 import { IconButton, MenuButton } from '@/components/icon-button';
+import { OverlayStateFrame } from '@/components/overlay-state-frame';
 import { useCloseScreen } from '@/components/pane-context';
 import { QueryView } from '@/components/query-view';
 import { TimelineList } from '@/components/timeline/timeline-list';
@@ -23,7 +24,7 @@ const SOLID_HEADER_OFFSET = 130;
 /** Everything about one animal. Give it `key={animalId}`, which resets its filters and scrolling. */
 export function AnimalDetailView({ animalId }: { animalId: string }): ReactNode {
   return (
-    <QueryView query={useRecordQuery(loadAnimalDetail, animalId)}>
+    <QueryView query={useRecordQuery(loadAnimalDetail, animalId)} Frame={OverlayStateFrame}>
       {(animal) => <AnimalDetailBody animal={animal} />}
     </QueryView>
   );

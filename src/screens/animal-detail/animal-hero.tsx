@@ -11,6 +11,7 @@ import { lightColors, photoScrimGradient, spacing } from '@/constants/theme';
 import { getAnimalEnclosure } from '@/domain/animals/animal-caption';
 import type { AnimalDetail } from '@/domain/animals/animal-detail';
 import { getEnclosureLabel } from '@/domain/enclosures/enclosure-label';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useMediaUri } from '@/hooks/use-media-uri';
 import { describeAge } from '@/i18n/describe-age';
@@ -20,6 +21,10 @@ const MIN_HEIGHT = 300;
 /** The part of the photo that the caption never covers, at any text size. */
 const CLEAR_HEIGHT = 130;
 const STATUS_BAR_SCRIM = [lightColors.scrim, photoScrimGradient[0]] as const;
+const FADE_IN_SCRIM = [photoScrimGradient[0], lightColors.scrim] as const;
+/** Dark from its first line, so that a caption of any length keeps its contrast. */
+const CAPTION_SCRIM = [lightColors.scrim, photoScrimGradient[1]] as const;
+const LONG_NAME_LENGTH = 24;
 
 interface AnimalHeroProps {
   animal: AnimalDetail;
@@ -31,6 +36,7 @@ export function AnimalHero({ animal, gutter }: AnimalHeroProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const formatters = useFormatters();
   const fullCoverUri = useMediaUri(animal.fullCoverAssetId);
+  const isNameCompact = useIsLargeText() || animal.name.length > LONG_NAME_LENGTH;
   const description = joinCaption(animal.morph, animal.speciesName);
   const scientificName = animal.scientificName !== animal.speciesName && animal.scientificName;
   const facts = joinCaption(
@@ -43,13 +49,18 @@ export function AnimalHero({ animal, gutter }: AnimalHeroProps): ReactNode {
       <AnimalPhoto animal={animal} style={StyleSheet.absoluteFill} />
       {fullCoverUri && <Image source={fullCoverUri} alt="" style={StyleSheet.absoluteFill} />}
       <LinearGradient colors={STATUS_BAR_SCRIM} style={[styles.topScrim, { height: 2 * top }]} />
+      <LinearGradient colors={FADE_IN_SCRIM} style={styles.fade} />
       <LinearGradient
-        colors={photoScrimGradient}
-        locations={[0, 0.7]}
+        colors={CAPTION_SCRIM}
         style={[styles.caption, { paddingHorizontal: gutter }]}
       >
         <View style={styles.nameRow}>
-          <Text role="heading" variant="display" color="onPhoto" style={styles.name}>
+          <Text
+            role="heading"
+            variant={isNameCompact ? 'title' : 'display'}
+            color="onPhoto"
+            style={styles.name}
+          >
             {animal.name}
           </Text>
           <SexIcon sex={animal.sex} size={24} color="onPhoto" />
@@ -73,7 +84,8 @@ export function AnimalHero({ animal, gutter }: AnimalHeroProps): ReactNode {
 const styles = StyleSheet.create({
   hero: { justifyContent: 'flex-end', paddingTop: CLEAR_HEIGHT },
   topScrim: { position: 'absolute', top: 0, left: 0, right: 0 },
-  caption: { paddingTop: 56, paddingBottom: spacing.lg },
+  fade: { height: 64 },
+  caption: { paddingBottom: spacing.lg },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
   italic: { fontStyle: 'italic' },

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { archiveAnimals, reactivateAnimal } from '@/domain/animals/animal-actions';
+import { archiveAnimals, reactivateAnimal, updateAnimal } from '@/domain/animals/animal-actions';
 import type { AnimalDetail } from '@/domain/animals/animal-detail';
 import type { MenuItem } from '@/services/controls';
 import { showErrorToast } from '@/state/toast';
@@ -35,6 +35,13 @@ export function useAnimalMenu(animal: AnimalDetail, onDeleted?: () => void): Ani
     write((writer) => reactivateAnimal(writer, id), { undoMessage }).catch(showErrorToast);
   }
 
+  function restoreSoldStatus(): void {
+    const undoMessage = t('detail.status.markedSold', { name });
+    write((writer) => updateAnimal(writer, id, { status: 'sold', deceasedOn: null }), {
+      undoMessage,
+    }).catch(showErrorToast);
+  }
+
   const items: (MenuItem | false)[] = [
     {
       label: t('common.actions.edit'),
@@ -54,6 +61,12 @@ export function useAnimalMenu(animal: AnimalDetail, onDeleted?: () => void): Ani
         label: t('detail.status.reactivate'),
         icon: 'resume',
         onPress: reactivate,
+      },
+    status !== 'sold' &&
+      Boolean(animal.isInSale) && {
+        label: t('detail.status.markSold'),
+        icon: 'sales',
+        onPress: restoreSoldStatus,
       },
     {
       label: t(status === 'deceased' ? 'detail.status.changeDate' : 'detail.status.markDeceased'),

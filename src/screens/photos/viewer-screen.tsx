@@ -8,9 +8,9 @@ import { Badge } from '@/components/badge';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton, MenuButton } from '@/components/icon-button';
 import { LightStatusBar } from '@/components/light-status-bar';
+import { OverlayStateFrame } from '@/components/overlay-state-frame';
 import { QueryView } from '@/components/query-view';
 import { ScreenHeader } from '@/components/screen-header';
-import { ScrollScreen } from '@/components/scroll-screen';
 import { Text } from '@/components/text';
 import { darkColors, spacing } from '@/constants/theme';
 import { loadPhotoGallery, type PhotoGallery } from '@/domain/photos/photos';
@@ -27,7 +27,7 @@ import { usePhotoViewer } from './use-photo-viewer';
 export function ViewerScreen(): ReactNode {
   const { id, photoId } = useLocalSearchParams<{ id: string; photoId: string }>();
   return (
-    <QueryView query={useRecordQuery(loadPhotoGallery, id)}>
+    <QueryView query={useRecordQuery(loadPhotoGallery, id)} Frame={OverlayStateFrame}>
       {(gallery) => <Viewer gallery={gallery} initialPhotoId={photoId} />}
     </QueryView>
   );
@@ -46,13 +46,13 @@ function Viewer(props: { gallery: PhotoGallery; initialPhotoId: string }): React
 
   if (!photo) {
     return (
-      <ScrollScreen>
+      <OverlayStateFrame>
         <EmptyState
           title={t('detail.photos.emptyTitle')}
           hint={t('common.errors.notFoundHint')}
           action={{ label: t('common.actions.back'), onPress: goBack }}
         />
-      </ScrollScreen>
+      </OverlayStateFrame>
     );
   }
 

@@ -74,6 +74,12 @@ test('a month axis names the year in January', () => {
   expect(getLabels(xTicks)).toEqual(['Jul', 'Oct', '2027', 'Apr']);
 });
 
+test('an axis within an earlier year names that year once', () => {
+  const { xTicks } = buildGeometry([createSeries({ '2025-01-20': 100, '2025-12-20': 120 })]);
+
+  expect(getLabels(xTicks)).toEqual(['Apr 2025', 'Jul', 'Oct']);
+});
+
 test('large text gets fewer labels', () => {
   const series = [createSeries({ '2027-04-01': 100, '2027-05-01': 120 })];
 
