@@ -79,7 +79,7 @@ export function LineChart(props: LineChartProps): ReactNode {
   const point = touch && findNearestPoint(geometry, touch.x, touch.y);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="img"

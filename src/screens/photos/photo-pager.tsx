@@ -36,6 +36,7 @@ export function PhotoPager(props: PhotoPagerProps): ReactNode {
   return (
     <FlatList
       ref={listRef}
+      testID="photo-pager"
       data={photos}
       horizontal
       pagingEnabled

@@ -112,12 +112,13 @@ export function ZoomablePhoto(props: ZoomablePhotoProps): ReactNode {
     );
   }
   return (
-    <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-x'}>
+    <GestureDetector gesture={gesture}>
       <View style={[styles.frame, { width, height }]}>
         <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>
           <Image
             source={uri}
-            alt={label}
+            accessible
+            accessibilityLabel={label}
             contentFit="contain"
             allowDownscaling={false}
             style={StyleSheet.absoluteFill}
