@@ -7,6 +7,9 @@ export function installPageStyle(): void {
   style.textContent = `
     html, html * { text-size-adjust: ${previewFontScale * 100}% !important; }
     html svg, html svg * { text-size-adjust: 100% !important; }
+    /* In a browser, a gesture detector blocks all scrolling that starts on it. On a phone it does not. */
+    [style*='touch-action: none'] { touch-action: pan-y !important; }
+    [data-testid='photo-pager'] [style*='touch-action: none'] { touch-action: pan-x !important; }
     input, textarea { outline: none; }
   `;
   document.head.append(style);
