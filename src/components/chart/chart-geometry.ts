@@ -108,7 +108,7 @@ export function buildChartGeometry(options: ChartOptions): ChartGeometry {
     const plottedPoints = points.map(({ x, y }) => {
       return { x, y, seriesIndex, left: xScale(x), top: yScale(y) };
     });
-    return plotSeries(plottedPoints, right, bottom);
+    return plotSeries(plottedPoints, bottom);
   });
 
   const bandTop = typeof band?.maximum === 'number' ? yScale(band.maximum) : top;
@@ -138,9 +138,10 @@ export function findNearestPoint(
   return nearest;
 }
 
-function plotSeries(points: PlottedPoint[], plotWidth: number, baseline: number): PlottedSeries {
+function plotSeries(points: PlottedPoint[], baseline: number): PlottedSeries {
   const coordinates = points.map(({ left, top }): [number, number] => [left, top]);
-  const isSparse = points.length * MIN_MARKER_SPACING <= plotWidth;
+  const [start, end] = getExtent(points.map(({ left }) => left));
+  const isSparse = (points.length - 2) * MIN_MARKER_SPACING <= end - start;
   return {
     points,
     markers: isSparse ? points : points.slice(-1),
