@@ -50,11 +50,12 @@ export function getSeriesId(task: Pick<Task, 'id' | 'seriesId'>): string {
 
 /** The tasks among `taskIds` that are still open. */
 export function loadOpenTasks(database: Database, taskIds: readonly string[]): Promise<Task[]> {
+  // As a comparison, the condition cannot make SQLite prefer the index on `state` to the ids.
   return database
     .selectFrom('task')
     .selectAll()
     .where('id', 'in', toSqlList(taskIds))
-    .where(isOpenTask)
+    .where(sql<boolean>`${isOpenTask} = 1`)
     .execute();
 }
 

@@ -57,8 +57,8 @@ export async function loadAttentionItems(
       (select json_group_array(layDate) from clutch where clutch.damId = animal.id) as layDates
     from animal
     where animal.status = 'active' and (${refusalCount} >= ${REFUSAL_THRESHOLD}
-      or (select round(1 - grams / max(grams) over (), 6) from ${recentWeights}
-        order by date desc limit 1) >= ${WEIGHT_LOSS_THRESHOLD})`.execute(database);
+      or round(1 - (select grams from ${recentWeights} order by date desc limit 1)
+        / (select max(grams) from ${recentWeights}), 6) >= ${WEIGHT_LOSS_THRESHOLD})`.execute(database);
 
   return rows
     .map(({ weights, layDates, refusalCount, ...animal }) => ({

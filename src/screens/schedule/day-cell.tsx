@@ -76,8 +76,9 @@ export function DayCell({ day, marks = {}, isSelected, onSelect }: DayCellProps)
 const useStyles = createThemedStyles((colors) => ({
   cell: { minHeight: TOUCH_TARGET, alignItems: 'center', gap: 2, paddingVertical: 2 },
   circle: {
-    width: 36,
-    height: 36,
+    minWidth: 36,
+    minHeight: 36,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { listWeeks } from '@/domain/schedule/month';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useWeekdayOrder } from '@/hooks/use-weekday-order';
 import { formatWeekday } from '@/i18n/describe-task';
@@ -21,10 +22,11 @@ export function MonthCalendar(props: ScheduleModel): ReactNode {
   const formatters = useFormatters();
   const { today, formatMonth } = formatters;
   const weekdays = useWeekdayOrder();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={!isLargeText && styles.header}>
         <Text role="heading" aria-live="polite" variant="heading" style={styles.month}>
           {formatMonth(selectedDay)}
         </Text>
@@ -87,7 +89,7 @@ export function MonthCalendar(props: ScheduleModel): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center' },
   month: { flexShrink: 1, paddingLeft: spacing.md },
   controls: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   week: { flexDirection: 'row' },

@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test';
+
+import { toDueAt } from '@/domain/tasks/open-task';
+import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
+
+import type { ScreenState } from '../support/screen-states';
+
+async function openToday(page: Page): Promise<void> {
+  await page.goto('/');
+  await page.getByText('Mist Mango').waitFor();
+}
+
+function createRouteState(
+  name: string,
+  account: ScreenState['account'],
+  path: string,
+  text: string,
+): ScreenState {
+  return {
+    name,
+    account,
+    async open(page) {
+      await page.goto(path);
+      await page.getByText(text).first().waitFor();
+    },
+  };
+}
+
+export const screens: ScreenState[] = [
+  createRouteState('today', 'demo', '/', 'Feed Biscuit'),
+  createRouteState('today-empty', 'empty', '/', 'Add your first animal'),
+  {
+    name: 'today-done',
+    account: 'empty',
+    async open(page, account) {
+      await account.addRecord('task', {
+        animalId: await account.addAnimal({ name: 'Mango' }),
+        type: 'mist',
+        title: 'Mist',
+        dueAt: toDueAt(addCalendarDays(toCalendarDate(new Date()), -1)),
+        repeatDays: 2,
+        state: 'pending',
+      });
+      await openToday(page);
+      await page.getByRole('checkbox').click();
+      await page.getByText('All done for today').waitFor();
+    },
+  },
+  {
+    name: 'snooze',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/');
+      await page.getByText('Feed Biscuit').click({ delay: 700 });
+      await page.getByText('Skip this time').waitFor();
+    },
+  },
+  createRouteState('schedule', 'demo', '/schedule', 'Every 7 days'),
+  {
+    name: 'schedule-past',
+    account: 'demo',
+    async open(page) {
+      await page.goto(`/schedule?day=${addCalendarDays(toCalendarDate(new Date()), -1)}`);
+      await page.getByText('Done').first().waitFor();
+    },
+  },
+  createRouteState('schedule-empty', 'empty', '/schedule', 'Nothing planned'),
+  createRouteState('task-list', 'demo', '/tasks', 'Mist Rosa'),
+  createRouteState('task-new', 'demo', '/tasks/new', 'New task'),
+  {
+    name: 'task-edit',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/tasks');
+      await page.getByText('Mist Rosa').click();
+      await page.getByText('End this series').waitFor();
+    },
+  },
+  {
+    name: 'reminders',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/settings/reminders');
+      await page.getByRole('switch').check();
+      await page.getByText('Next reminder').waitFor();
+    },
+  },
+  {
+    name: 'reminders-denied',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/settings/reminders');
+      await page.evaluate(() => localStorage.setItem('notificationPermission', 'denied'));
+      await page.getByRole('switch').check();
+      await page.getByText('Open settings').waitFor();
+    },
+  },
+];
