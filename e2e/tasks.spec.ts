@@ -47,13 +47,23 @@ function getTick(page: Page, title: string): Locator {
   return page.getByRole('checkbox', { name: `Mark done: ${title}` });
 }
 
-async function dragRow(page: Page, title: string, deltaX: number, deltaY: number): Promise<void> {
+async function getRowPoint(page: Page, title: string): Promise<{ x: number; y: number }> {
   await page.getByText(title).hover();
   const { x, y } = (await page.getByText(title).boundingBox())!;
-  await page.mouse.move(x + 150, y + 10);
-  await page.mouse.down();
-  await page.mouse.move(x + 150 + deltaX, y + 10 + deltaY, { steps: 15 });
-  await page.mouse.up();
+  return { x: x + 150, y: y + 10 };
+}
+
+/** Playwright's touchscreen can only tap, so a finger's drag goes through Chromium's protocol. */
+async function dragFinger(page: Page, title: string, stepX: number, stepY: number): Promise<void> {
+  const { x, y } = await getRowPoint(page, title);
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= 16; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + step * stepX, y: y + step * stepY }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('acceptance check 12: a done daily feed task is pending again the next day', async ({
@@ -117,7 +127,11 @@ test('Undo brings a ticked task back unticked', async ({ page, account }) => {
 test('a swipe snoozes a task for one day', async ({ page, account }) => {
   await addDueAnimal(account, 'Juniper');
   await page.goto('/');
-  await dragRow(page, 'Feed Juniper', -160, 0);
+  const { x, y } = await getRowPoint(page, 'Feed Juniper');
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 160, y, { steps: 15 });
+  await page.mouse.up();
 
   await expect(page.getByText('Nothing due today')).toBeVisible();
   await expect(page).toHaveURL('/');
@@ -127,7 +141,7 @@ test('a swipe snoozes a task for one day', async ({ page, account }) => {
 test('a diagonal drag does not snooze', async ({ page, account }) => {
   await addDueAnimal(account, 'Juniper');
   await page.goto('/');
-  await dragRow(page, 'Feed Juniper', -160, 140);
+  await dragFinger(page, 'Feed Juniper', -12, 10);
 
   await getTick(page, 'Feed Juniper').click();
   await expect.poll(() => loadOpenDueDates(account)).toEqual([getDueAt(7)]);

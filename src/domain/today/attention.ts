@@ -58,7 +58,9 @@ export async function loadAttentionItems(
     from animal
     where animal.status = 'active' and (${refusalCount} >= ${REFUSAL_THRESHOLD}
       or round(1 - (select grams from ${recentWeights} order by date desc limit 1)
-        / (select max(grams) from ${recentWeights}), 6) >= ${WEIGHT_LOSS_THRESHOLD})`.execute(database);
+        / (select max(grams) from ${recentWeights}), 6) >= ${WEIGHT_LOSS_THRESHOLD})`.execute(
+    database,
+  );
 
   return rows
     .map(({ weights, layDates, refusalCount, ...animal }) => ({

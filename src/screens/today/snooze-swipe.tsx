@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/icon';
@@ -17,15 +17,16 @@ const FAILURE_OFFSET_Y = 12;
 const SNOOZE_OFFSET_X = -72;
 
 interface SnoozeSwipeProps {
+  /** 0 at rest. The row ignores a press that ends a swipe, when it is not. */
+  offsetX: SharedValue<number>;
   /** The row slides back if this rejects. */
   onSnooze(): Promise<void>;
   children: ReactNode;
 }
 
-export function SnoozeSwipe({ onSnooze, children }: SnoozeSwipeProps): ReactNode {
+export function SnoozeSwipe({ offsetX, onSnooze, children }: SnoozeSwipeProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const offsetX = useSharedValue(0);
 
   function snooze(): void {
     onSnooze().catch((error: unknown) => {
@@ -50,7 +51,6 @@ export function SnoozeSwipe({ onSnooze, children }: SnoozeSwipeProps): ReactNode
   });
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetX.get() }],
-    pointerEvents: offsetX.get() === 0 ? 'auto' : 'none',
   }));
   const backgroundStyle = useAnimatedStyle(() => ({ opacity: offsetX.get() === 0 ? 0 : 1 }));
 

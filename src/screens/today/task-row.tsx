@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
+import Animated, { useSharedValue, ZoomIn } from 'react-native-reanimated';
 
 import { CheckMark } from '@/components/check-mark';
 import { ListRow } from '@/components/list-row';
@@ -34,6 +34,7 @@ function TaskRowContent({ task }: { task: TodayTask }): ReactNode {
   const formatters = useFormatters();
   const { isTicked, tick } = useTaskCompletion(task);
   const { snooze, skip } = useTaskActions(task);
+  const offsetX = useSharedValue(0);
   const { title, detail } = describeTask(task);
   const lateness = describeLateness(task.dueOn, formatters.today);
   const meal = task.meal && describeMeal(task.meal, formatters);
@@ -48,7 +49,7 @@ function TaskRowContent({ task }: { task: TodayTask }): ReactNode {
   }
 
   return (
-    <SnoozeSwipe onSnooze={snooze}>
+    <SnoozeSwipe offsetX={offsetX} onSnooze={snooze}>
       <ListRow
         leading={<TaskIcon task={task} />}
         title={title}
@@ -77,7 +78,9 @@ function TaskRowContent({ task }: { task: TodayTask }): ReactNode {
         ]}
         onAccessibilityAction={({ nativeEvent }) => runAccessibilityAction(nativeEvent.actionName)}
         onLongPress={openOptions}
-        onPress={() => router.push(getTaskHref(task))}
+        onPress={() => {
+          if (offsetX.get() === 0) router.push(getTaskHref(task));
+        }}
       />
     </SnoozeSwipe>
   );
