@@ -16,6 +16,8 @@ export function ClutchRow({ clutch }: { clutch: ClutchSummary }): ReactNode {
   const { t } = useTranslation();
   const { today, formatDate } = useFormatters();
   const wording = getClutchWording(clutch);
+  // The row has room for the living only. The clutch's own screen has every count.
+  const liveCounts = { ...clutch.eggCounts, infertile: 0, slug: 0, died: 0 };
   const status = isIncubating(clutch)
     ? t('breeding.clutches.progress', {
         day: getIncubationDay(clutch, today),
@@ -27,7 +29,7 @@ export function ClutchRow({ clutch }: { clutch: ClutchSummary }): ReactNode {
     <ListRow
       leading={<PairAvatars parents={clutch} />}
       title={describePair(clutch)}
-      subtitle={joinCaption(status, describeEggCounts(clutch.eggCounts, wording))}
+      subtitle={joinCaption(status, describeEggCounts(liveCounts, wording))}
       detail={isIncubating(clutch) && <HatchBadge clutch={clutch} />}
       indicator={isIncubating(clutch) ? null : undefined}
       onPress={() => router.push({ pathname: '/clutches/[id]', params: { id: clutch.id } })}

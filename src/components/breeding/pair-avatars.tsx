@@ -28,7 +28,7 @@ export function PairAvatars(props: PairAvatarsProps): ReactNode {
           {animal ? (
             <AnimalAvatar animal={animal} size={size} isRound />
           ) : (
-            <CategoryIcon category="breeding" size={size} />
+            <CategoryIcon category="note" icon="help" size={size} />
           )}
         </View>
       ))}

@@ -100,6 +100,13 @@ export async function updateClutch(
   );
 }
 
+/** Gives every hatchling the clutch's sire. One hatched offline can miss a correction. */
+export async function applyClutchSire(writer: RecordWriter, clutchId: string): Promise<void> {
+  const { sireId, otherSireHatchlingIds } = await requireClutch(writer.database, clutchId);
+  await assertNotDescendant(writer.database, sireId, otherSireHatchlingIds);
+  await writer.update('animal', otherSireHatchlingIds, { sireId });
+}
+
 /** Deletes the clutch with its eggs and tasks. Hatchlings stay, with both parents. */
 export async function deleteClutch(writer: RecordWriter, clutchId: string): Promise<void> {
   const { planId } = await requireRow(writer.database, 'clutch', clutchId);

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { loadRow } from '@/database/bulk-rows';
+import { loadRow, loadRows } from '@/database/bulk-rows';
 import type { Row } from '@/database/record-types';
 import { toSqlList } from '@/database/sql-list';
 import type { Database } from '@/database/tables';
@@ -26,6 +26,8 @@ export interface ClutchSummary extends Row<'clutch'>, Parents {
 export interface ClutchDetail extends ClutchSummary {
   eggs: Egg[];
   enclosureLabel: string | null;
+  /** The hatchlings whose sire is not that of the clutch. */
+  otherSireHatchlingIds: string[];
 }
 
 export interface ClutchFilter {
@@ -91,11 +93,16 @@ export async function loadClutchDetail(
   const [clutch] = await loadClutches(database, { ids: [id] });
   if (!clutch) return null;
   const eggs = await loadEggs(database, id);
+  const hatchlingIds = eggs.flatMap(({ hatchling }) => hatchling?.id ?? []);
+  const hatchlings = await loadRows(database, 'animal', hatchlingIds);
   const enclosure = await loadRow(database, 'enclosure', clutch.enclosureId ?? '');
   return {
     ...clutch,
     eggs,
     eggCounts: countEggStates(eggs.map(({ state }) => state)),
     enclosureLabel: enclosure && getEnclosureLabel(enclosure),
+    otherSireHatchlingIds: hatchlings
+      .filter(({ sireId }) => sireId !== clutch.sireId)
+      .map((hatchling) => hatchling.id),
   };
 }

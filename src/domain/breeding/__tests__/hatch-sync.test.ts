@@ -3,7 +3,7 @@ import { openTestStore } from '@dev/testing/test-store';
 
 import { updateAnimal } from '../../animals/animal-actions';
 import { deleteAnimal } from '../../animals/animal-deletion';
-import { deleteClutch } from '../clutch-actions';
+import { applyClutchSire, deleteClutch, updateClutch } from '../clutch-actions';
 import { renameEgg, setEggStates } from '../egg-actions';
 import { repairEggs } from '../egg-repair';
 import { hatch, loadEggRows, loadHatchlings, openBreedingStore } from './breeding-fixture';
@@ -95,6 +95,18 @@ test('an egg renamed while another device deleted its hatchling is fertile', asy
   await syncAndRepair();
 
   expect(await loadEggRows(phone)).toMatchObject([{ state: 'fertile', hatchedAnimalId: null }]);
+});
+
+test('a hatchling that missed a correction of the sire can be given it', async () => {
+  const { phone, tablet, clutchId, eggIds, syncAndRepair } = await openDevices();
+  const sireId = await tablet.addAnimal({ name: 'Onyx' });
+  await tablet.run((writer) => updateClutch(writer, clutchId, { sireId }));
+  await hatch(phone, clutchId, eggIds);
+  await syncAndRepair();
+
+  await phone.run((writer) => applyClutchSire(writer, clutchId));
+
+  expect(await loadHatchlings(phone)).toMatchObject([{ sireId }]);
 });
 
 test('a hatchling stays when another device deleted its clutch', async () => {

@@ -27,6 +27,7 @@ import { ClutchMenu } from './clutch-menu';
 import { ClutchHeading, IncubationCard, OutcomeCard } from './clutch-summary';
 import { EggGrid } from './egg-grid';
 import { EggSelectionBar } from './egg-selection-bar';
+import { SireNotice } from './sire-notice';
 import { useEggSelection } from './use-egg-selection';
 
 export function ClutchDetailScreen(): ReactNode {
@@ -88,6 +89,7 @@ function HatchlingSection({ clutch }: { clutch: ClutchDetail }): ReactNode {
       title={t(`breeding.${getClutchWording(clutch)}.hatchlings`)}
       detail={hatchlings.length}
     >
+      <SireNotice clutch={clutch} />
       <RowGroup>
         {hatchlings.map((animal) => (
           <ListRow
