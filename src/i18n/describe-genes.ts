@@ -1,7 +1,13 @@
 import { t } from 'i18next';
 
-import { getCertainCopyCount, groupByLocus, type Gene } from '@/domain/genetics/gene';
+import {
+  getCertainCopyCount,
+  groupByLocus,
+  type Gene,
+  type GeneDefinition,
+} from '@/domain/genetics/gene';
 import { findTableGene, meetsCondition, type GeneTable } from '@/domain/genetics/gene-table';
+import { joinCaption } from '@/utils/text';
 
 import type { Formatters } from './formatters';
 
@@ -91,6 +97,21 @@ function isPossible(gene: Gene): boolean {
 export function describeGenes(table: GeneTable | null, genes: readonly Gene[]): string {
   const { visual, carried } = describeGeneParts(table, genes);
   return `${visual} ${carried}`.trim();
+}
+
+/** "Incomplete dominant · Allelic with Butter, Lesser" */
+export function describeInheritance(
+  gene: GeneDefinition,
+  knownGenes: readonly GeneDefinition[],
+): string {
+  const names = knownGenes
+    .filter((other) => other.locus === gene.locus && other.name !== gene.name)
+    .map(({ name }) => name)
+    .join(', ');
+  return joinCaption(
+    t(`genetics.inheritance.${gene.inheritance}`),
+    names && t('genetics.sharedLocus', { names }),
+  );
 }
 
 /** "12.5%". A chance that is neither impossible nor certain never reads as 0% or 100%. */

@@ -13,7 +13,9 @@ import { findAlleleConflict, getNameKey, type Gene, type GeneDefinition } from '
 import { findTableGene } from './gene-table';
 import { findGeneTable } from './species-tables';
 
-export type GeneticProfile = AnimalSummary & Species & Pick<Row<'animal'>, 'genes'>;
+export type GeneticProfile = AnimalSummary &
+  Species &
+  Pick<Row<'animal'>, 'genes' | 'sireId' | 'damId'>;
 
 export async function loadGeneticProfile(
   database: Database,
@@ -22,6 +24,7 @@ export async function loadGeneticProfile(
   if (animalId === null) return null;
   const profile = await selectAnimalSummaries(database)
     .select(['animal.scientificName', 'animal.taxonId', 'animal.genes'])
+    .select(['animal.sireId', 'animal.damId'])
     .where('animal.id', '=', animalId)
     .executeTakeFirst();
   return profile ?? null;

@@ -49,12 +49,19 @@ export function defineGenes(inheritance: Gene['inheritance'], entries: GeneEntry
     .map((entry) => ({ locus: entry.name, inheritance, ...entry }));
 }
 
-/** `name` may also be an alias. */
+const DEFAULT_EGG_COUNT = 6;
+
+export function getTypicalEggCount(table: GeneTable | null): number {
+  return table?.typicalEggCount ?? DEFAULT_EGG_COUNT;
+}
+
+/** Whether `name` is the name or an alias of `gene`. */
+export function isGeneName(gene: TableGene, name: string): boolean {
+  return [gene.name, ...(gene.aliases ?? [])].map(getNameKey).includes(getNameKey(name));
+}
+
 export function findTableGene(table: GeneTable | null, name: string): TableGene | undefined {
-  const key = getNameKey(name);
-  return table?.genes.find((gene) =>
-    [gene.name, ...(gene.aliases ?? [])].some((known) => known.toLowerCase() === key),
-  );
+  return table?.genes.find((gene) => gene.name === name);
 }
 
 export function meetsCondition(genes: readonly Gene[], condition?: GeneCondition): boolean {

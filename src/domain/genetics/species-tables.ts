@@ -185,3 +185,16 @@ export function findGeneTable(species: Partial<Species>): GeneTable | null {
   });
   return tableOfName ?? null;
 }
+
+/** The species with a table, those that the keeper has first, and then the keeper's others. */
+export function listCalculatorSpecies(collectionSpecies: Species[]): Species[] {
+  const keptTables = collectionSpecies.flatMap((species) => findGeneTable(species) ?? []);
+  const tableSpecies = [...new Set([...keptTables, ...GENE_TABLES])].map(
+    ({ commonNames: [speciesName], scientificName, taxonId }) => ({
+      speciesName,
+      scientificName,
+      taxonId,
+    }),
+  );
+  return [...tableSpecies, ...collectionSpecies.filter((species) => !findGeneTable(species))];
+}

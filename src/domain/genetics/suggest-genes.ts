@@ -30,11 +30,17 @@ export function suggestGenes(
   return genes;
 }
 
+type GeneFields = Partial<Species> & { genes: Gene[] | null; morph: string | null };
+
 /** The recorded genes, or those that the morph text suggests while none were ever recorded. */
-export function getAssumedGenes(
-  animal: Partial<Species> & { genes: Gene[] | null; morph: string | null },
-): Gene[] {
+export function getAssumedGenes(animal: GeneFields): Gene[] {
   return animal.genes ?? suggestGenes(animal, animal.morph);
+}
+
+/** Where the result of `getAssumedGenes` comes from. */
+export function getGeneSource(animal: GeneFields): 'recorded' | 'morph' | 'none' {
+  if (animal.genes) return 'recorded';
+  return getAssumedGenes(animal).length > 0 ? 'morph' : 'none';
 }
 
 function mergeClaims(claims: Gene[]): Gene[] {

@@ -3,6 +3,7 @@ import type { Database } from '@/database/tables';
 import {
   compareByName,
   loadAnimalSummariesById,
+  loadAnimalSummary,
   selectAnimalSummaries,
   type AnimalSummary,
 } from '../animals/animal-queries';
@@ -73,4 +74,12 @@ export async function loadOffspring(
     (left, right) =>
       getHatchTime(right.hatchDate) - getHatchTime(left.hatchDate) || compareByName(left, right),
   );
+}
+
+export async function loadFamily(
+  database: Database,
+  parentId: string,
+): Promise<{ parent: AnimalSummary; offspring: AnimalSummary[] } | null> {
+  const parent = await loadAnimalSummary(database, parentId);
+  return parent && { parent, offspring: await loadOffspring(database, parentId) };
 }

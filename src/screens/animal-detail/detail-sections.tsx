@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 
 import { TaskSection } from '@/components/task/task-section';
 
+import { AnimalGenesSection } from '../genetics/animal-genes-section';
+import { OffspringSection } from '../lineage/offspring-section';
+import { PedigreeSection } from '../lineage/pedigree-section';
 import { AnimalFacts } from './animal-facts';
 import { AnimalFigures } from './animal-figures';
 import { QuickAddRow } from './quick-add-row';
@@ -19,6 +22,9 @@ export function DetailSections({ animal }: SectionProps): ReactNode {
       <WeightTrendCard animal={animal} />
       {animal.status === 'active' && <TaskSection owner={{ animalId: animal.id }} />}
       <AnimalFacts animal={animal} />
+      <AnimalGenesSection animalId={animal.id} />
+      <PedigreeSection animal={animal} />
+      <OffspringSection animalId={animal.id} />
     </>
   );
 }

@@ -5,6 +5,8 @@ import { Banner } from '@/components/banner';
 import { loadPairingWarnings } from '@/domain/breeding/pairing';
 import { useRecordQuery } from '@/hooks/use-record-query';
 
+import { RelationshipBanner } from '../lineage/relationship-banner';
+
 interface PairingWarningsProps {
   femaleId: string | null;
   maleId: string | null;
@@ -20,6 +22,7 @@ export function PairingWarnings({ femaleId, maleId }: PairingWarningsProps): Rea
       {warnings.map(({ kind, ...values }) => (
         <Banner key={kind} tone="warning" message={t(`breeding.warnings.${kind}`, values)} />
       ))}
+      <RelationshipBanner maleId={maleId} femaleId={femaleId} />
     </>
   );
 }

@@ -104,7 +104,12 @@ function HatchSheet({ subject, eggIds }: { subject: HatchSubject; eggIds?: strin
         ({ id, label }, index) =>
           selectionFlags[index] && (
             <Section key={id} title={t(`breeding.${wording}.egg`, { label })}>
-              <HatchlingFields control={control} index={index} hasSiblings={count > 1} />
+              <HatchlingFields
+                control={control}
+                clutch={clutch}
+                index={index}
+                hasSiblings={count > 1}
+              />
             </Section>
           ),
       )}

@@ -24,6 +24,8 @@ const animalSchema = z.object({
   name: createTextSchema(animalFields.name),
   referenceCode: createOptionalTextSchema(animalFields.referenceCode),
   sex: animalFields.sex,
+  morph: animalFields.morph,
+  genes: animalFields.genes.unwrap(),
 });
 
 export interface HatchlingValues {
@@ -101,7 +103,7 @@ export function useHatchForm({ clutch, codesByEggId }: HatchSubject, eggIds?: st
           eggId: id,
           isSelected: eggIds?.includes(id) ?? true,
           hatchDate: null,
-          animal: { name: code, referenceCode: code, sex: 'unknown' },
+          animal: { name: code, referenceCode: code, sex: 'unknown', morph: null, genes: null },
         };
       }),
     },

@@ -17,6 +17,7 @@ import { Text } from '@/components/text';
 import { loadPlanDetail, type PlanDetail } from '@/domain/breeding/plan-queries';
 import { useRecordQuery } from '@/hooks/use-record-query';
 
+import { PlanOdds } from '../../genetics/plan-odds';
 import { PairingWarnings } from '../pairing-warnings';
 import { PairingLog } from './pairing-log';
 import { ParentCards } from './parent-cards';
@@ -69,6 +70,11 @@ function PlanView({ plan }: { plan: PlanDetail }): ReactNode {
         </Section>
       ) : null}
       <PairingLog events={plan.events} />
+      <PlanOdds
+        sireId={plan.maleId}
+        damId={plan.femaleId}
+        eggCounts={plan.clutches[0]?.eggCounts}
+      />
     </ScrollScreen>
   );
 }

@@ -1,0 +1,1 @@
+export { GenesScreen as default } from '@/screens/genetics/genes-screen';

@@ -1,0 +1,1 @@
+export { ParentsScreen as default } from '@/screens/lineage/parents-screen';

@@ -1,0 +1,1 @@
+export { OffspringScreen as default } from '@/screens/lineage/offspring-screen';
