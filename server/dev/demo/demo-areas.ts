@@ -5,6 +5,7 @@ import { addEnclosures } from './enclosures.js';
 import { addFeedings } from './feedings.js';
 import { addHealthEvents } from './health-events.js';
 import { addInventory } from './inventory.js';
+import { addLineage } from './lineage.js';
 import { addNotes } from './notes.js';
 import { addReadings } from './readings.js';
 import { addSheds } from './sheds.js';
@@ -24,4 +25,5 @@ export const demoAreas: ((demo: DemoContext) => void | Promise<void>)[] = [
   addInventory,
   addTasks,
   addBreeding,
+  addLineage,
 ];

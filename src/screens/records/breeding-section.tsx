@@ -43,6 +43,12 @@ export function BreedingSection(): ReactNode {
           subtitle={overview && describeClutches(overview)}
           onPress={() => router.push('/clutches')}
         />
+        <ListRow
+          leading={<CategoryIcon category="breeding" icon="genes" />}
+          title={t('genetics.calculator.title')}
+          subtitle={t('genetics.calculator.hint')}
+          onPress={() => router.push('/genetics')}
+        />
       </RowGroup>
     </Section>
   );
