@@ -10,7 +10,7 @@ import { Text } from './text';
 export interface HeaderProps {
   title: string;
   /** `large` is for the first screen of an area, and `overlay` floats over a photo. */
-  variant?: 'large' | 'inline' | 'overlay';
+  variant?: 'large' | 'inline' | 'opaque' | 'overlay';
   /** Replaces the back button. */
   leading?: ReactNode;
   /** Icon and menu buttons. */

@@ -16,6 +16,8 @@ const VARIANT_OPTIONS = {
     }),
   },
   inline: { headerTransparent: undefined },
+  /** Content starts below it, so a view can stay above the scrolling content. */
+  opaque: { headerTransparent: false },
   /** Floats over a photo. */
   overlay: { headerTransparent: true },
 } satisfies Record<string, NativeStackNavigationOptions>;

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { getCurrencyDigits, toDecimalString, type Amount } from '@/domain/sales/money';
 import {
   countDaysBetween,
   parseCalendarDate,
@@ -22,6 +23,8 @@ export interface Formatters extends FormatContext {
   formatNumber(value: number, maximumFractionDigits?: number): string;
   /** The text of a number field, which `parseDecimal` reads back. */
   formatNumberInput(value: number | string | null): string;
+  /** "$450.00" or "¥45,000" */
+  formatMoney(amount: Amount, currency: string): string;
   /** "1,620", in the keeper's unit. */
   formatWeightValue(grams: number, unit?: WeightUnit): string;
   /** "1,620 g" */
@@ -48,6 +51,9 @@ export interface Formatters extends FormatContext {
   formatDayAndTime(instant: string): string;
 }
 
+/** The decimals that a stored amount can have, so that formatting never rounds one. */
+const MAX_MONEY_DIGIT_COUNT = 4;
+
 /** Constructing an Intl formatter costs far more than using it. */
 function cacheByOptions<Options, Format>(
   createFormat: (options: Options) => Format,
@@ -72,6 +78,15 @@ export function createFormatters(context: FormatContext): Formatters {
 
   function formatNumber(value: number, maximumFractionDigits = 2): string {
     return getNumberFormat({ maximumFractionDigits }).format(value);
+  }
+
+  function formatMoney(amount: Amount, currency: string): string {
+    return getNumberFormat({
+      style: 'currency',
+      currency,
+      minimumFractionDigits: getCurrencyDigits(currency),
+      maximumFractionDigits: MAX_MONEY_DIGIT_COUNT,
+    }).format(toDecimalString(amount, currency) as Intl.StringNumericLiteral);
   }
 
   function formatWeightValue(grams: number, unit = weightUnit): string {
@@ -116,6 +131,7 @@ export function createFormatters(context: FormatContext): Formatters {
     ...context,
     formatNumber,
     formatNumberInput: (value) => String(value ?? '').replace('.', separators.decimal),
+    formatMoney,
     formatWeightValue,
     formatWeight: (grams, unit = weightUnit) =>
       t(`common.weight.${unit}`, { value: formatWeightValue(grams, unit) }),

@@ -22,6 +22,10 @@ const EXTENSIONS = new Map([
 
 export const MEDIA_CONTENT_TYPES = [...EXTENSIONS.keys()];
 
+export function getFileExtension(contentType: string): string | undefined {
+  return EXTENSIONS.get(contentType);
+}
+
 /** An unreferenced file stays this long, for Undo and for a record that another device revives. */
 const ORPHAN_RETENTION_DAYS = 7;
 

@@ -164,7 +164,7 @@ function addClutch(demo: DemoContext, plan: PlanProfile, clutch: ClutchProfile):
           hatchDate,
           hatchDatePrecision: 'day',
           acquiredDate: null,
-          status: 'archived',
+          status: 'sold',
           enclosureId: null,
           coverPhotoId: null,
           createdAt: demo.getInstant(hatchedDaysAgo),

@@ -8,6 +8,7 @@ import { addInventory } from './inventory.js';
 import { addLineage } from './lineage.js';
 import { addNotes } from './notes.js';
 import { addReadings } from './readings.js';
+import { addSales } from './sales.js';
 import { addSheds } from './sheds.js';
 import { addTasks } from './tasks.js';
 import { addWeights } from './weights.js';
@@ -26,4 +27,5 @@ export const demoAreas: ((demo: DemoContext) => void | Promise<void>)[] = [
   addTasks,
   addBreeding,
   addLineage,
+  addSales,
 ];

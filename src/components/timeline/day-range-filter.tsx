@@ -19,23 +19,29 @@ type DayRange = Pick<TimelineFilter, 'firstDay' | 'lastDay'>;
 
 interface DayRangeFilterProps {
   range: DayRange;
+  /** Replaces "Any time" and the last so many days. */
+  presets?: (DayRange & { label: string })[];
   onChange(range: DayRange): void;
 }
 
-export function DayRangeFilter({ range, onChange }: DayRangeFilterProps): ReactNode {
+export function DayRangeFilter(props: DayRangeFilterProps): ReactNode {
+  const { range, onChange } = props;
   const { t } = useTranslation();
   const { today, formatDate } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { firstDay, lastDay } = range;
 
-  const presets = [
-    { label: t('detail.timeline.anyTime'), firstDay: null },
+  const presets = props.presets ?? [
+    { label: t('detail.timeline.anyTime'), firstDay: null, lastDay: null },
     ...PRESET_DAY_COUNTS.map((count) => ({
       label: t('detail.timeline.lastDays', { count }),
       firstDay: addCalendarDays(today, 1 - count),
+      lastDay: null,
     })),
   ];
-  const selectedPreset = presets.find((preset) => !lastDay && preset.firstDay === firstDay);
+  const selectedPreset = presets.find(
+    (preset) => preset.firstDay === firstDay && preset.lastDay === lastDay,
+  );
   const label =
     selectedPreset?.label ?? `${formatDate(firstDay ?? today)} – ${formatDate(lastDay ?? today)}`;
 
@@ -49,7 +55,7 @@ export function DayRangeFilter({ range, onChange }: DayRangeFilterProps): ReactN
           ...presets.map((preset) => ({
             label: preset.label,
             isSelected: preset === selectedPreset,
-            onPress: () => onChange({ firstDay: preset.firstDay, lastDay: null }),
+            onPress: () => onChange({ firstDay: preset.firstDay, lastDay: preset.lastDay }),
           })),
           {
             label: t('detail.timeline.chooseDates'),

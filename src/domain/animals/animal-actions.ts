@@ -3,6 +3,8 @@ import type { RecordWriter } from '@/database/record-writer';
 import type { CalendarDate } from '@/utils/calendar-date';
 import { createId } from '@/utils/id';
 
+import { loadSoldAnimals } from '../sales/sold-animals';
+
 export type AnimalInput = Partial<RecordData<'animal'>> & { name: string };
 export type AnimalStatus = RecordData<'animal'>['status'];
 
@@ -28,8 +30,13 @@ export async function archiveAnimals(writer: RecordWriter, animalIds: string[]):
   await writer.update('animal', animalIds, { status: 'archived' });
 }
 
+/** An animal that a sale holds becomes sold: only a return or a cancellation makes it active. */
 export async function reactivateAnimal(writer: RecordWriter, animalId: string): Promise<void> {
-  await writer.update('animal', [animalId], { status: 'active', deceasedOn: null });
+  const isSold = (await loadSoldAnimals(writer.database, [animalId])).length > 0;
+  await writer.update('animal', [animalId], {
+    status: isSold ? 'sold' : 'active',
+    deceasedOn: null,
+  });
 }
 
 export async function markAnimalDeceased(

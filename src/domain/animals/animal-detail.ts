@@ -7,6 +7,7 @@ import type { CalendarDate } from '@/utils/calendar-date';
 
 import { lastAteAt } from '../care/last-ate';
 import type { WeightPoint } from '../care/weight-change';
+import { SOLD_ANIMALS } from '../sales/sold-animals';
 import { nextFeedingOn } from '../tasks/open-task';
 import { coverAssetId, type AnimalSummary } from './animal-queries';
 
@@ -48,10 +49,7 @@ export async function loadAnimalDetails(
       ${nextFeedingOn} as nextFeedingOn,
       ${selectLastShed('date')} as lastShedAt,
       ${selectLastShed('quality')} as lastShedQuality,
-      exists (select 1 from saleLine join sale on sale.id = saleLine.saleId
-        where saleLine.animalId = animal.id and sale.state = 'confirmed'
-          and not exists (select 1 from refund
-            where refund.saleId = sale.id and refund.returnedAnimalId = animal.id)) as isInSale,
+      exists (select 1 from ${SOLD_ANIMALS} where animalId = animal.id) as isInSale,
       (select json_group_array(json_object('date', date, 'grams', grams) order by date, id)
         from weight where weight.animalId = animal.id) as weightsJson
     from animal left join enclosure on enclosure.id = animal.enclosureId

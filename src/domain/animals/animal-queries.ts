@@ -1,4 +1,4 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
 import { loadRow } from '@/database/bulk-rows';
 import type { Row } from '@/database/record-types';
@@ -8,6 +8,7 @@ import type { CalendarDate } from '@/utils/calendar-date';
 import { compareNaturally } from '@/utils/text';
 
 import { lastAteAt } from '../care/last-ate';
+import { isReserved } from '../sales/sold-animals';
 import { nextFeedingOn } from '../tasks/open-task';
 
 const SUMMARY_FIELDS = [
@@ -32,6 +33,7 @@ export interface AnimalSummary extends Pick<Row<'animal'>, (typeof SUMMARY_FIELD
 export interface AnimalGridItem extends AnimalSummary, Pick<Row<'animal'>, 'createdAt' | 'genes'> {
   lastAteAt: string | null;
   nextFeedingOn: CalendarDate | null;
+  isReserved: SqlBool;
 }
 
 /** The thumbnail of an `animal` row's cover photo, or `null`. */
@@ -94,6 +96,7 @@ export async function loadAnimalGrid(database: Database): Promise<AnimalGridItem
       'animal.genes',
       lastAteAt.as('lastAteAt'),
       nextFeedingOn.as('nextFeedingOn'),
+      isReserved.as('isReserved'),
     ])
     .execute();
   return animals.sort(compareByName);

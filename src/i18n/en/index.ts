@@ -3,6 +3,7 @@ import breeding from './breeding.json';
 import care from './care.json';
 import common from './common.json';
 import detail from './detail.json';
+import documents from './documents.json';
 import enclosures from './enclosures.json';
 import genetics from './genetics.json';
 import help from './help.json';
@@ -11,6 +12,8 @@ import inventory from './inventory.json';
 import legal from './legal.json';
 import lineage from './lineage.json';
 import privacy from './privacy.json';
+import reports from './reports.json';
+import sales from './sales.json';
 import settings from './settings.json';
 import signIn from './sign-in.json';
 import subscription from './subscription.json';
@@ -23,6 +26,7 @@ export const en = {
   care,
   common,
   detail,
+  documents,
   enclosures,
   genetics,
   help,
@@ -31,6 +35,8 @@ export const en = {
   legal,
   lineage,
   privacy,
+  reports,
+  sales,
   settings,
   signIn,
   subscription,

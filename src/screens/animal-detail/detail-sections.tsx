@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { DocumentSection } from '@/components/document/document-section';
 import { TaskSection } from '@/components/task/task-section';
 
 import { AnimalGenesSection } from '../genetics/animal-genes-section';
 import { OffspringSection } from '../lineage/offspring-section';
 import { PedigreeSection } from '../lineage/pedigree-section';
+import { AnimalSalesSection } from '../sales/animal-sales-section';
 import { AnimalFacts } from './animal-facts';
 import { AnimalFigures } from './animal-figures';
 import { QuickAddRow } from './quick-add-row';
@@ -17,6 +19,7 @@ export function DetailSections({ animal }: SectionProps): ReactNode {
   return (
     <>
       <StatusBanner animal={animal} />
+      <AnimalSalesSection animalId={animal.id} />
       <QuickAddRow animal={animal} />
       <AnimalFigures animal={animal} />
       <WeightTrendCard animal={animal} />
@@ -25,6 +28,7 @@ export function DetailSections({ animal }: SectionProps): ReactNode {
       <AnimalGenesSection animalId={animal.id} />
       <PedigreeSection animal={animal} />
       <OffspringSection animalId={animal.id} />
+      <DocumentSection owner={{ animalId: animal.id }} />
     </>
   );
 }

@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { archiveAnimals, reactivateAnimal, updateAnimal } from '@/domain/animals/animal-actions';
+import { archiveAnimals, reactivateAnimal } from '@/domain/animals/animal-actions';
 import type { AnimalDetail } from '@/domain/animals/animal-detail';
 import type { MenuItem } from '@/services/controls';
 import { showErrorToast } from '@/state/toast';
 
 import { getBreedingMenuItems } from '../breeding/animal-menu-items';
+import { AnimalReportSheet } from '../reports/animal-report-sheet';
 import { useLimitedWrite } from '../subscription/use-limited-write';
 import { DeceasedSheet } from './deceased-sheet';
 import { useAnimalDeletion } from './use-animal-deletion';
@@ -22,8 +23,9 @@ export function useAnimalMenu(animal: AnimalDetail, onDeleted?: () => void): Ani
   const { t } = useTranslation();
   const { write, paywall } = useLimitedWrite();
   const [isDeceasedSheetOpen, setIsDeceasedSheetOpen] = useState(false);
+  const [isReportSheetOpen, setIsReportSheetOpen] = useState(false);
   const requestDeletion = useAnimalDeletion(animal, { onArchive: archive, onDeleted });
-  const { id, name, status } = animal;
+  const { id, name, status, isInSale } = animal;
 
   function archive(): void {
     const undoMessage = t('detail.status.archived', { name });
@@ -31,15 +33,10 @@ export function useAnimalMenu(animal: AnimalDetail, onDeleted?: () => void): Ani
   }
 
   function reactivate(): void {
-    const undoMessage = t('detail.status.reactivated', { name });
+    const undoMessage = t(isInSale ? 'detail.status.markedSold' : 'detail.status.reactivated', {
+      name,
+    });
     write((writer) => reactivateAnimal(writer, id), { undoMessage }).catch(showErrorToast);
-  }
-
-  function restoreSoldStatus(): void {
-    const undoMessage = t('detail.status.markedSold', { name });
-    write((writer) => updateAnimal(writer, id, { status: 'sold', deceasedOn: null }), {
-      undoMessage,
-    }).catch(showErrorToast);
   }
 
   const items: (MenuItem | false)[] = [
@@ -54,20 +51,20 @@ export function useAnimalMenu(animal: AnimalDetail, onDeleted?: () => void): Ani
       onPress: () => router.push({ pathname: '/compare', params: { animalIds: id } }),
     },
     ...getBreedingMenuItems(animal),
+    { label: t('reports.animal.share'), icon: 'share', onPress: () => setIsReportSheetOpen(true) },
+    status !== 'deceased' &&
+      !isInSale && {
+        label: t('sales.animal.sell'),
+        icon: 'sales',
+        onPress: () => router.push({ pathname: '/sales/new', params: { animalId: id } }),
+      },
     status === 'active' && { label: t('detail.status.archive'), icon: 'archive', onPress: archive },
     // An animal in a sale comes back through that sale's return or cancellation.
-    status !== 'active' &&
-      !animal.isInSale && {
-        label: t('detail.status.reactivate'),
-        icon: 'resume',
-        onPress: reactivate,
-      },
-    status !== 'sold' &&
-      Boolean(animal.isInSale) && {
-        label: t('detail.status.markSold'),
-        icon: 'sales',
-        onPress: restoreSoldStatus,
-      },
+    status !== (isInSale ? 'sold' : 'active') && {
+      label: t(isInSale ? 'detail.status.markSold' : 'detail.status.reactivate'),
+      icon: isInSale ? 'sales' : 'resume',
+      onPress: reactivate,
+    },
     {
       label: t(status === 'deceased' ? 'detail.status.changeDate' : 'detail.status.markDeceased'),
       icon: 'schedule',
@@ -87,6 +84,9 @@ export function useAnimalMenu(animal: AnimalDetail, onDeleted?: () => void): Ani
       <>
         {isDeceasedSheetOpen && (
           <DeceasedSheet animal={animal} onClose={() => setIsDeceasedSheetOpen(false)} />
+        )}
+        {isReportSheetOpen && (
+          <AnimalReportSheet animal={animal} onClose={() => setIsReportSheetOpen(false)} />
         )}
         {paywall}
       </>

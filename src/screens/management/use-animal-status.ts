@@ -12,7 +12,7 @@ interface AnimalStatusLabel {
   isLate?: boolean;
 }
 
-/** The feeding status of an active animal, or the status of any other. */
+/** An active animal's late meal, reservation or last meal, or the status of any other. */
 export function useAnimalStatus(animal: AnimalGridItem): AnimalStatusLabel | null {
   const { t } = useTranslation();
   const { today, formatRelativeDay } = useFormatters();
@@ -30,6 +30,10 @@ export function useAnimalStatus(animal: AnimalGridItem): AnimalStatusLabel | nul
       icon: 'feeding',
       isLate: true,
     };
+  }
+  if (animal.isReserved) {
+    const label = t('sales.animal.reserved');
+    return { label, spokenLabel: label, icon: 'sales' };
   }
   if (!animal.lastAteAt) return null;
   const label = formatRelativeDay(toCalendarDate(animal.lastAteAt));

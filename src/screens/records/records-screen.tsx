@@ -10,6 +10,7 @@ import { BreedingSection } from './breeding-section';
 import { CareSection } from './care-section';
 import { EnvironmentSection } from './environment-section';
 import { InventorySection } from './inventory-section';
+import { SalesSection } from './sales-section';
 
 /** Tools by purpose. Each area has one section component, which loads its own summary. */
 export function RecordsScreen(): ReactNode {
@@ -33,6 +34,7 @@ export function RecordsScreen(): ReactNode {
         <BreedingSection />
         <EnvironmentSection />
         <InventorySection />
+        <SalesSection />
       </ScrollScreen>
     </>
   );

@@ -50,6 +50,16 @@ export function getFixHref({ type, id, fields }: Rejection): Href | null {
       return `/inventory/${id}/edit`;
     case 'stockAdjustment':
       return `/inventory/${fields.inventoryItemId}`;
+    case 'sale':
+      return `/sales/${id}/edit`;
+    case 'saleLine':
+      return `/sales/${fields.saleId}/edit`;
+    case 'payment':
+      return `/sales/${fields.saleId}/payment?paymentId=${id}`;
+    case 'refund':
+      return `/sales/${fields.saleId}/refund?refundId=${id}`;
+    case 'document':
+      return fields.saleId ? `/sales/${fields.saleId}` : `/animals/${fields.animalId}`;
     default:
       return fields.animalId ? `/animals/${fields.animalId}` : null;
   }

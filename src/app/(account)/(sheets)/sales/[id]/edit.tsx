@@ -1,0 +1,1 @@
+export { EditSaleScreen as default } from '@/screens/sales/form/sale-form-screen';

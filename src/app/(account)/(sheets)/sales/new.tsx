@@ -1,0 +1,1 @@
+export { NewSaleScreen as default } from '@/screens/sales/form/sale-form-screen';

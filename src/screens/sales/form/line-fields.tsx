@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AnimalAvatar } from '@/components/animal/animal-photo';
+import { CategoryIcon } from '@/components/category-icon';
+import { FieldMessage } from '@/components/form/field-row';
+import { IconButton } from '@/components/icon-button';
+import { Text } from '@/components/text';
+import { TextInput } from '@/components/text-input';
+import { fonts, radius, spacing } from '@/constants/theme';
+import { loadAnimalSummary } from '@/domain/animals/animal-queries';
+import { useIsLargeText } from '@/hooks/use-font-scale';
+import { useRecordQuery } from '@/hooks/use-record-query';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import type { SaleValues } from './use-sale-form';
+
+interface LineFieldsProps {
+  control: Control<SaleValues, unknown, SaleValues>;
+  index: number;
+  animalId: string | null;
+  onRemove(): void;
+}
+
+/** One line of a sale: its animal or its description, and its price. */
+export function LineFields(props: LineFieldsProps): ReactNode {
+  const { control, index, animalId, onRemove } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { data: animal } = useRecordQuery(loadAnimalSummary, animalId);
+  const {
+    field: { ref: descriptionRef, value: description, onChange: setDescription },
+    fieldState: { error: descriptionError },
+  } = useController({ control, name: `lines.${index}.description` });
+  const {
+    field: { ref: priceRef, value: price, onChange: setPrice },
+    fieldState: { error: priceError },
+  } = useController({ control, name: `lines.${index}.price` });
+  const name = description || t('sales.form.item');
+
+  return (
+    <View style={styles.line}>
+      <View style={styles.controls}>
+        {animal ? (
+          <AnimalAvatar animal={animal} size={38} />
+        ) : (
+          <CategoryIcon category="inventory" />
+        )}
+        <View style={isLargeText ? styles.stackedFields : styles.fields}>
+          <View style={!isLargeText && styles.description}>
+            {animalId ? (
+              <Text variant="rowTitle" numberOfLines={2}>
+                {name}
+              </Text>
+            ) : (
+              <TextInput
+                ref={descriptionRef}
+                aria-label={t('sales.form.item')}
+                placeholder={t('sales.form.item')}
+                value={description}
+                style={[styles.input, descriptionError && styles.invalid]}
+                onChangeText={setDescription}
+              />
+            )}
+          </View>
+          <TextInput
+            ref={priceRef}
+            aria-label={t('sales.form.priceOf', { name })}
+            placeholder={t('sales.form.price')}
+            keyboardType="decimal-pad"
+            value={price}
+            style={[
+              styles.input,
+              !isLargeText && styles.price,
+              price !== '' && styles.figure,
+              priceError && styles.invalid,
+            ]}
+            onChangeText={setPrice}
+          />
+        </View>
+        <IconButton
+          icon="close"
+          variant="plain"
+          label={t('sales.form.remove', { name })}
+          onPress={onRemove}
+        />
+      </View>
+      <FieldMessage error={(descriptionError ?? priceError)?.message} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  line: { gap: spacing.xs, paddingLeft: 14, paddingVertical: spacing.sm },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  fields: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+  },
+  stackedFields: { flex: 1, gap: spacing.sm, paddingLeft: spacing.md },
+  description: { flex: 1 },
+  input: {
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.surfaceInset,
+    backgroundColor: colors.surfaceInset,
+  },
+  price: { width: 104, textAlign: 'right' },
+  figure: { fontFamily: fonts.figure },
+  invalid: { borderColor: colors.danger },
+}));
