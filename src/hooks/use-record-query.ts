@@ -31,7 +31,7 @@ export function useRecordQuery<Data, Arguments extends unknown[]>(
   const { data, isError, refetch } = useQuery({
     queryKey: [id, loaderArguments],
     queryFn: () => loader(database, ...loaderArguments),
-    enabled: useIsFocused(),
+    enabled: useIsQueryEnabled(),
     placeholderData: keepPreviousData,
   });
   return { data, isError, refetch };
@@ -53,7 +53,7 @@ export function usePagedRecordQuery<Item, Cursor, Arguments extends unknown[]>(
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page: Page<Item, Cursor>) => page.nextCursor,
     select: flattenPages,
-    enabled: useIsFocused(),
+    enabled: useIsQueryEnabled(),
     placeholderData: keepPreviousData,
   });
 
@@ -75,6 +75,12 @@ export function useSnapshotQuery<Data, Arguments extends unknown[]>(
     gcTime: 0,
   });
   return { data, isError, refetch };
+}
+
+/** A screen that mounts without focus, such as one below a linked sheet, still loads once. */
+function useIsQueryEnabled(): (query: { state: { data: unknown } }) => boolean {
+  const isFocused = useIsFocused();
+  return ({ state }) => isFocused || state.data === undefined;
 }
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item, unknown>, unknown>): Item[] {

@@ -34,7 +34,7 @@ export interface Formatters extends FormatContext {
   /** "31.5 °C", in the keeper's unit. */
   formatTemperature(celsius: number): string;
   formatDateParts(day: CalendarDate, options: Intl.DateTimeFormatOptions): string;
-  /** "5 Jun", with the year when it is not the current one. */
+  /** "5 Jun", with the year when the date is neither in this year nor near today. */
   formatDate(day: CalendarDate): string;
   /** "5 Jun 2027" */
   formatFullDate(day: CalendarDate): string;
@@ -53,6 +53,9 @@ export interface Formatters extends FormatContext {
 
 /** The decimals that a stored amount can have, so that formatting never rounds one. */
 const MAX_MONEY_DIGIT_COUNT = 4;
+
+/** In January, "28 Dec" needs no year. */
+const NEAR_DAY_COUNT = 120;
 
 /** Constructing an Intl formatter costs far more than using it. */
 function cacheByOptions<Options, Format>(
@@ -107,7 +110,8 @@ export function createFormatters(context: FormatContext): Formatters {
 
   function formatDate(day: CalendarDate): string {
     const isCurrentYear = day.slice(0, 4) === today.slice(0, 4);
-    if (!isCurrentYear) return formatFullDate(day);
+    const isNear = Math.abs(countDaysBetween(today, day)) <= NEAR_DAY_COUNT;
+    if (!isCurrentYear && !isNear) return formatFullDate(day);
     return formatDateParts(day, { day: 'numeric', month: 'short' });
   }
 

@@ -56,3 +56,9 @@ test('leaves out the current year', () => {
 test('shows another year, on the stored day', () => {
   expect(formatters.formatDate('2026-12-01')).toBe('1 Dec 2026');
 });
+
+test('leaves out the year of a recent date across New Year', () => {
+  expect(createFormatters({ ...context, today: '2027-01-10' }).formatDate('2026-12-28')).toBe(
+    '28 Dec',
+  );
+});
