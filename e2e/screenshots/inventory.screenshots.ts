@@ -28,7 +28,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page, account) {
       await page.goto(await findItemPath(account, 'Adult mice'));
-      await page.getByText('History').waitFor();
+      await page.getByText('Runs out').waitFor();
     },
   },
   {

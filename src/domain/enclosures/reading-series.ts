@@ -46,10 +46,11 @@ export async function loadReadingSeries(
   const last = await loadEndPoint('desc');
   if (!first || !last) return [];
 
-  // With min() or max(), SQLite takes `at` from the row that holds the extreme value.
+  // min() and max() skip nulls, and make SQLite take `at` from the row with the extreme value.
   function selectExtremes(aggregate: 'min' | 'max'): RawBuilder<unknown> {
-    return sql`select (select json_array(at, ${sql.raw(aggregate)}(${value})) from ${readings}
-      and at >= interval.startAt and at < interval.endAt) as point from interval`;
+    return sql`select (select json_array(at, ${sql.raw(aggregate)}(${value})) from envReading
+      where enclosureId = ${enclosureId} and at >= interval.startAt and at < interval.endAt
+    ) as point from interval`;
   }
   const { rows } = await sql<ReadingPoint>`
     with interval as materialized (
