@@ -76,6 +76,17 @@ export const screens: ScreenState[] = [
     },
   },
   {
+    name: 'hatchling-outcomes',
+    account: 'demo',
+    async open(page, account) {
+      const eggs = await account.loadRecords('egg');
+      const egg = eggs.find(({ state }) => state === 'fertile');
+      await page.goto(`/clutches/${egg?.clutchId}/hatch?eggIds=${egg?.id}`);
+      await tapButton(page, /^Genes, /);
+      await page.getByText('Pastel Clown').waitFor();
+    },
+  },
+  {
     name: 'calculator',
     account: 'demo',
     async open(page, account) {

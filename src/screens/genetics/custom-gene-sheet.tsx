@@ -69,6 +69,7 @@ export function CustomGeneSheet({
           control={control}
           name="name"
           label={t('animals.form.name')}
+          placeholder={t('genetics.custom.namePlaceholder')}
           autoFocus
           autoCapitalize="words"
           autoCorrect={false}

@@ -47,6 +47,12 @@ export function PedigreeTile(props: PedigreeTileProps): ReactNode {
     );
   }
 
+  const morphLabel = animal.morph ? (
+    <Text variant="caption" color="textSecondary" numberOfLines={2}>
+      {animal.morph}
+    </Text>
+  ) : null;
+
   return (
     <Touchable
       aria-label={spokenLabel}
@@ -62,23 +68,20 @@ export function PedigreeTile(props: PedigreeTileProps): ReactNode {
           <Text variant="captionStrong" numberOfLines={2}>
             {name}
           </Text>
+          {morphLabel}
         </>
       ) : (
         <View style={styles.row}>
-          <AnimalAvatar animal={animal} />
+          <AnimalAvatar animal={animal} size={36} />
           <View style={styles.texts}>
             {roleLabel}
             <Text variant="rowTitle" numberOfLines={2}>
               {name}
             </Text>
+            {morphLabel}
           </View>
         </View>
       )}
-      {animal.morph ? (
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {animal.morph}
-        </Text>
-      ) : null}
     </Touchable>
   );
 }
