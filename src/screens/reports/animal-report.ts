@@ -22,7 +22,7 @@ export function buildAnimalReport(
       ${photoDataUri && html`<img class="photo" alt="" src="${photoDataUri}" />`}
       <div>
         <h1>${name}</h1>
-        <p class="muted">${speciesName} <i>${scientificName}</i></p>
+        <p class="muted">${speciesName} ${scientificName && html`<i>(${scientificName})</i>`}</p>
         ${renderAnimalFacts(report, formatters)}
       </div>
     </div>

@@ -29,15 +29,15 @@ h2 small { margin-left: 6pt; font: 9pt -apple-system, Roboto, Arial, sans-serif;
 table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
 td { padding: 5pt 0; border-top: 0.5pt solid ${colors.border}; vertical-align: top; }
-td.date { width: 84pt; color: ${colors.textSecondary}; white-space: nowrap; }
+td.date { width: 84pt; padding-right: 8pt; color: ${colors.textSecondary}; white-space: nowrap; }
 td.figure { padding-left: 14pt; text-align: right; width: 1%; }
-.totals { width: auto; min-width: 50%; margin: 12pt 0 0 auto; break-inside: avoid; }
+.totals { width: 55%; margin: 12pt 0 0 auto; break-inside: avoid; }
 .totals tr:last-child td { border-top: 1.5pt solid ${colors.text}; font-size: 13pt;
   font-weight: 600; }
 .entries { font-size: 0; }
 .entry { display: inline-flex; gap: 6pt; width: 50%; padding: 3pt 10pt 3pt 0; font-size: 9pt;
   border-top: 0.5pt solid ${colors.border}; vertical-align: top; break-inside: avoid; }
-.entry > .muted { flex: none; width: 62pt; white-space: nowrap; }
+.entry > .muted { flex: none; min-width: 62pt; white-space: nowrap; }
 .narrow .entry { width: 33.33%; }
 svg { display: block; width: 100%; margin-bottom: 8pt; break-inside: avoid; }
 footer { margin-top: 20pt; font-size: 8pt; color: ${colors.textSecondary}; break-inside: avoid; }

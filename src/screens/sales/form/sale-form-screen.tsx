@@ -8,10 +8,11 @@ import { CategoryIcon } from '@/components/category-icon';
 import { CurrencyPicker } from '@/components/currency-picker';
 import { ChoiceField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
+import { FieldRow } from '@/components/form/field-row';
 import { FormSheet } from '@/components/form/form-sheet';
 import { PickerRow } from '@/components/form/picker-row';
 import { TextField } from '@/components/form/text-field';
-import { ListRow } from '@/components/list-row';
+import { useFieldAlignment } from '@/components/form/use-field-alignment';
 import { QueryView } from '@/components/query-view';
 import { RowGroup } from '@/components/row-group';
 import { StateSheet } from '@/components/sheet';
@@ -117,13 +118,17 @@ interface CurrencyRowProps {
 
 function CurrencyRow({ currency, isLocked, onChange }: CurrencyRowProps): ReactNode {
   const { t } = useTranslation();
+  const { textAlign } = useFieldAlignment();
   const [initialCurrency] = useState(currency);
   const [isOpen, setIsOpen] = useState(false);
   const label = t('sales.form.currency');
 
   if (isLocked) {
-    const subtitle = t('sales.errors.currencyLocked', { currency });
-    return <ListRow title={label} subtitle={subtitle} detail={<Text>{currency}</Text>} />;
+    return (
+      <FieldRow label={label} hint={t('sales.errors.currencyLocked', { currency })}>
+        <Text style={{ textAlign }}>{currency}</Text>
+      </FieldRow>
+    );
   }
   return (
     <>

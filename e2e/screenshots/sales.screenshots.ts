@@ -1,0 +1,122 @@
+import type { Page } from '@playwright/test';
+
+import type { TestAccount } from '../support/account';
+import { chooseMenuItem, findAnimalIds } from '../support/animals';
+import { getField, tapButton } from '../support/locators';
+import { addSale, attachFiles, createPdf } from '../support/sales';
+import type { ScreenState } from '../support/screen-states';
+
+async function openSale(page: Page, account: TestAccount, buyer: string, subpath = '') {
+  const sale = (await account.loadRecords('sale')).find(({ buyerLabel }) => buyerLabel === buyer);
+  await page.goto(`/sales/${sale?.id}${subpath}`);
+}
+
+async function openAnimal(page: Page, account: TestAccount, name: string) {
+  const [animalId] = await findAnimalIds(account, name);
+  await page.goto(`/animals/${animalId}`);
+}
+
+function showSale(name: string, buyer: string, subpath: string, text: string): ScreenState {
+  return {
+    name,
+    account: 'demo',
+    async open(page, account) {
+      await openSale(page, account, buyer, subpath);
+      await page.getByText(text).first().waitFor();
+    },
+  };
+}
+
+export const screens: ScreenState[] = [
+  {
+    name: 'list',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/sales');
+      await page.getByTestId('totals-USD').waitFor();
+    },
+  },
+  {
+    name: 'list-empty',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/sales');
+      await page.getByText('No sales yet').waitFor();
+    },
+  },
+  {
+    name: 'list-no-matches',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/sales');
+      await page.getByRole('searchbox').fill('tortoise');
+      await page.getByText('No matches').waitFor();
+    },
+  },
+  {
+    name: 'sale',
+    account: 'demo',
+    async open(page, account) {
+      await openSale(page, account, 'Reptile expo buyer');
+      await attachFiles(page, createPdf('Care sheet.pdf'));
+      await page.getByText('Document added').waitFor();
+      await page.reload();
+      await page.getByText('Care sheet').waitFor();
+    },
+  },
+  {
+    name: 'list-and-sale',
+    account: 'demo',
+    variants: ['tablet'],
+    async open(page) {
+      await page.setViewportSize({ width: 1280, height: 800 });
+      await page.goto('/sales');
+      await page.getByRole('button', { name: /Reptile expo buyer/ }).tap();
+      await page.getByTestId('sale-summary').waitFor();
+    },
+  },
+  showSale('sale-draft', 'Gecko club member', '', 'Confirm sale'),
+  showSale('sale-returned', 'First-time keeper', '', 'Kiwi returned'),
+  {
+    name: 'sale-conflicts',
+    account: 'empty',
+    async open(page, account) {
+      const animalId = await account.addAnimal({ status: 'sold' });
+      await addSale(account, { animalId });
+      await page.goto(`/sales/${await addSale(account, { animalId, payments: ['300', '300'] })}`);
+      await page.getByText('Open the other sale').waitFor();
+    },
+  },
+  {
+    name: 'form-errors',
+    account: 'demo',
+    async open(page, account) {
+      const [animalId] = await findAnimalIds(account, 'Saffron');
+      await page.goto(`/sales/new?animalId=${animalId}`);
+      await getField(page, 'Price of Saffron').fill('350.555');
+      await tapButton(page, 'Add item');
+      await tapButton(page, 'Save sale');
+      await page.getByText(/too many decimals/).waitFor();
+    },
+  },
+  showSale('form-edit', 'Reptile expo buyer', '/edit', 'Save sale'),
+  showSale('payment', 'Gecko club member', '/payment', 'Save payment'),
+  showSale('refund', 'Reptile expo buyer', '/refund', 'Save refund'),
+  {
+    name: 'animal-reserved',
+    account: 'demo',
+    async open(page, account) {
+      await openAnimal(page, account, 'Pebble');
+      await page.getByText('Reserved').waitFor();
+    },
+  },
+  {
+    name: 'share-record',
+    account: 'demo',
+    async open(page, account) {
+      await openAnimal(page, account, 'Pebble');
+      await chooseMenuItem(page, 'More', 'Share record');
+      await page.getByText('Include the sale price').waitFor();
+    },
+  },
+];
