@@ -36,7 +36,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, isLargeText && styles.wrapped]}
+      style={[styles.track, !isEqualWidth && styles.wrapped]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
