@@ -29,10 +29,25 @@ async function loadAnimal(account: TestAccount, name: string) {
 async function pickGenes(page: Page, names: string[]) {
   await tapButton(page, 'Add genes');
   for (const name of names) {
-    await page.getByRole('searchbox').fill(name);
+    await page.getByRole('searchbox').last().fill(name);
     await page.getByRole('checkbox', { name: new RegExp(`^${name}`) }).tap();
   }
   await tapButton(page, 'Done');
+}
+
+async function openOutcomePicker(page: Page, account: TestAccount) {
+  const plan = await addPlan(account, { morph: 'Pastel het Clown' });
+  const clutchId = await account.addRecord('clutch', {
+    planId: plan.id,
+    damId: plan.femaleId,
+    sireId: plan.maleId,
+    layDate: format(subDays(new Date(), 60), 'yyyy-MM-dd'),
+    incubationDays: 60,
+  });
+  await account.addRecord('egg', { clutchId, label: '1', state: 'fertile' });
+  await page.goto(`/clutches/${clutchId}/hatch`);
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Pip');
+  await tapButton(page, /^Genes, /);
 }
 
 test('a plan shows the odds for one egg and for the clutch', async ({ page, account }) => {
@@ -67,19 +82,8 @@ test('a plan of full siblings warns with the coefficient, and still saves', asyn
 });
 
 test('a hatchling gets the genes of the picked outcome', async ({ page, account }) => {
-  const plan = await addPlan(account, { morph: 'Pastel het Clown' });
-  const clutchId = await account.addRecord('clutch', {
-    planId: plan.id,
-    damId: plan.femaleId,
-    sireId: plan.maleId,
-    layDate: format(subDays(new Date(), 60), 'yyyy-MM-dd'),
-    incubationDays: 60,
-  });
-  await account.addRecord('egg', { clutchId, label: '1', state: 'fertile' });
-  await page.goto(`/clutches/${clutchId}/hatch`);
+  await openOutcomePicker(page, account);
 
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Pip');
-  await tapButton(page, /^Genes, /);
   await page.getByRole('radio', { name: /^Super Pastel 66% possible het Clown/ }).tap();
   await tapButton(page, 'Hatch 1 egg');
 
@@ -92,6 +96,17 @@ test('a hatchling gets the genes of the picked outcome', async ({ page, account 
         { name: 'Clown', copyCount: 1, probabilityPercent: 66.67 },
       ],
     });
+});
+
+test('a hatchling can get genes that no outcome has', async ({ page, account }) => {
+  await openOutcomePicker(page, account);
+
+  await tapButton(page, 'Enter other genes');
+  await pickGenes(page, ['Piebald']);
+  await tapButton(page, 'Use these genes');
+  await tapButton(page, 'Hatch 1 egg');
+
+  await expect.poll(() => loadAnimal(account, 'Pip')).toMatchObject({ morph: 'Piebald' });
 });
 
 test('genes are suggested from the morph text, which stays as typed', async ({ page, account }) => {
