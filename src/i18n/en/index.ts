@@ -8,6 +8,7 @@ import enclosures from './enclosures.json';
 import genetics from './genetics.json';
 import help from './help.json';
 import home from './home.json';
+import importText from './import.json';
 import inventory from './inventory.json';
 import legal from './legal.json';
 import lineage from './lineage.json';
@@ -31,6 +32,7 @@ export const en = {
   genetics,
   help,
   home,
+  import: importText,
   inventory,
   legal,
   lineage,
