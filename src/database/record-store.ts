@@ -40,6 +40,8 @@ export async function openRecordStore(
     await connection.query('pragma journal_mode = wal', []);
     // 32 MB at most. With the default 2 MB, a first sync rereads index pages and is a third slower.
     await connection.query('pragma cache_size = -32000', []);
+    // A large feeding round writes over 1,000 pages, so the default would checkpoint after each.
+    await connection.query('pragma wal_autocheckpoint = 8000', []);
     await migrateDatabase(database);
   } catch (error) {
     await connection.close();
