@@ -1,7 +1,7 @@
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
-import type { Action } from '@/database/record-store';
+import type { Action, Commit } from '@/database/record-store';
 import { showErrorToast, showToast } from '@/state/toast';
 
 import { useAccount } from './use-account';
@@ -11,6 +11,8 @@ export interface WriteOptions<Result> {
   undoMessage?: string | ((result: Result) => string);
   /** Runs after a successful Undo. */
   onUndo?(): void;
+  /** For a screen that offers Undo itself, for longer than a toast lasts. */
+  onCommit?(commit: Commit<Result>): void;
 }
 
 export type Write = <Result>(
@@ -23,8 +25,9 @@ export function useWrite(): Write {
   const { t } = useTranslation();
   const { store } = useAccount();
 
-  return async (action, { undoMessage, onUndo } = {}) => {
+  return async (action, { undoMessage, onUndo, onCommit } = {}) => {
     const { result, undo } = await store.write(action);
+    onCommit?.({ result, undo });
     if (undoMessage) {
       void impactAsync(ImpactFeedbackStyle.Light);
       showToast({

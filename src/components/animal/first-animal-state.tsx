@@ -12,6 +12,7 @@ export function FirstAnimalState(): ReactNode {
       title={t('animals.empty.title')}
       hint={t('animals.empty.hint')}
       action={{ label: t('animals.add'), icon: 'add', onPress: () => router.push('/animals/new') }}
+      secondaryAction={{ label: t('import.entry'), onPress: () => router.push('/import') }}
     />
   );
 }

@@ -32,10 +32,12 @@ export interface RowIssue {
   value: string;
 }
 
+export type RowStatus = 'new' | 'existing' | 'problem';
+
 export interface PlannedRow {
   rowNumber: number;
   /** Only a new row is written. */
-  status: 'new' | 'existing' | 'problem';
+  status: RowStatus;
   /** The animal's name, as far as it is known. */
   label: string;
   /** Why a row is a problem, or what the keeper should know about a new one. */
@@ -51,4 +53,10 @@ export interface ImportPlan {
   rows: PlannedRow[];
   /** The enclosures that new animals name and the collection lacks. */
   enclosures: RecordInput<'enclosure'>[];
+}
+
+export function countRowsByStatus({ rows }: ImportPlan): Record<RowStatus, number> {
+  const counts = { new: 0, existing: 0, problem: 0 };
+  for (const { status } of rows) counts[status] += 1;
+  return counts;
 }

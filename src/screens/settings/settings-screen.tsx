@@ -60,6 +60,13 @@ function DataSection(): ReactNode {
           href="/settings/sync"
         />
         <LinkRow
+          icon="import"
+          category="shed"
+          title={t('import.entry')}
+          subtitle={t('import.entryHint')}
+          href="/import"
+        />
+        <LinkRow
           icon="privacy"
           category="environment"
           title={t('privacy.title')}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { ScrollScreen } from '@/components/scroll-screen';
+import { countRowsByStatus } from '@/domain/import/import-plan';
+import { goBack } from '@/navigation/go-back';
+
+import type { ImportRun, ImportRunModel } from './use-import-run';
+
+interface DoneStepProps {
+  run: ImportRun;
+  model: ImportRunModel;
+  onImportMore(): void;
+}
+
+export function DoneStep({ run, model, onImportMore }: DoneStepProps): ReactNode {
+  const { t } = useTranslation();
+  const counts = countRowsByStatus(run.plan);
+  const footer = (
+    <>
+      <Button label={t('common.actions.done')} isBusy={model.isBusy} onPress={goBack} />
+      <Button
+        label={t('import.done.more')}
+        variant="secondary"
+        isDisabled={model.isBusy}
+        onPress={onImportMore}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen footer={footer}>
+      <EmptyState
+        title={t(`import.done.${run.setup.kind}`, { count: counts.new })}
+        hint={t('import.done.hint')}
+        secondaryAction={{
+          label: t('import.done.undo'),
+          icon: 'refund',
+          onPress: model.undoImport,
+        }}
+      />
+      {counts.problem > 0 && (
+        <Banner tone="warning" message={t('import.done.leftOut', { count: counts.problem })} />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { ListRow } from '@/components/list-row';
+import { RowGroup } from '@/components/row-group';
+import { ScrollScreen } from '@/components/scroll-screen';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { spacing } from '@/constants/theme';
+import { IMPORT_KINDS } from '@/domain/import/fields';
+
+import { KindIcon } from './kind-icon';
+import { SheetIllustration } from './sheet-illustration';
+import type { ImportFileModel } from './use-import-file';
+
+export function FileStep({ model }: { model: ImportFileModel }): ReactNode {
+  const { t } = useTranslation();
+  const { errorMessage, isReading, pickFile } = model;
+  const label = t(errorMessage ? 'import.choose.another' : 'import.choose.action');
+  const footer = <Button label={label} icon="import" isBusy={isReading} onPress={pickFile} />;
+
+  if (errorMessage) {
+    return (
+      <ScrollScreen footer={footer}>
+        <View role="alert" aria-live="polite" style={styles.error}>
+          <EmptyState icon="warning" title={t('import.choose.failedTitle')} hint={errorMessage} />
+        </View>
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <ScrollScreen footer={footer}>
+      <View style={styles.introduction}>
+        <SheetIllustration />
+        <Text role="heading" variant="title" align="center" style={styles.title}>
+          {t('import.choose.title')}
+        </Text>
+        <Text color="textSecondary" align="center" style={styles.hint}>
+          {t('import.choose.hint')}
+        </Text>
+      </View>
+      <Section title={t('import.choose.section')} footer={t('import.choose.footer')}>
+        <RowGroup>
+          {IMPORT_KINDS.map((kind) => (
+            <ListRow
+              key={kind}
+              leading={<KindIcon kind={kind} />}
+              title={t(`import.kinds.${kind}`)}
+              subtitle={t(`import.choose.${kind}`)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexGrow: 1 },
+  introduction: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
+  title: { marginTop: spacing.md },
+  hint: { maxWidth: 340 },
+});
