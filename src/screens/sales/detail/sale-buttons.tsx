@@ -8,6 +8,7 @@ import { Button, type ButtonProps } from '@/components/button';
 import { canRefund } from '@/domain/sales/refund-actions';
 import { confirmSale } from '@/domain/sales/sale-actions';
 import type { Sale } from '@/domain/sales/sale-queries';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { showErrorToast } from '@/state/toast';
 
 import { useSaleReport } from '../../reports/use-sale-report';
@@ -16,6 +17,7 @@ import { useSaleWrite } from '../use-sale-write';
 /** The next step of the sale, with the likeliest alternative before it. */
 export function SaleButtons({ sale }: { sale: Sale }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const write = useSaleWrite();
   const { shareSale, isBusy } = useSaleReport();
   const { id, state, balance } = sale;
@@ -49,10 +51,12 @@ export function SaleButtons({ sale }: { sale: Sale }): ReactNode {
 
   return (
     <ButtonRow>
-      {secondary && <Button {...secondary} variant="secondary" />}
-      <Button {...primary} style={styles.primary} />
+      {secondary && (
+        <Button {...secondary} variant="secondary" style={isLargeText && styles.wide} />
+      )}
+      <Button {...primary} style={styles.wide} />
     </ButtonRow>
   );
 }
 
-const styles = StyleSheet.create({ primary: { flexGrow: 1 } });
+const styles = StyleSheet.create({ wide: { flexGrow: 1 } });

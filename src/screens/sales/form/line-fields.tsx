@@ -7,6 +7,7 @@ import { AnimalAvatar } from '@/components/animal/animal-photo';
 import { CategoryIcon } from '@/components/category-icon';
 import { FieldMessage } from '@/components/form/field-row';
 import { IconButton } from '@/components/icon-button';
+import { usePaneWidth } from '@/components/pane-context';
 import { Text } from '@/components/text';
 import { TextInput } from '@/components/text-input';
 import { fonts, radius, spacing } from '@/constants/theme';
@@ -16,6 +17,9 @@ import { useRecordQuery } from '@/hooks/use-record-query';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import type { SaleValues } from './use-sale-form';
+
+/** On a narrower screen the description needs the picture's width. */
+const PICTURE_MIN_WIDTH = 360;
 
 interface LineFieldsProps {
   control: Control<SaleValues, unknown, SaleValues>;
@@ -39,16 +43,18 @@ export function LineFields(props: LineFieldsProps): ReactNode {
     field: { ref: priceRef, value: price, onChange: setPrice },
     fieldState: { error: priceError },
   } = useController({ control, name: `lines.${index}.price` });
+  const hasPicture = usePaneWidth() >= PICTURE_MIN_WIDTH && !isLargeText;
+  const picture = animal ? (
+    <AnimalAvatar animal={animal} size={38} />
+  ) : (
+    <CategoryIcon category="inventory" />
+  );
   const name = description || t('sales.form.item');
 
   return (
     <View style={styles.line}>
       <View style={styles.controls}>
-        {animal ? (
-          <AnimalAvatar animal={animal} size={38} />
-        ) : (
-          <CategoryIcon category="inventory" />
-        )}
+        {hasPicture && <View style={styles.picture}>{picture}</View>}
         <View style={isLargeText ? styles.stackedFields : styles.fields}>
           <View style={!isLargeText && styles.description}>
             {animalId ? (
@@ -96,14 +102,9 @@ export function LineFields(props: LineFieldsProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   line: { gap: spacing.xs, paddingLeft: 14, paddingVertical: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center' },
-  fields: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.md,
-  },
-  stackedFields: { flex: 1, gap: spacing.sm, paddingLeft: spacing.md },
+  picture: { paddingRight: spacing.md },
+  fields: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedFields: { flex: 1, gap: spacing.sm },
   description: { flex: 1 },
   input: {
     paddingHorizontal: 10,
