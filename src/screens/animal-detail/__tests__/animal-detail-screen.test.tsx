@@ -69,7 +69,8 @@ test('an archived animal can be made active', async () => {
 
   await chooseMenuItem('Make active');
 
-  await waitFor(async () => expect((await loadStoredAnimal()).status).toBe('active'));
+  await screen.findByText('Juniper is active again');
+  expect((await loadStoredAnimal()).status).toBe('active');
 });
 
 test('marking as deceased stores the chosen date', async () => {
@@ -79,7 +80,8 @@ test('marking as deceased stores the chosen date', async () => {
   await fireEvent.changeText(screen.getByLabelText('Date of death'), '2027-05-01T12:00');
   await userEvent.press(screen.getByRole('button', { name: 'Save date' }));
 
-  await waitFor(async () => expect((await loadStoredAnimal()).deceasedOn).toBe('2027-05-01'));
+  await screen.findByText('Juniper marked as deceased');
+  expect((await loadStoredAnimal()).deceasedOn).toBe('2027-05-01');
 });
 
 test('a date of death before the hatch date gets a message', async () => {

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildLine, openSalesStore } from '@/domain/sales/__tests__/sale-fixture';
 import { renderScreen } from '@dev/testing/render-screen';
@@ -22,7 +22,8 @@ test('a payment on a draft says that it confirms the sale', async () => {
   const { store, params } = await openStoreWithDraft();
   await renderScreen(PaymentScreen, { store, params });
   await userEvent.press(await screen.findByRole('button', { name: /and confirm sale$/ }));
-  await waitFor(async () => expect(await store.loadSaleStatus(params.id)).toBe('paid'));
+  await screen.findByText('Payment saved');
+  expect(await store.loadSaleStatus(params.id)).toBe('paid');
 });
 
 test('a PDF that cannot be made is reported', async () => {

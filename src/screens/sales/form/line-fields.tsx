@@ -94,13 +94,16 @@ export function LineFields(props: LineFieldsProps): ReactNode {
           onPress={onRemove}
         />
       </View>
-      <FieldMessage error={(descriptionError ?? priceError)?.message} />
+      <View style={styles.message}>
+        <FieldMessage error={(descriptionError ?? priceError)?.message} />
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  line: { gap: spacing.xs, paddingLeft: 14, paddingVertical: spacing.sm },
+  message: { paddingRight: 14 },
+  line: { gap: 2, paddingLeft: 14, paddingVertical: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center' },
   picture: { paddingRight: spacing.md },
   fields: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
