@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const LIGHT_BACKGROUND = '#F8F4EA';
 const DARK_BACKGROUND = '#10130E';
 const ACCENT = '#2F5D3F';
+const CAMERA_PERMISSION =
+  'Scutebook uses the camera to photograph your animals and documents, and to scan QR labels.';
 
 /** `rootPath` leads from the Expo project to the repository root, which holds the assets. */
 export function createAppConfig(rootPath: string, apiUrl: string | undefined): ExpoConfig {
@@ -56,9 +58,17 @@ export function createAppConfig(rootPath: string, apiUrl: string | undefined): E
       [
         'expo-image-picker',
         {
-          cameraPermission: 'Scutebook uses the camera to photograph your animals and documents.',
+          cameraPermission: CAMERA_PERMISSION,
           photosPermission: 'Scutebook adds the photos you choose to your records.',
           microphonePermission: false,
+        },
+      ],
+      [
+        'expo-camera',
+        {
+          cameraPermission: CAMERA_PERMISSION,
+          microphonePermission: false,
+          recordAudioAndroid: false,
         },
       ],
       [

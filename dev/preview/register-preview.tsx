@@ -12,11 +12,13 @@ import { installPageStyle, previewFontScale } from './page-style';
 import { previewCamera } from './preview-camera';
 import { PreviewDatePicker } from './preview-date-picker';
 import { PreviewDialogHost, previewDialogs } from './preview-dialogs';
+import { previewFileStreams } from './preview-file-streams';
 import { previewFiles } from './preview-files';
 import { PreviewHeader } from './preview-header';
 import { PreviewMenu } from './preview-menu';
 import { previewNotifications } from './preview-notifications';
 import { previewPrinting } from './preview-printing';
+import { previewScanner } from './preview-scanner';
 import { previewSharing } from './preview-sharing';
 import { PreviewSheetFrame } from './preview-sheet-frame';
 import { PreviewTabs } from './preview-tabs';
@@ -35,8 +37,10 @@ const previewServices: Services = {
   },
   dialogs: previewDialogs,
   files: previewFiles,
+  fileStreams: previewFileStreams,
   notifications: previewNotifications,
   printing: previewPrinting,
+  scanner: previewScanner,
   sharing: previewSharing,
   session: createSessionManager(previewSecureStorage, getDevServerUrl(location.hostname)),
   createBilling: createFakeBilling,

@@ -59,6 +59,7 @@ export const icons = {
   photos: { ios: 'photo.on.rectangle', material: 'photo_library' },
   star: { ios: 'star', material: 'star' },
   scan: { ios: 'qrcode.viewfinder', material: 'qr_code_scanner' },
+  torch: { ios: 'flashlight.on.fill', material: 'flashlight_on' },
   qrCode: { ios: 'qrcode', material: 'qr_code' },
   repeat: { ios: 'repeat', material: 'repeat' },
   snooze: { ios: 'moon.zzz', material: 'snooze' },

@@ -92,9 +92,12 @@ export const bubbleGradients = {
   records: ['#A7BFE6', '#809ED1'],
   feeding: ['#E9B673', '#D79341'],
   weight: ['#9FCCCE', '#71ABAE'],
-  note: ['#DCD3B8', '#C0B48F'],
+  scan: ['#DCD3B8', '#C0B48F'],
   shed: ['#CCC2E7', '#AB9DD1'],
 } as const;
+/** A label is black on white in both themes, which scans best. */
+export const labelColors = { paper: '#FFFFFF', ink: '#000000', outline: '#BDB8A6' };
+
 export const photoScrimGradient = ['rgba(12, 14, 10, 0)', 'rgba(12, 14, 10, 0.84)'] as const;
 
 // A custom face with `fontWeight` falls back to Roboto on Android, so each weight is a family.

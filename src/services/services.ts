@@ -9,9 +9,11 @@ import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { Controls } from './controls';
 import type { Dialogs } from './dialogs';
+import type { FileStreams } from './file-streams';
 import type { Files } from './files';
 import type { Notifications } from './notifications';
 import type { Printing } from './printing';
+import type { Scanner } from './scanner';
 import type { Sharing } from './sharing';
 
 /** Everything that differs between a phone, the browser preview and a test. */
@@ -20,8 +22,10 @@ export interface Services {
   controls: Controls;
   dialogs: Dialogs;
   files: Files;
+  fileStreams: FileStreams;
   notifications: Notifications;
   printing: Printing;
+  scanner: Scanner;
   sharing: Sharing;
   session: SessionManager;
   createBilling(client: ApiClient, accountId: string): Billing;

@@ -1,4 +1,4 @@
-interface FileDescription {
+export interface FileDescription {
   /** The name that the recipient sees, with its extension. Build it with `toFileName`. */
   fileName: string;
   contentType: string;

@@ -1,7 +1,9 @@
 import { observable } from '@legendapp/state';
 
 import type { AnimalSort } from '@/domain/animals/animal-filter';
+import type { LabelSize } from '@/domain/labels/label-sheet';
 import type { LayoutChoice } from '@/domain/layout/home-layout';
+import type { Paper } from '@/utils/paper';
 
 import { persistState } from './persistence';
 
@@ -13,6 +15,10 @@ export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   animalViewMode: 'grid' | 'list';
   animalSort: AnimalSort;
+  labelSize: LabelSize;
+  /** `null` follows the device's region. */
+  labelPaper: Paper | null;
+  hasLabelOutlines: boolean;
 }
 
 export const preferences$ = observable<Preferences>({
@@ -21,6 +27,9 @@ export const preferences$ = observable<Preferences>({
   theme: 'system',
   animalViewMode: 'grid',
   animalSort: 'name',
+  labelSize: 'medium',
+  labelPaper: null,
+  hasLabelOutlines: true,
 });
 
 persistState(preferences$, 'preferences');

@@ -1,6 +1,7 @@
 import type { Row } from '@/database/record-types';
 import { describeGenes } from '@/i18n/describe-genes';
 
+import { findGeneTable } from '../genetics/species-tables';
 import { getDueOn } from '../tasks/open-task';
 import {
   ANIMAL_COLUMNS,
@@ -31,7 +32,7 @@ export const ANIMAL_TABLES: CsvTables<
       Species: (row) => row.speciesName,
       'Scientific name': (row) => row.scientificName,
       Morph: (row) => row.morph,
-      Genes: (row) => row.genes && describeGenes(null, row.genes),
+      Genes: (row) => (row.genes?.length ? describeGenes(findGeneTable(row), row.genes) : null),
       Sex: (row) => formatChoice(row.sex),
       'Hatch date': formatHatchDate,
       'Acquired date': (row) => row.acquiredDate,

@@ -1,11 +1,21 @@
+import { sql } from 'kysely';
+
 import type { Database } from '@/database/tables';
 import { joinCaption } from '@/utils/text';
 
 import { getEnclosureLabel } from '../enclosures/enclosure-label';
 import { loadStockLevels } from '../inventory/stock-level';
+import type { SaleFigures } from '../sales/sale-figures';
+import { AMOUNT_COLUMNS, parseAmountColumns, type AmountColumns } from '../sales/sale-sql';
 
 /** Resolves to `undefined` for a `null` id and for a deleted record. */
 type Lookup<Value> = (id: string | null) => Value | undefined;
+
+interface SaleRow extends AmountColumns {
+  id: string;
+  buyerLabel: string;
+  currency: string;
+}
 
 /** What a CSV row shows about the records that it refers to. */
 export interface CsvReferences {
@@ -16,7 +26,7 @@ export interface CsvReferences {
   getStockQuantity(itemId: string): number;
   getPlanName: Lookup<string>;
   getClutchName: Lookup<string>;
-  getSale: Lookup<{ buyerLabel: string; currency: string }>;
+  getSale: Lookup<SaleRow & SaleFigures>;
 }
 
 function createLookup<Item extends { id: string }, Value>(
@@ -34,7 +44,7 @@ export async function loadCsvReferences(database: Database): Promise<CsvReferenc
     database.selectFrom('inventoryItem').select(['id', 'name']).execute(),
     database.selectFrom('breedingPlan').select(['id', 'femaleId', 'maleId', 'season']).execute(),
     database.selectFrom('clutch').select(['id', 'damId', 'layDate']).execute(),
-    database.selectFrom('sale').select(['id', 'buyerLabel', 'currency']).execute(),
+    sql<SaleRow>`select id, buyerLabel, currency, ${AMOUNT_COLUMNS} from sale`.execute(database),
   ]);
   const itemIds = items.map((item) => item.id);
   const stockLevels = await loadStockLevels(database, itemIds);
@@ -52,6 +62,6 @@ export async function loadCsvReferences(database: Database): Promise<CsvReferenc
     getClutchName: createLookup(clutches, ({ damId, layDate }) =>
       joinCaption(getAnimalName(damId), layDate),
     ),
-    getSale: createLookup(sales, (sale) => sale),
+    getSale: createLookup(sales.rows, (sale) => ({ ...sale, ...parseAmountColumns(sale) })),
   };
 }

@@ -19,7 +19,11 @@ export const SALE_TABLES: CsvTables<'sale' | 'saleLine' | 'payment' | 'refund'> 
     columns: {
       Date: (row) => row.soldOn,
       Buyer: (row) => row.buyerLabel,
-      State: (row) => formatChoice(row.state),
+      Status: (row, { getSale }) => formatChoice(getSale(row.id)?.status ?? row.state),
+      Total: (row, { getSale }) => getSale(row.id)?.total.toFixed(),
+      Paid: (row, { getSale }) => getSale(row.id)?.paid.toFixed(),
+      Refunded: (row, { getSale }) => getSale(row.id)?.refunded.toFixed(),
+      Balance: (row, { getSale }) => getSale(row.id)?.balance.toFixed(),
       Currency: (row) => row.currency,
     },
   },

@@ -2,6 +2,7 @@ import animals from './animals.json';
 import breeding from './breeding.json';
 import care from './care.json';
 import common from './common.json';
+import data from './data.json';
 import detail from './detail.json';
 import documents from './documents.json';
 import enclosures from './enclosures.json';
@@ -10,6 +11,7 @@ import help from './help.json';
 import home from './home.json';
 import importText from './import.json';
 import inventory from './inventory.json';
+import labels from './labels.json';
 import legal from './legal.json';
 import lineage from './lineage.json';
 import privacy from './privacy.json';
@@ -26,6 +28,7 @@ export const en = {
   breeding,
   care,
   common,
+  data,
   detail,
   documents,
   enclosures,
@@ -34,6 +37,7 @@ export const en = {
   home,
   import: importText,
   inventory,
+  labels,
   legal,
   lineage,
   privacy,

@@ -52,6 +52,11 @@ export function useAnimalMenu(animal: AnimalDetail, onDeleted?: () => void): Ani
     },
     ...getBreedingMenuItems(animal),
     { label: t('reports.animal.share'), icon: 'share', onPress: () => setIsReportSheetOpen(true) },
+    {
+      label: t('labels.openOne'),
+      icon: 'qrCode',
+      onPress: () => router.push({ pathname: '/labels', params: { animalIds: id } }),
+    },
     status !== 'deceased' &&
       !isInSale && {
         label: t('sales.animal.sell'),

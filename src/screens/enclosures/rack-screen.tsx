@@ -35,6 +35,11 @@ export function RackScreen(): ReactNode {
       onPress: () => router.push({ pathname: '/racks/new', params: { rackName } }),
     },
     {
+      label: t('labels.openMany'),
+      icon: 'qrCode',
+      onPress: () => router.push({ pathname: '/labels', params: { rackName } }),
+    },
+    {
       label: t('enclosures.rack.delete'),
       icon: 'delete',
       isDestructive: true,

@@ -17,7 +17,7 @@ const BUBBLES = [
   { name: 'records', href: '/records', alignment: 0, initialCount: 4.5 },
   { name: 'feeding', href: '/log/feeding', alignment: 0.34, initialCount: 5 },
   { name: 'weight', href: '/log/weight', alignment: 1, initialCount: 1.2 },
-  { name: 'note', href: '/log/note', alignment: 0, initialCount: 0.4 },
+  { name: 'scan', href: '/scan', alignment: 0, initialCount: 0.4 },
   { name: 'shed', href: '/log/shed', alignment: 0.86, initialCount: 0.6 },
 ] as const;
 

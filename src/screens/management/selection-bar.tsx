@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { CategoryIcon } from '@/components/category-icon';
 import { EnclosurePicker } from '@/components/enclosure/enclosure-picker';
+import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { IconName } from '@/constants/icons';
@@ -36,7 +37,7 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
   const isOverCompareLimit = ids.length > MAX_COMPARED_ANIMALS;
 
   function openScreen(
-    pathname: '/compare' | '/batch-feeding' | '/batch-weighing',
+    pathname: '/compare' | '/batch-feeding' | '/batch-weighing' | '/labels',
     animalIds: string[],
   ): void {
     router.push({ pathname, params: { animalIds: animalIds.join() } });
@@ -60,6 +61,13 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
             </Text>
           )}
         </View>
+        <IconButton
+          icon="qrCode"
+          variant="plain"
+          label={t('labels.openMany')}
+          isDisabled={ids.length === 0}
+          onPress={() => openScreen('/labels', ids)}
+        />
         <Button
           variant="plain"
           isCompact

@@ -3,12 +3,10 @@ import { t } from 'i18next';
 import type { Formatters } from '@/i18n/formatters';
 import type { PrintDocument } from '@/services/printing';
 import { html, TrustedHtml, type HtmlValue } from '@/utils/html';
+import { getRegionalPaper, PAPER_SIZES } from '@/utils/paper';
 
 import { REPORT_CSS } from './report-style';
 
-const LETTER_SIZE = { width: 612, height: 792 };
-const A4_SIZE = { width: 595, height: 842 };
-const LETTER_REGION_PATTERN = /-(US|CA|MX|PH|CL|CO)\b/;
 const MARGIN = 42;
 
 export interface Report {
@@ -25,7 +23,7 @@ export function buildPrintDocument(
   fontCss: string,
   { locale, today, formatFullDate }: Formatters,
 ): PrintDocument {
-  const { width, height } = LETTER_REGION_PATTERN.test(locale) ? LETTER_SIZE : A4_SIZE;
+  const { width, height } = PAPER_SIZES[getRegionalPaper(locale)];
   const pageCss = `@page { size: ${width}pt ${height}pt; margin: ${MARGIN}pt; }`;
   const style = new TrustedHtml(`<style>${fontCss}${pageCss}${REPORT_CSS}</style>`);
 

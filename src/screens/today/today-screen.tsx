@@ -34,12 +34,19 @@ export function TodayScreen(): ReactNode {
         title={t('common.areas.today')}
         actions={
           !isFreshInstall && (
-            <IconButton
-              icon="add"
-              variant="primary"
-              label={t('tasks.today.addRecord')}
-              onPress={() => router.push('/log')}
-            />
+            <>
+              <IconButton
+                icon="scan"
+                label={t('labels.scan.title')}
+                onPress={() => router.push('/scan')}
+              />
+              <IconButton
+                icon="add"
+                variant="primary"
+                label={t('tasks.today.addRecord')}
+                onPress={() => router.push('/log')}
+              />
+            </>
           )
         }
       />

@@ -9,9 +9,11 @@ import type { Services } from '../services';
 import { deviceCamera } from './device-camera';
 import { deviceControls } from './device-controls';
 import { deviceDialogs } from './device-dialogs';
+import { deviceFileStreams } from './device-file-streams';
 import { deviceFiles } from './device-files';
 import { deviceNotifications } from './device-notifications';
 import { devicePrinting } from './device-printing';
+import { deviceScanner } from './device-scanner';
 import { deviceSharing } from './device-sharing';
 import { deleteExpoDatabase, openExpoSqlConnection } from './expo-sql-connection';
 import { openMediaDirectory } from './media-directory';
@@ -27,8 +29,10 @@ export const deviceServices: Services = {
   controls: deviceControls,
   dialogs: deviceDialogs,
   files: deviceFiles,
+  fileStreams: deviceFileStreams,
   notifications: deviceNotifications,
   printing: devicePrinting,
+  scanner: deviceScanner,
   sharing: deviceSharing,
   session: createSessionManager(deviceSecureStorage, Constants.expoConfig?.extra?.apiUrl),
   createBilling: createServerBilling,

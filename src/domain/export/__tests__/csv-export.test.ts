@@ -87,6 +87,15 @@ test('writes an evening weight on its local day', async () => {
   ]);
 });
 
+test('gives a sale its derived total and balance', async () => {
+  const sale = { soldOn: '2027-05-01', buyerLabel: 'Sam', state: 'confirmed', currency: 'USD' };
+  const saleId = await store.addRecord('sale', sale);
+  await store.addRecord('saleLine', { saleId, description: 'Tub', price: '0.30' });
+  const at = '2027-05-01T12:00:00.000Z';
+  await store.addRecord('payment', { saleId, at, amount: '0.10', method: '' });
+  expect(await exportRows('sale')).toMatchObject([{ Total: '0.3', Balance: '0.2' }]);
+});
+
 test('sorts by date across pages', async () => {
   await addWeights(PAGE_ROW_COUNT + 2);
   const grams = (await exportRows('weight')).map((row) => Number(row['Weight (g)']));

@@ -1,0 +1,1 @@
+export { LabelsScreen as default } from '@/screens/labels/labels-screen';
