@@ -16,7 +16,12 @@ interface ItemProfile extends Pick<RecordData<'inventoryItem'>, 'name' | 'catego
   expiresInDays?: number;
 }
 
-function createFood(name: string, foodLabel: string, quantity: number, lowThreshold: number): ItemProfile {
+function createFood(
+  name: string,
+  foodLabel: string,
+  quantity: number,
+  lowThreshold: number,
+): ItemProfile {
   return { name, category: 'food', foodLabel, quantity, lowThreshold };
 }
 
@@ -74,7 +79,12 @@ export function addInventory(demo: DemoContext): void {
     const usedQuantity = addFeedingAdjustments(demo, inventoryItemId, countedAt);
     // No more than is left today, so that the stock never ran out before the restock.
     const restockedQuantity = usedQuantity > 0 ? Math.floor(quantity / 10) * 10 : 0;
-    const adjustment = { inventoryItemId, quantityDelta: null, countedQuantity: null, feedingId: null };
+    const adjustment = {
+      inventoryItemId,
+      quantityDelta: null,
+      countedQuantity: null,
+      feedingId: null,
+    };
 
     demo.addRecord('stockAdjustment', `${name} count`, {
       ...adjustment,

@@ -9,7 +9,11 @@ const HISTORY_DAY_COUNT = 60;
 const OVERHEATED_C = [34.1, 33.8, 33.1];
 
 /** Wanders within the middle of `range`. */
-function getValue(demo: DemoContext, [minimum, maximum]: EnclosureProfile['humidity'], daysAgo: number): number {
+function getValue(
+  demo: DemoContext,
+  [minimum, maximum]: EnclosureProfile['humidity'],
+  daysAgo: number,
+): number {
   const offset = 0.22 * Math.sin(daysAgo * 1.3) + demo.random.number.float({ min: -0.1, max: 0.1 });
   return minimum + (maximum - minimum) * (0.5 + offset);
 }
