@@ -3,13 +3,20 @@ import { validate as isUuid } from 'uuid';
 import type { Row } from '@/database/record-types';
 import { normalizeSearchText } from '@/utils/text';
 
+import { toHalfWidth } from './sheet';
+
 export type IndexedAnimal = Pick<Row<'animal'>, 'id' | 'name' | 'sex'> & {
   referenceCode?: string | null;
 };
 
 /** Equal for texts that differ only in case, accents or spacing. */
 export function getMatchKey(text: string | null | undefined): string {
-  return text ? normalizeSearchText(text).replace(/\s+/g, ' ').trim() : '';
+  if (!text) return '';
+  // Most text is ASCII, and Unicode normalization is a native call on Hermes.
+  const folded = /^[ -~]*$/.test(text)
+    ? text.toLowerCase()
+    : normalizeSearchText(toHalfWidth(text));
+  return folded.replace(/\s+/g, ' ').trim();
 }
 
 /** Finds animals by what a spreadsheet calls them. */

@@ -32,12 +32,15 @@ export interface ColumnFormats {
   questions: Question[];
 }
 
+/** These dates read the same in every order, so a long log of them needs no comparison. */
+const YEAR_FIRST = /^\d{4}/;
+
 export function resolveColumnFormats(setup: ImportSetup, currentYear: number): ColumnFormats {
   const questions: Question[] = [];
 
   function resolveDateOrder(column: ImportColumn): DateOrder | undefined {
     const { settled, options, example } = narrowOptions(
-      column.values,
+      column.values.filter((cell) => !YEAR_FIRST.test(String(cell))),
       DATE_ORDERS,
       (cell, order) => parseDate(cell, order, currentYear)?.day ?? null,
       getDeclaredDateOrder(setup, column),

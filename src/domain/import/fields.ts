@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@/utils/text';
 
-import type { Cell } from './sheet';
+import { toHalfWidth, type Cell } from './sheet';
 
 export const IMPORT_KINDS = ['animal', 'weight', 'feeding'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
@@ -111,7 +111,7 @@ const MAX_HEADER_LENGTH = 80;
 
 /** "weight" for "Weight (g)", "WEIGHT_KG" and "Weight*". */
 export function getHeaderKey(header: Cell): string {
-  return normalizeSearchText(String(header).slice(0, MAX_HEADER_LENGTH))
+  return normalizeSearchText(toHalfWidth(String(header).slice(0, MAX_HEADER_LENGTH)))
     .replace(BRACKETED_TEXT, '')
     .trim()
     .replace(UNIT_SUFFIX, '')

@@ -73,7 +73,7 @@ export function guessImportSetup(
     const header = String(headers?.[index] ?? '');
     return { index, header, values: [...values], field: null, answers: {} };
   });
-  const kind = choices.kind ?? guessKind(columns);
+  const kind = choices.kind ?? guessKind(columns, rows.length);
   const matchedColumns = matchFields(columns, kind);
   const source = detectSource(matchedColumns);
   return {
@@ -97,10 +97,14 @@ function findHeaderIndex(rows: SheetRow[]): number {
   return scores.indexOf(Math.max(...scores));
 }
 
-function guessKind(columns: ImportColumn[]): ImportKind {
+function guessKind(columns: ImportColumn[], rowCount: number): ImportKind {
   const keys = new Set(columns.map((column) => getHeaderKey(column.header)));
   const hasField = (field: Field): boolean => listHeaderKeys(field).some((key) => keys.has(key));
-  if (!hasField('date') || hasField('hatchDate') || hasField('sex')) return 'animal';
+  // A log can describe its animals too, but it names each of them many times.
+  const nameColumn = matchFields(columns, 'weight').find((column) => column.field === 'animal');
+  const hasRepeatedNames = nameColumn !== undefined && nameColumn.values.length * 2 <= rowCount;
+  const isAnimalList = (hasField('hatchDate') || hasField('sex')) && !hasRepeatedNames;
+  if (!hasField('date') || isAnimalList) return 'animal';
   if (hasField('food')) return 'feeding';
   if (hasField('weight')) return 'weight';
   return hasField('result') && !hasField('status') ? 'feeding' : 'animal';

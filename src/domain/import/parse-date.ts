@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/utils/calendar-date';
 
 import type { HatchDatePrecision } from '../animals/hatch-date';
-import type { Cell } from './sheet';
+import { toHalfWidth, type Cell } from './sheet';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -36,6 +36,11 @@ const TIME =
 const TIME_START = /(?:,?\s+(?:at\s+)?|t)(?=\d{1,2}(?::\d\d|\s*[ap]\.?m\b))/;
 const WEEKDAY = /^(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b[.,]?\s*/;
 
+/** A date cell that lost its format shows its count of days. These counts are 1982 to 2036. */
+const SERIAL_DATE = /^[34]\d{4}(?:[.,]\d+)?$/;
+const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
+const DAY_SECONDS = 86_400;
+
 /** Reads "18:30", "6:30 PM" or "09:15:00 -0600" as `ParsedDate.time`. */
 export function parseTime(cell: Cell): string | null {
   const text = String(cell).toLowerCase();
@@ -57,8 +62,9 @@ export function parseTime(cell: Cell): string | null {
  * the latest one that is not after `currentYear + 1`.
  */
 export function parseDate(cell: Cell, order: DateOrder, currentYear: number): ParsedDate | null {
-  const text = String(cell).toLowerCase();
+  const text = toHalfWidth(String(cell)).toLowerCase();
   if (text.length > MAX_DATE_LENGTH) return null;
+  if (SERIAL_DATE.test(text)) return parseSerialDate(Number(text.replace(',', '.')));
   const timeStart = TIME_START.exec(text);
   const time = timeStart && parseTime(text.slice(timeStart.index + timeStart[0].length));
   if (timeStart && !time) return null;
@@ -72,10 +78,18 @@ export function parseDate(cell: Cell, order: DateOrder, currentYear: number): Pa
 
   const year = expandYear(yearText, currentYear);
   const day = `${year}-${pad(month ?? 1)}-${pad(dayText ?? 1)}`;
-  const utcDate = new Date(Date.UTC(year, Number(month ?? 1) - 1, Number(dayText ?? 1)));
-  if (year < MIN_YEAR || !utcDate.toISOString().startsWith(day)) return null;
+  const monthIndex = Number(month ?? 1) - 1;
+  // A day or month out of range rolls over into another month.
+  const utcDate = new Date(Date.UTC(year, monthIndex, Number(dayText ?? 1)));
+  if (year < MIN_YEAR || utcDate.getUTCMonth() !== monthIndex) return null;
   if (dayText) return { day, precision: 'day', time };
   return time ? null : { day, precision: month ? 'month' : 'year', time };
+}
+
+function parseSerialDate(dayCount: number): ParsedDate {
+  const text = new Date(SERIAL_EPOCH + Math.round(dayCount * DAY_SECONDS) * 1000).toISOString();
+  const time = Number.isInteger(dayCount) ? null : text.slice(11, 19);
+  return { day: text.slice(0, 10), precision: 'day', time };
 }
 
 /** The year, month and day, of which the last one or two may be absent. */

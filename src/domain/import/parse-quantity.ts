@@ -1,7 +1,7 @@
 import { parseDecimal } from '@/utils/parse-decimal';
 import { convertToGrams } from '@/utils/weight-unit';
 
-import type { Cell } from './sheet';
+import { toHalfWidth, type Cell } from './sheet';
 
 export const DECIMAL_MARKS = ['.', ','] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
@@ -29,11 +29,13 @@ export function parseMassUnit(cell: Cell): MassUnit | null {
 export function parseNumber(cell: Cell, decimalMark: DecimalMark): number | null {
   if (typeof cell === 'number') return cell;
   if (cell.length > MAX_NUMBER_LENGTH) return null;
+  if (/^\d+$/.test(cell)) return Number(cell);
   if (EXPONENT_NUMBER.test(cell)) return Number(cell.replace(',', '.'));
 
   const groupMark = decimalMark === '.' ? ',' : '.';
-  const decimal = parseDecimal(cell, { decimal: decimalMark, group: groupMark });
-  const hasOtherMark = cell.lastIndexOf(groupMark) > cell.lastIndexOf(decimalMark);
+  const text = toHalfWidth(cell);
+  const decimal = parseDecimal(text, { decimal: decimalMark, group: groupMark });
+  const hasOtherMark = text.lastIndexOf(groupMark) > text.lastIndexOf(decimalMark);
   return decimal === null || (hasOtherMark && decimal.includes('.')) ? null : Number(decimal);
 }
 

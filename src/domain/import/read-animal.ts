@@ -38,7 +38,7 @@ export function readAnimals(readers: readonly RowReader[], context: AnimalContex
 
   return readers.map((reader) => {
     const referenceCode = reader.readLabel('referenceCode', MAX_LENGTHS.referenceCode);
-    const fullName = reader.readText('name') ?? referenceCode ?? '';
+    const fullName = reader.readLabel('name') ?? referenceCode ?? '';
     if (!fullName) reader.report('missing', 'name');
     if (fullName.length > MAX_LENGTHS.name) reader.report('shortenedName', 'name');
     if (!isOwnExport && SUMMARY_LABEL.test(fullName)) reader.report('summaryRow', 'name', fullName);

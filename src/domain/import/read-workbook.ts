@@ -1,6 +1,7 @@
-import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { strFromU8, Zip, type Unzipped, type ZipInputFile } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
+import { ZipReader } from '../backup/zip-reader';
 import { RuleError } from '../rule-error';
 import {
   assertSheetSize,
@@ -15,15 +16,15 @@ import {
 
 const XML_PART = /\.(?:xml|rels)$/;
 const WORKSHEET_PART = /worksheets\/[^/]+\.xml$/;
-/** The address of a cell that is not an empty element, which only carries a style. */
-const FILLED_CELL = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"(?:[^<>]*[^<>/])?>/g;
+/** A cell beyond column DZ or row 99,999, unless it is an empty element that only has a style. */
+const DISTANT_CELL =
+  / r="(?=[E-Z][A-Z]|[A-Z]{3}|[A-Z]+\d{6})([A-Z]+)(\d+)"(?:[^<>]{0,200}[^<>/])?>/g;
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const parts = unpackParts(bytes);
+    const parts = await unpackParts(bytes);
     assertWorksheetSizes(parts);
-    // The parser inflates large parts in a Worker, which Hermes lacks, but reads stored ones itself.
-    const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));
+    const sheets = await readXlsxFile(storeParts(parts));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data
@@ -35,19 +36,45 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   }
 }
 
-function unpackParts(bytes: Uint8Array): Unzipped {
-  let byteCount = 0;
-  // This pass reads only the archive's directory, so a refusal inflates nothing.
-  unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      if (XML_PART.test(name)) byteCount += originalSize;
-      return false;
-    },
+/** Verifies each part's checksum, which the parser does not. A refusal inflates nothing. */
+async function unpackParts(bytes: Uint8Array): Promise<Unzipped> {
+  const zip = await ZipReader.open({
+    byteCount: bytes.length,
+    read: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
   });
-  if (byteCount > MAX_FILE_BYTES) {
+  const entries = [...zip.entries].filter(([name]) => XML_PART.test(name));
+  if (entries.reduce((sum, [, { byteCount }]) => sum + byteCount, 0) > MAX_FILE_BYTES) {
     throw new RuleError('import.errors.tooLargeUnpacked', { limit: MAX_FILE_MEGABYTES });
   }
-  return unzipSync(bytes, { filter: ({ name }) => XML_PART.test(name) });
+  const parts: Unzipped = {};
+  for (const [name] of entries) parts[name] = await zip.readEntry(name);
+  return parts;
+}
+
+/**
+ * An uncompressed ZIP of `parts`, because the parser inflates a large part in a Worker, which Hermes
+ * lacks. It ignores checksums, so none is computed.
+ */
+function storeParts(parts: Unzipped): Uint8Array {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for (const [filename, content] of Object.entries(parts)) {
+    const entry: ZipInputFile = { filename, size: content.length, crc: 0, compression: 0 };
+    zip.add(entry);
+    entry.ondata?.(null, content, true);
+  }
+  zip.end();
+
+  const archive = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    archive.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return archive;
 }
 
 /** The parser allocates the whole rectangle up to the last filled cell, so this check runs first. */
@@ -56,7 +83,7 @@ function assertWorksheetSizes(parts: Unzipped): void {
   if (worksheets.length === 0) throw new RuleError('import.errors.notWorkbook');
 
   for (const [, xml] of worksheets) {
-    for (const [, letters = '', rowNumber] of strFromU8(xml).matchAll(FILLED_CELL)) {
+    for (const [, letters = '', rowNumber] of strFromU8(xml).matchAll(DISTANT_CELL)) {
       assertSheetSize(Number(rowNumber) - HEADER_SEARCH_ROW_COUNT, getColumnNumber(letters));
     }
   }

@@ -76,10 +76,11 @@ export class RowReader {
       : text || null;
   }
 
-  /** Like `readText`, for a field where "n/a" or "?" is not a value unless we exported it. */
+  /** One line of text, where "n/a" or "?" is no value. Our own export is taken literally. */
   readLabel(field: Field, maxLength: number | null = null): string | null {
-    const isPlaceholder = this.context.setup.source !== 'scutebook' && isBlank(this.getCell(field));
-    return isPlaceholder ? null : this.readText(field, maxLength);
+    if (this.context.setup.source === 'scutebook') return this.readText(field, maxLength);
+    if (isBlank(this.getCell(field))) return null;
+    return this.readText(field, maxLength)?.replace(/\s+/g, ' ') ?? null;
   }
 
   readUuid(field: Field): string | null {

@@ -48,11 +48,16 @@ export function cleanText(text: string): string {
   return text.replace(INVISIBLE_CHARACTER, '').replace(FORMULA_GUARD, '').trim();
 }
 
+/** East Asian keyboards type digits, letters and brackets in full-width forms. */
+export function toHalfWidth(text: string): string {
+  return text.replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'));
+}
+
 export function hasValue(cells: readonly Cell[]): boolean {
   return cells.some((cell) => cell !== '');
 }
 
-const PLACEHOLDER = /^(?:[-–—?]+|#?n\/?a|none|null|nan|unknown|unk|tbd)$/i;
+const PLACEHOLDER = /^(?:[-–—?=_*#`]+|#?n\/?a|none|null|nan|unknown|unk|tbd)$/i;
 
 /** Whether `cell` is empty, or holds what people type where a date, number or parent is unknown. */
 export function isBlank(cell: Cell): boolean {

@@ -27,6 +27,13 @@ describe('columns', () => {
     expect((await readSetup(`${header}\na,b,c`)).kind).toBe(kind);
   });
 
+  test('recognizes a weight log that also describes its animals', async () => {
+    const setup = await readSetup(
+      'Name,Sex,Date,Weight\nAtlas,M,2027-01-01,90\nAtlas,M,2027-02-01,95',
+    );
+    expect(setup.kind).toBe('weight');
+  });
+
   test('moves a field to the column that the keeper chose', async () => {
     const { columns } = setColumnField(await readSetup('Name,Called\na,b'), 1, 'name');
     expect(columns.map((column) => column.field)).toEqual([null, 'name']);

@@ -51,6 +51,18 @@ describe('values', () => {
     expect(listIssues(plan)).toEqual(['2 unknownChoice', '3 unknownChoice']);
   });
 
+  test('reads a name that wraps in its cell as one line', async () => {
+    await importFile(store, 'Name\n"Big\nRed"');
+    expect(await loadAnimals(store)).toMatchObject([{ name: 'Big Red' }]);
+  });
+
+  test('does not make an animal of a dividing line', async () => {
+    expect(listStatuses(await importFile(store, 'Name,Sex\n=====,=====\nAtlas,M'))).toEqual([
+      'problem',
+      'new',
+    ]);
+  });
+
   test('adds unmatched columns to the notes', async () => {
     await importFile(store, 'Name,Price,Notes\nAtlas,250,Calm');
     expect(await loadAnimals(store)).toMatchObject([{ notes: 'Calm\nPrice: 250' }]);

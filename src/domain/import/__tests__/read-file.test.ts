@@ -62,6 +62,11 @@ describe('workbooks', () => {
     expect(sheets.map((sheet) => sheet.name)).toEqual(['Snakes', 'Geckos']);
   });
 
+  test('reads a sheet that is larger than 512 KB unpacked', async () => {
+    const rows = Array.from({ length: 10_000 }, (_, index) => [`Gecko ${index}`]);
+    expect(await readCells(createWorkbook({ Animals: [['Name'], ...rows] }))).toEqual(rows);
+  });
+
   test('ignores a formatted empty cell far below the data', async () => {
     const rows: WorkbookCell[][] = [['Name'], ['Atlas']];
     rows[200_000] = [null];
