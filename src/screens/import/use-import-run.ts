@@ -25,6 +25,9 @@ export interface ImportRunModel {
   closeRun(): void;
 }
 
+/** Each step's button is where the last one was, so a step outlasts the second tap of a double tap. */
+const DOUBLE_TAP_MS = 300;
+
 /** The preview of a setup, its import and its Undo. */
 export function useImportRun(): ImportRunModel {
   const { t } = useTranslation();
@@ -39,8 +42,8 @@ export function useImportRun(): ImportRunModel {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsBusy(true);
-    // The timer lets the busy state draw before a large file occupies the thread.
-    void new Promise((resolve) => setTimeout(resolve))
+    // The timer also lets the busy state draw before a large file occupies the thread.
+    void new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS))
       .then(operation)
       .catch(showErrorToast)
       .finally(() => {
