@@ -9,6 +9,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// React Native's own mock never reports the end of a dismissal.
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./test-modal').TestModal,
+}));
 // MMKV keeps its values in memory under Jest, but still imports this native module.
 jest.mock('react-native-nitro-modules', () => ({}));
 // This module registers for push tokens when it is imported.

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useRunWhen } from '@/hooks/use-run-when';
 import { useServices } from '@/hooks/use-services';
 import { goBack } from '@/navigation/go-back';
 
@@ -62,18 +63,42 @@ export function Sheet(props: SheetProps): ReactNode {
   );
 }
 
+interface ModalSheetProps extends SheetProps {
+  /**
+   * Closes the sheet and then runs `onFinished`. Use it when the sheet below closes next: iOS
+   * ignores a dismissal that starts during another one, which would leave that sheet on screen.
+   */
+  isFinished?: boolean;
+  onFinished?(): void;
+  onClose(): void;
+}
+
 /** A sheet that shows while it is mounted, above the screen or sheet that renders it. */
-export function ModalSheet(props: SheetProps & { onClose(): void }): ReactNode {
+export function ModalSheet(props: ModalSheetProps): ReactNode {
+  const { isFinished = false, onClose, onFinished = onClose, ...sheetProps } = props;
   const { modalProps } = useServices().controls;
+  // Only iOS reports the end of a dismissal.
+  const isDismissing = isFinished && Platform.OS === 'ios';
+
+  useRunWhen(isFinished, () => {
+    Keyboard.dismiss();
+    if (!isDismissing) onFinished();
+  });
 
   function close(): void {
     Keyboard.dismiss();
-    props.onClose();
+    onClose();
   }
 
   return (
-    <Modal aria-label={props.title} {...modalProps} onRequestClose={close}>
-      <Sheet {...props} onClose={close} />
+    <Modal
+      aria-label={props.title}
+      {...modalProps}
+      visible={!isDismissing}
+      onDismiss={isDismissing ? onFinished : undefined}
+      onRequestClose={close}
+    >
+      <Sheet {...sheetProps} onClose={close} />
     </Modal>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryIcon } from '../category-icon';
@@ -14,7 +14,8 @@ interface NewEnclosureSheetProps {
 /** The enclosure form without its targets, for creating one from a picker. */
 export function NewEnclosureSheet({ onCreate, onClose }: NewEnclosureSheetProps): ReactNode {
   const { t } = useTranslation();
-  const form = useEnclosureForm(null, (enclosureId) => onCreate(enclosureId));
+  const [createdId, setCreatedId] = useState<string | null>(null);
+  const form = useEnclosureForm(null, (enclosureId) => setCreatedId(enclosureId));
 
   return (
     <ModalFormSheet
@@ -22,6 +23,7 @@ export function NewEnclosureSheet({ onCreate, onClose }: NewEnclosureSheetProps)
       title={t('animals.enclosure.new')}
       leading={<CategoryIcon category="environment" icon="enclosure" />}
       submitLabel={t('animals.enclosure.save')}
+      onSaved={() => createdId && onCreate(createdId)}
       onClose={onClose}
     >
       <EnclosureFields control={form.control} isNew />

@@ -62,14 +62,18 @@ interface ModalFormSheetProps extends Omit<FormSheetProps, 'deletion'> {
 export function ModalFormSheet(props: ModalFormSheetProps): ReactNode {
   const { form, submitLabel, onClose, onSaved = onClose, children, ...sheetProps } = props;
   const confirmDiscard = useDiscardConfirmation();
-  useRunWhen(form.isSaved, onSaved);
 
   async function requestClose(): Promise<void> {
     if (!form.isDirty || (await confirmDiscard())) onClose();
   }
 
   return (
-    <ModalSheet {...sheetProps} onClose={() => void requestClose()}>
+    <ModalSheet
+      {...sheetProps}
+      isFinished={form.isSaved}
+      onFinished={onSaved}
+      onClose={() => void requestClose()}
+    >
       <SheetBody footer={<FormFooter form={form} submitLabel={submitLabel} />}>
         {children}
       </SheetBody>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
@@ -24,16 +24,21 @@ export function PaywallSheet({ activeCount, onClose }: PaywallSheetProps): React
   const { t } = useTranslation();
   const upgrade = useUpgrade();
   const isUpgraded = upgrade.status === 'active';
+  const [isFinished, setIsFinished] = useState(false);
 
-  const close = useEffectEvent(onClose);
   useEffect(() => {
     if (!isUpgraded) return;
-    const timer = setTimeout(() => close(), SUCCESS_DURATION_MS);
+    const timer = setTimeout(() => setIsFinished(true), SUCCESS_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isUpgraded]);
 
   return (
-    <ModalSheet title={t('subscription.paywall.title')} onClose={onClose}>
+    <ModalSheet
+      title={t('subscription.paywall.title')}
+      isFinished={isFinished}
+      onFinished={onClose}
+      onClose={() => setIsFinished(true)}
+    >
       <SheetBody>
         <PremiumCard
           title={t('subscription.pitchTitle')}

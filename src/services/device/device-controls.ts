@@ -16,5 +16,10 @@ export const deviceControls: Controls = {
   stackOptions: {},
   // Android shows a form as a full-screen dialog, which leaves room for the keyboard.
   sheetOptions: isIos ? { presentation: 'modal' } : { animation: 'slide_from_bottom' },
-  modalProps: { presentationStyle: 'pageSheet', animationType: 'slide' },
+  modalProps: {
+    presentationStyle: 'pageSheet',
+    animationType: 'slide',
+    // An iPhone's modal is portrait only by default.
+    supportedOrientations: ['portrait', 'landscape'],
+  },
 };
