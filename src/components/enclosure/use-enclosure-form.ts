@@ -5,6 +5,7 @@ import { createEnclosure, updateEnclosure } from '@/domain/enclosures/enclosure-
 import { useFormatters } from '@/hooks/use-formatters';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
+import { pickChangedFields } from '@/utils/changed-fields';
 
 import { createOptionalTextSchema, createTextSchema } from '../form/field-schemas';
 import { createTargetsSchema, toSetupValues, type SetupValues } from './enclosure-form-values';
@@ -29,7 +30,7 @@ export function useEnclosureForm(
   async function saveEnclosure(values: RecordData<'enclosure'>): Promise<void> {
     const enclosureId = await write(async (writer) => {
       if (!enclosure) return createEnclosure(writer, values);
-      await updateEnclosure(writer, enclosure.id, values);
+      await updateEnclosure(writer, enclosure.id, pickChangedFields(enclosure, values));
       return enclosure.id;
     });
     onSaved(enclosureId, values.name);

@@ -27,10 +27,12 @@ export async function createEnclosure(
 export async function updateEnclosure(
   writer: RecordWriter,
   enclosureId: string,
-  fields: RecordData<'enclosure'>,
+  changes: Partial<RecordData<'enclosure'>>,
 ): Promise<void> {
-  const rackName = await resolveRackName(writer, fields.rackName);
-  await writer.update('enclosure', [enclosureId], { ...fields, rackName });
+  const rack = changes.rackName
+    ? { rackName: await resolveRackName(writer, changes.rackName) }
+    : {};
+  await writer.update('enclosure', [enclosureId], { ...changes, ...rack });
 }
 
 export const MAX_SLOTS_PER_STEP = 200;

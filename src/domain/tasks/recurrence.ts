@@ -15,6 +15,13 @@ export function isRecurring({ repeatDays, repeatWeekdays }: Recurrence): boolean
   return repeatDays !== null || repeatWeekdays !== null;
 }
 
+export function isSameRecurrence(left: Recurrence, right: Recurrence): boolean {
+  return (
+    left.repeatDays === right.repeatDays &&
+    String(left.repeatWeekdays) === String(right.repeatWeekdays)
+  );
+}
+
 /** The days from `day` to the next due day, or `null` for a one-off task. */
 function getDaysUntilNext(recurrence: Recurrence, day: CalendarDate): number | null {
   if (recurrence.repeatWeekdays === null) return recurrence.repeatDays;

@@ -9,6 +9,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
 import { useLimitedWrite, type LimitedWrite } from '@/screens/subscription/use-limited-write';
 import { showToast } from '@/state/toast';
+import { pickChangedFields } from '@/utils/changed-fields';
 
 import {
   createAnimalFormSchema,
@@ -31,7 +32,7 @@ export function useAnimalForm(props: AnimalFormProps): AnimalFormModel {
     const { photo, feedingInterval, ...values } = output;
     const result = await importPhotos(media, photo ? [photo] : [], (photos) =>
       write(async (writer) => {
-        if (animal) await updateAnimal(writer, animal.id, values);
+        if (animal) await updateAnimal(writer, animal.id, pickChangedFields(animal, values));
         const animalId = animal?.id ?? (await createAnimal(writer, values));
         await addPhotos(writer, animalId, photos, { isCover: true });
         // An untouched field keeps a snooze, and a schedule on weekdays.

@@ -7,6 +7,7 @@ import type { CareOwner, CareType } from '@/domain/care/care-records';
 import { loadOwnerName, type CareSubject } from '@/domain/care/care-subject';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
+import { pickChangedFields } from '@/utils/changed-fields';
 
 export const CARE_KINDS = ['feeding', 'weight', 'shed', 'health', 'note'] as const;
 export type CareKind = (typeof CARE_KINDS)[number];
@@ -30,15 +31,6 @@ export interface CareForm<Values extends FieldValues, Fields = unknown> extends 
 > {
   form: ValidatedForm<Values, Fields>;
   deleteRecord(id: string): Promise<unknown>;
-}
-
-function pickChangedFields<Fields extends object>(record: object, fields: Fields): Partial<Fields> {
-  const previousValues = new Map(Object.entries(record));
-  const changes: Partial<Fields> = { ...fields };
-  for (const name in fields) {
-    if (previousValues.get(name) === fields[name]) delete changes[name];
-  }
-  return changes;
 }
 
 /** Creates, edits and deletes one care record, each with Undo. */

@@ -9,7 +9,8 @@ import { RowGroup } from '@/components/row-group';
 import { StateSheet } from '@/components/sheet';
 import { TaskIcon } from '@/components/task/task-icon';
 import type { RecordWriter } from '@/database/record-writer';
-import { isRecurring } from '@/domain/tasks/recurrence';
+import { loadCurrentTask } from '@/domain/tasks/open-task';
+import { isRecurring, isSameRecurrence } from '@/domain/tasks/recurrence';
 import { endTask, pauseTask, resumeTask, updateTask } from '@/domain/tasks/task-actions';
 import { loadCurrentTaskSummary, type TaskSummary } from '@/domain/tasks/task-queries';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -31,6 +32,7 @@ export function EditTaskScreen(): ReactNode {
   );
 }
 
+/** A field that the keeper left alone keeps what sync changed while the form was open. */
 async function saveTask(
   writer: RecordWriter,
   task: TaskSummary,
@@ -39,8 +41,15 @@ async function saveTask(
   const wasPaused = task.pausedAt !== null;
   if (wasPaused && !isPaused) await resumeTask(writer, task.id);
   if (!wasPaused && isPaused) await pauseTask(writer, task.id);
-  const changedDueOn = dueOn === task.dueOn ? undefined : dueOn;
-  await updateTask(writer, task.id, { title, ...repeat, dueOn: changedDueOn });
+
+  const current = (await loadCurrentTask(writer.database, task.id)) ?? task;
+  const { repeatDays, repeatWeekdays } = isSameRecurrence(repeat, task) ? current : repeat;
+  await updateTask(writer, task.id, {
+    title: title === task.title ? current.title : title,
+    repeatDays,
+    repeatWeekdays,
+    dueOn: dueOn === task.dueOn ? undefined : dueOn,
+  });
 }
 
 function EditTaskForm({ task }: { task: TaskSummary }): ReactNode {

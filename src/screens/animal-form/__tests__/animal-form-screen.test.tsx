@@ -1,5 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { loadAnimal } from '@/domain/animals/animal-queries';
 import { renderScreen } from '@dev/testing/render-screen';
 import { openTestStore } from '@dev/testing/test-store';
 
@@ -37,4 +38,31 @@ test('the form closes after an edit is saved', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Save animal' }));
 
   await waitFor(() => expect(getPathname()).toBe('/'));
+});
+
+test('an edit keeps a field that another device changed while the form was open', async () => {
+  const store = await openTestStore();
+  const id = await store.addAnimal({ name: 'Juniper' });
+  const { getPathname } = await renderScreen(EditAnimalScreen, { store, params: { id } });
+  await userEvent.type(await screen.findByDisplayValue('Juniper'), ' II');
+  await act(() => store.write((writer) => writer.update('animal', [id], { morph: 'Clown' })));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save animal' }));
+
+  await waitFor(() => expect(getPathname()).toBe('/'));
+  expect(await loadAnimal(store.database, id)).toMatchObject({
+    name: 'Juniper II',
+    morph: 'Clown',
+  });
+});
+
+test('an enclosure created in the picker becomes the choice', async () => {
+  await renderScreen(NewAnimalScreen);
+  await userEvent.press(await screen.findByRole('button', { name: 'Enclosure, None' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'New enclosure' }));
+  await userEvent.type(screen.getByPlaceholderText('Tub 3'), 'Tub 7');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save enclosure' }));
+
+  expect(await screen.findByRole('button', { name: 'Enclosure, Tub 7' })).toBeOnTheScreen();
 });
