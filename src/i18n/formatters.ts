@@ -1,12 +1,7 @@
 import { t } from 'i18next';
 
 import { getCurrencyDigits, toDecimalString, type Amount } from '@/domain/sales/money';
-import {
-  countDaysBetween,
-  parseCalendarDate,
-  toCalendarDate,
-  type CalendarDate,
-} from '@/utils/calendar-date';
+import { countDaysBetween, toCalendarDate, type CalendarDate } from '@/utils/calendar-date';
 import type { NumberSeparators } from '@/utils/parse-decimal';
 import { convertFromCelsius, type TemperatureUnit } from '@/utils/temperature-unit';
 import { convertFromGrams, getWeightFractionDigits, type WeightUnit } from '@/utils/weight-unit';
@@ -75,8 +70,11 @@ export function createFormatters(context: FormatContext): Formatters {
   const getNumberFormat = cacheByOptions(
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
   );
+  // A formatter keeps the time zone of its creation, which the device can leave. In UTC it only
+  // prints the fields that it is given. The calendar is that of the Schedule's grid.
   const getDateFormat = cacheByOptions(
-    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options),
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC', calendar: 'gregory' }),
   );
 
   function formatNumber(value: number, maximumFractionDigits = 2): string {
@@ -101,7 +99,7 @@ export function createFormatters(context: FormatContext): Formatters {
   }
 
   function formatDateParts(day: CalendarDate, options: Intl.DateTimeFormatOptions): string {
-    return getDateFormat(options).format(parseCalendarDate(day));
+    return getDateFormat(options).format(Date.parse(day));
   }
 
   function formatFullDate(day: CalendarDate): string {
@@ -128,7 +126,9 @@ export function createFormatters(context: FormatContext): Formatters {
   }
 
   function formatTime(instant: string): string {
-    return getDateFormat({ hour: 'numeric', minute: '2-digit' }).format(new Date(instant));
+    const date = new Date(instant);
+    const localTimeMs = Date.UTC(2000, 0, 1, date.getHours(), date.getMinutes());
+    return getDateFormat({ hour: 'numeric', minute: '2-digit' }).format(localTimeMs);
   }
 
   return {

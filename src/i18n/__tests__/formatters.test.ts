@@ -62,3 +62,20 @@ test('leaves out the year of a recent date across New Year', () => {
     '28 Dec',
   );
 });
+
+test('names the Gregorian month in a region with another calendar', () => {
+  const thaiFormatters = createFormatters({ ...context, locale: 'en-TH-u-ca-buddhist' });
+
+  expect(thaiFormatters.formatMonth('2027-06-01')).toBe('June 2027');
+});
+
+test('shows the local time after the device changed its time zone', () => {
+  const instant = '2027-05-09T16:10:00.000Z';
+  formatters.formatTime(instant);
+  const getHours = jest.spyOn(Date.prototype, 'getHours').mockReturnValue(18);
+
+  const time = formatters.formatTime(instant);
+
+  getHours.mockRestore();
+  expect(time).toBe('18:10');
+});
