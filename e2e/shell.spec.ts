@@ -26,3 +26,18 @@ test('the app opens offline with its records', async ({ page, account }) => {
 
   await expect(page.getByText('Juniper')).toBeVisible();
 });
+
+test('a double tap opens a screen once', async ({ page, account }) => {
+  await account.addAnimal({ name: 'Juniper' });
+  await page.goto('/management');
+  const card = page.getByRole('button', { name: 'Juniper' });
+  await card.waitFor();
+  // Both presses then arrive before the next screen has rendered, as on a slow phone.
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+
+  await card.dblclick();
+  await page.getByRole('button', { name: 'Back' }).tap();
+
+  await expect(page).toHaveURL(/\/management$/);
+});

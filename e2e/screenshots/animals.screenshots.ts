@@ -90,6 +90,9 @@ const openGallery = [openNewAnimal, tapButton('Photos'), waitForText('No photos 
 export const screens: ScreenState[] = [
   defineState('grid', 'demo', ...openGrid),
   defineState('grid-list', 'demo', ...openGrid, chooseItem('Sort and view', 'Show as a list')),
+  defineState('grid-selection', 'demo', ...openGrid, tapButton('Select animals'), (page) =>
+    page.getByRole('checkbox', { name: 'Atlas' }).tap(),
+  ),
   defineState('grid-empty', 'empty', visit('/management'), waitForText('Add your first animal')),
   defineState(
     'grid-no-matches',

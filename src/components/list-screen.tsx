@@ -28,6 +28,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
       <FlashList
         contentInsetAdjustmentBehavior="automatic"
         automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         // By default a new first item would appear above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/icon-button';
 import { HeaderLeadingContext } from '@/components/pane-context';
@@ -24,7 +25,10 @@ export function AreaLayout(): ReactNode {
 
   return (
     <HeaderLeadingContext value={homeButton}>
-      <Stack screenOptions={stackOptions} />
+      {/* Android's tabs end above the system's bar, so the window's bottom inset does not apply. */}
+      <SafeAreaProvider>
+        <Stack screenOptions={stackOptions} />
+      </SafeAreaProvider>
     </HeaderLeadingContext>
   );
 }

@@ -6,6 +6,8 @@ import { useHomeLayout } from '@/hooks/use-home-layout';
 import { Sidebar, useSidebarWidth } from '@/screens/home/sidebar';
 import { useHomeCounts } from '@/screens/home/use-home-counts';
 
+import { TouchBlocker } from './touch-blocker';
+
 /** Puts the Split sidebar beside the account's stack, which keeps its place in the tree. */
 export function LayoutShell({ children }: { children: ReactNode }): ReactNode {
   const hasSidebar = useHomeLayout() === 'split';
@@ -20,6 +22,7 @@ export function LayoutShell({ children }: { children: ReactNode }): ReactNode {
       <View style={styles.pane}>
         <PaneWidthContext value={paneWidth}>{children}</PaneWidthContext>
       </View>
+      <TouchBlocker />
     </View>
   );
 }
