@@ -39,6 +39,16 @@ const FRAMEWORK_IMPORTS = {
   message: 'domain, database and sync import no React, React Native or Expo module.',
 };
 
+const HERMES_MESSAGE = 'Hermes lacks this built-in, although Node and Chromium have it.';
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'crypto', property: 'subtle' },
+  { object: 'crypto', property: 'randomUUID' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((member) => ({ ...member, message: HERMES_MESSAGE }));
+
 module.exports = defineConfig([
   globalIgnores([
     'server',
@@ -78,7 +88,11 @@ module.exports = defineConfig([
   {
     files: ['index.ts', 'src/**'],
     ignores: TEST_FILES,
-    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYER_ZONES }] },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYER_ZONES }],
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-globals': ['error', { name: 'Buffer', message: HERMES_MESSAGE }],
+    },
   },
   {
     files: PLAIN_LAYERS.map((layer) => `${layer}/**`),
