@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import type { Database } from '@/database/tables';
 import { toCalendarDate, type CalendarDate } from '@/utils/calendar-date';
 
@@ -8,6 +6,7 @@ import { nextFeedingOn } from '../tasks/open-task';
 import { compareByRack, type BatchScope } from './batch-scope';
 import type { FeedingInput } from './feeding-actions';
 import { latestFeedingId, UNSPECIFIED_MEAL, type Meal } from './meals';
+import { consecutiveRefusalCount } from './refusals';
 
 export interface BatchAnimal extends AnimalSummary {
   nextFeedingOn: CalendarDate | null;
@@ -42,13 +41,6 @@ export const NEXT_RESULTS: Record<BatchResult, BatchResult> = {
   skipped: 'eaten',
 };
 
-const refusalCount = sql<number>`(case when feeding.accepted = 'refused' then (
-  select count(*) from feeding as refusal
-  where refusal.animalId = animal.id and refusal.date > coalesce((
-    select taken.date from feeding as taken
-    where taken.animalId = animal.id and taken.accepted != 'refused'
-    order by taken.date desc limit 1), '')) else 0 end)`;
-
 /** Every active animal with its last meal, in rack order. */
 export async function loadBatchAnimals(database: Database): Promise<BatchAnimal[]> {
   const rows = await selectAnimalSummaries(database)
@@ -59,7 +51,7 @@ export async function loadBatchAnimals(database: Database): Promise<BatchAnimal[
       'feeding.inventoryItemId',
       'feeding.date as lastFedAt',
       nextFeedingOn.as('nextFeedingOn'),
-      refusalCount.as('refusalCount'),
+      consecutiveRefusalCount.as('refusalCount'),
     ])
     .where('animal.status', '=', 'active')
     .execute();

@@ -3,13 +3,14 @@ import { z } from 'zod';
 import type { RecordWriter } from '@/database/record-writer';
 import type { Database } from '@/database/tables';
 import { deriveId } from '@/utils/id';
+import { TEMPERATURE_UNITS } from '@/utils/temperature-unit';
 import { WEIGHT_UNITS } from '@/utils/weight-unit';
 
 /** Reads stored text. A missing value, or one from a newer app, gives the default. */
 const settingsSchema = z.object({
   weightUnit: z.enum(WEIGHT_UNITS).catch('g'),
   /** `null` follows the device's region. */
-  tempUnit: z.enum(['celsius', 'fahrenheit']).nullable().catch(null),
+  tempUnit: z.enum(TEMPERATURE_UNITS).nullable().catch(null),
   /** An ISO 4217 code. `null` follows the device's region. */
   currency: z.string().length(3).nullable().catch(null),
   shareQuality: z.stringbool().catch(false),

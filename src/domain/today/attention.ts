@@ -9,6 +9,7 @@ import {
 } from '@/utils/calendar-date';
 
 import { compareByName, coverAssetId } from '../animals/animal-queries';
+import { consecutiveRefusalCount } from '../care/refusals';
 
 const REFUSAL_THRESHOLD = 3;
 const WEIGHT_LOSS_THRESHOLD = 0.1;
@@ -38,11 +39,6 @@ interface Candidate extends Pick<AttentionItem, 'id' | 'name' | 'coverAssetId'> 
   layDates: string;
 }
 
-const refusalCount = sql`(select count(*) from feeding
-  where feeding.animalId = animal.id and feeding.date > coalesce((select meal.date
-    from feeding as meal where meal.animalId = animal.id and meal.accepted != 'refused'
-    order by meal.date desc limit 1), ''))`;
-
 export async function loadAttentionItems(
   database: Database,
   today: CalendarDate,
@@ -51,12 +47,12 @@ export async function loadAttentionItems(
   const recentWeights = sql`weight
     where weight.animalId = animal.id and weight.date >= ${windowStart}`;
   const { rows } = await sql<Candidate>`select animal.id, animal.name,
-      ${coverAssetId} as coverAssetId, ${refusalCount} as refusalCount,
+      ${coverAssetId} as coverAssetId, ${consecutiveRefusalCount} as refusalCount,
       (select json_group_array(json_array(date, grams))
         from (select date, grams from ${recentWeights} order by date)) as weights,
       (select json_group_array(layDate) from clutch where clutch.damId = animal.id) as layDates
     from animal
-    where animal.status = 'active' and (${refusalCount} >= ${REFUSAL_THRESHOLD}
+    where animal.status = 'active' and (${consecutiveRefusalCount} >= ${REFUSAL_THRESHOLD}
       or round(1 - (select grams from ${recentWeights} order by date desc limit 1)
         / (select max(grams) from ${recentWeights}), 6) >= ${WEIGHT_LOSS_THRESHOLD})`.execute(
     database,

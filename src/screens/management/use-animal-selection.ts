@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 
 export interface AnimalSelection {
   /** `null` while the grid is not selecting. */
@@ -13,17 +13,8 @@ export interface AnimalSelection {
 
 export function useAnimalSelection(): AnimalSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const isSelecting = selectedIds !== null;
   const endSelection = (): void => setSelectedIds(null);
-
-  useFocusEffect(() => {
-    if (!isSelecting) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      endSelection();
-      return true;
-    });
-    return () => subscription.remove();
-  });
+  useHardwareBack(selectedIds !== null, endSelection);
 
   return {
     selectedIds,

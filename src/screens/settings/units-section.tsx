@@ -6,13 +6,13 @@ import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { useSettings } from '@/hooks/use-settings';
+import { TEMPERATURE_UNITS } from '@/utils/temperature-unit';
 import { WEIGHT_UNITS } from '@/utils/weight-unit';
 
 import { ChoiceRow } from './choice-row';
 import { RowIcon } from './link-row';
 import { useSaveSetting } from './use-save-setting';
 
-const TEMPERATURE_UNITS = ['celsius', 'fahrenheit'] as const;
 const CONTROL_WIDTH = 156;
 
 export function UnitsSection(): ReactNode {

@@ -1,12 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 
 import { CodeInput } from './code-input';
 import { CODE_LENGTH, type SignInModel } from './use-sign-in';
@@ -15,14 +16,7 @@ export function CodeStep({ model }: { model: SignInModel }): ReactNode {
   const { t } = useTranslation();
   const { code, failure, pendingRequest, returnToEmail } = model;
   const isNewCodeNeeded = failure === 'expiredCode' || failure === 'tooManyTries';
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      returnToEmail();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [returnToEmail]);
+  useHardwareBack(true, returnToEmail);
 
   return (
     <>
