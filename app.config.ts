@@ -99,5 +99,15 @@ export default function createReleaseConfig(): ExpoConfig {
   if (!apiUrl?.startsWith('https://')) {
     throw new Error(`API_URL must be the server's https:// address, but is "${apiUrl ?? ''}"`);
   }
-  return createAppConfig('.', apiUrl);
+  const config = createAppConfig('.', apiUrl);
+  // Native projects are generated from this configuration only, never from that of dev/.
+  return {
+    ...config,
+    ios: { ...config.ios, appleTeamId: process.env.APPLE_TEAM_ID },
+    plugins: [...(config.plugins ?? []), './plugins/with-extensions.ts'],
+    experiments: {
+      ...config.experiments,
+      inlineModules: { watchedDirectories: ['targets/intents'] },
+    },
+  };
 }

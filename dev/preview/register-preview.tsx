@@ -13,6 +13,7 @@ import { previewCamera } from './preview-camera';
 import { PreviewDatePicker } from './preview-date-picker';
 import { PreviewDialogHost, previewDialogs } from './preview-dialogs';
 import { previewFileStreams } from './preview-file-streams';
+import { installLinkHandling, previewExtensions } from './preview-extensions';
 import { previewFiles } from './preview-files';
 import { PreviewHeader } from './preview-header';
 import { PreviewMenu } from './preview-menu';
@@ -36,6 +37,7 @@ const previewServices: Services = {
     modalProps: { transparent: true },
   },
   dialogs: previewDialogs,
+  extensions: previewExtensions,
   files: previewFiles,
   fileStreams: previewFileStreams,
   notifications: previewNotifications,
@@ -64,4 +66,5 @@ function PreviewWrapper({ children }: PropsWithChildren): ReactNode {
 }
 
 installPageStyle();
+installLinkHandling();
 registerApp(previewServices, PreviewWrapper);

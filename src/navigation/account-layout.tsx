@@ -9,6 +9,7 @@ import { session$ } from '@/state/session';
 
 import { AccountProvider } from './account-provider';
 import { DailyRequests } from './daily-requests';
+import { ExtensionMonitor } from './extension-monitor';
 import { LayoutShell } from './layout-shell';
 import { SettingsProvider } from './settings-provider';
 import { TaskMonitor } from './task-monitor';
@@ -35,6 +36,7 @@ export function AccountLayout(): ReactNode {
             </Stack>
           </LayoutShell>
           <TaskMonitor />
+          <ExtensionMonitor />
         </FirstSyncGate>
         <DailyRequests />
         <ToastHost />

@@ -12,6 +12,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useServices } from '@/hooks/use-services';
 import { useColors, useColorSchemeName } from '@/hooks/use-theme';
+import { clearSnapshot } from '@/state/extensions';
 import { preferences$ } from '@/state/preferences';
 import { session$ } from '@/state/session';
 import { startDayRollover } from '@/state/today';
@@ -19,7 +20,7 @@ import { startDayRollover } from '@/state/today';
 export function RootLayout(): ReactNode {
   const colors = useColors();
   const isDark = useColorSchemeName() === 'dark';
-  const { session, setColorScheme } = useServices();
+  const { extensions, session, setColorScheme } = useServices();
   const theme = useValue(preferences$.theme);
   const sessionStatus = useValue(session$.status);
   const isSignedIn = sessionStatus === 'signedIn';
@@ -34,6 +35,9 @@ export function RootLayout(): ReactNode {
   useEffect(() => startDayRollover(), []);
   useEffect(() => setColorScheme(theme === 'system' ? 'auto' : theme), [setColorScheme, theme]);
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
+  useEffect(() => {
+    if (sessionStatus === 'signedOut') clearSnapshot(extensions);
+  }, [extensions, sessionStatus]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

@@ -10,6 +10,7 @@ import type { Camera } from './camera';
 import type { Controls } from './controls';
 import type { Dialogs } from './dialogs';
 import type { FileStreams } from './file-streams';
+import type { Extensions } from './extensions';
 import type { Files } from './files';
 import type { Notifications } from './notifications';
 import type { Printing } from './printing';
@@ -21,6 +22,7 @@ export interface Services {
   camera: Camera;
   controls: Controls;
   dialogs: Dialogs;
+  extensions: Extensions;
   files: Files;
   fileStreams: FileStreams;
   notifications: Notifications;

@@ -6,6 +6,7 @@ import data from './data.json';
 import detail from './detail.json';
 import documents from './documents.json';
 import enclosures from './enclosures.json';
+import extensions from './extensions.json';
 import genetics from './genetics.json';
 import help from './help.json';
 import home from './home.json';
@@ -32,6 +33,7 @@ export const en = {
   detail,
   documents,
   enclosures,
+  extensions,
   genetics,
   help,
   home,

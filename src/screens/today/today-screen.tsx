@@ -18,6 +18,7 @@ import { ReminderOffer } from '@/screens/reminders/reminder-offer';
 
 import { AllDoneCard } from './all-done-card';
 import { BatchFeedingCard } from './batch-feeding-card';
+import { CommandRejection } from './command-rejection';
 import { DateLine } from './date-line';
 import { LatestReadings } from './latest-readings';
 import { useTodaySections } from './use-today-sections';
@@ -65,6 +66,7 @@ function TodayList({ today }: { today: Today }): ReactNode {
     return (
       <ScrollScreen>
         <DateLine />
+        <CommandRejection />
         <FirstAnimalState />
       </ScrollScreen>
     );
@@ -75,6 +77,7 @@ function TodayList({ today }: { today: Today }): ReactNode {
       header={
         <>
           <DateLine />
+          <CommandRejection />
           {batch && <BatchFeedingCard {...batch} />}
           {today.tasks.length === 0 && <AllDoneCard today={today} />}
         </>

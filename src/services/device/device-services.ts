@@ -10,6 +10,7 @@ import { deviceCamera } from './device-camera';
 import { deviceControls } from './device-controls';
 import { deviceDialogs } from './device-dialogs';
 import { deviceFileStreams } from './device-file-streams';
+import { deviceExtensions } from './device-extensions';
 import { deviceFiles } from './device-files';
 import { deviceNotifications } from './device-notifications';
 import { devicePrinting } from './device-printing';
@@ -28,6 +29,7 @@ export const deviceServices: Services = {
   camera: deviceCamera,
   controls: deviceControls,
   dialogs: deviceDialogs,
+  extensions: deviceExtensions,
   files: deviceFiles,
   fileStreams: deviceFileStreams,
   notifications: deviceNotifications,

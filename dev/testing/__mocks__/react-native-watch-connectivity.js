@@ -1,0 +1,3 @@
+/* global jest */
+exports.updateApplicationContext = jest.fn();
+exports.watchEvents = { addListener: jest.fn(() => () => {}) };

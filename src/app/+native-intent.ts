@@ -1,0 +1,1 @@
+export { deferLink as redirectSystemPath } from '@/state/pending-link';
