@@ -22,16 +22,17 @@ export async function createPlan(writer: RecordWriter, input: PlanInput): Promis
 export async function updatePlan(
   writer: RecordWriter,
   planId: string,
-  input: PlanInput,
+  changes: Partial<PlanInput>,
 ): Promise<void> {
-  assertDistinctMates(input.femaleId, input.maleId, 'maleId');
   const plan = await requireRow(writer.database, 'breedingPlan', planId);
+  const { femaleId, maleId } = { ...plan, ...changes };
+  assertDistinctMates(femaleId, maleId, 'maleId');
   const clutches = await loadClutchesWithSire(writer, plan);
-  if (input.femaleId !== plan.femaleId && clutches.length > 0) {
+  if (femaleId !== plan.femaleId && clutches.length > 0) {
     throw new RuleError('breeding.errors.femaleHasClutches', {}, 'femaleId');
   }
-  if (input.maleId !== plan.maleId) await writer.save('clutch', clutches);
-  await writer.update('breedingPlan', [planId], input);
+  if (maleId !== plan.maleId) await writer.save('clutch', clutches);
+  await writer.update('breedingPlan', [planId], changes);
 }
 
 export async function setPlanState(

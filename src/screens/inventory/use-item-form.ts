@@ -13,6 +13,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
 import { showToast } from '@/state/toast';
+import { pickChangedFields } from '@/utils/changed-fields';
 
 const fields = recordSchemas.inventoryItem.shape;
 
@@ -34,7 +35,7 @@ export function useItemForm(
 
   async function saveItem({ quantity, ...values }: ItemFields): Promise<void> {
     await write(async (writer) => {
-      if (item) await updateItem(writer, item.id, values);
+      if (item) await updateItem(writer, item.id, pickChangedFields(item, values));
       else await createItem(writer, { ...values, quantity });
     });
     showToast({

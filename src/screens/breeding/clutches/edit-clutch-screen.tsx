@@ -17,6 +17,7 @@ import { useRecordQuery, useSnapshotQuery } from '@/hooks/use-record-query';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
 import { describePair, getClutchWording } from '@/i18n/describe-clutch';
+import { pickChangedFields } from '@/utils/changed-fields';
 
 import { PairingWarnings } from '../pairing-warnings';
 import { IncubationFields, SireField } from './clutch-fields';
@@ -41,7 +42,13 @@ function ClutchForm({ clutch }: { clutch: ClutchDetail }): ReactNode {
     schema: createClutchSchema(clutch.incubationTempC, formatters),
     defaultValues: toClutchValues(clutch, wording, formatters),
     save: ({ sireId, layDate, incubationDays, incubationTempC, enclosureId }) => {
-      const changes = { sireId, layDate, incubationDays, incubationTempC, enclosureId };
+      const changes = pickChangedFields(clutch, {
+        sireId,
+        layDate,
+        incubationDays,
+        incubationTempC,
+        enclosureId,
+      });
       return write((writer) => updateClutch(writer, clutch.id, changes), {
         undoMessage: t(`breeding.${wording}.saved`),
       });

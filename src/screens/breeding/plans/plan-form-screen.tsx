@@ -23,6 +23,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useSnapshotQuery } from '@/hooks/use-record-query';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
+import { pickChangedFields } from '@/utils/changed-fields';
 
 import { PairingWarnings } from '../pairing-warnings';
 
@@ -58,7 +59,9 @@ function PlanForm({ plan, mateIds }: { plan: PlanSummary | null; mateIds: MateId
   async function savePlan(input: PlanInput): Promise<void> {
     if (!plan) return setCreatedId(await write((writer) => createPlan(writer, input)));
     const undoMessage = t('breeding.plans.saved');
-    await write((writer) => updatePlan(writer, plan.id, input), { undoMessage });
+    await write((writer) => updatePlan(writer, plan.id, pickChangedFields(plan, input)), {
+      undoMessage,
+    });
   }
 
   const form = useValidatedForm({
