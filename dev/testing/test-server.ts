@@ -1,6 +1,7 @@
 import { ApiError } from '@/api/api-error';
 import type { PullReply, PushReply, SyncRecord } from '@/api/generated/types.gen';
-import type { Download, SyncApi, Upload } from '@/api/sync-api';
+import type { Download, PullPosition, SyncApi, Upload } from '@/api/sync-api';
+import { createId } from '@/utils/id';
 
 const MAX_CLOCK_SKEW_MS = 5 * 60 * 1000;
 
@@ -10,10 +11,12 @@ interface StoredRecord {
   isCreateOnly: boolean;
 }
 
-function isSuperseded(record: SyncRecord, isCreateOnly: boolean, stored: StoredRecord): boolean {
-  if (isCreateOnly && stored.record.data) return true;
-  if (stored.isCreateOnly && record.data) return false;
-  return stored.record.updatedAt >= record.updatedAt;
+function isSuperseded(pushed: SyncRecord, { record, isCreateOnly }: StoredRecord): boolean {
+  const isStale = record.updatedAt >= pushed.updatedAt;
+  const isUndone = isCreateOnly && pushed.replacesSince && record.updatedAt >= pushed.replacesSince;
+  if (pushed.isCreateOnly && record.data) return isStale || !isUndone;
+  if (pushed.data === null) return isStale || pushed.isCreateOnly === true;
+  return isStale && !isCreateOnly;
 }
 
 /** One account's side of the sync protocol, in memory. The e2e tests use the real server. */
@@ -25,19 +28,30 @@ export class TestServer implements SyncApi {
   /** Stands for validation that is stricter than the device's. */
   getRejectionReason: (record: SyncRecord) => string | null = () => null;
   private sequence = 0;
+  private epoch = createId();
 
   constructor(public getNow: () => Date) {}
 
+  /** Returns the function that restores the backup, as an operator would. */
+  createBackup(): () => void {
+    const { sequence } = this;
+    const [records, files] = [new Map(this.records), new Map(this.files)];
+    return () => {
+      Object.assign(this, { sequence, records, files, epoch: createId() });
+    };
+  }
+
   async pushRecords(records: SyncRecord[]): Promise<PushReply> {
     const reply: PushReply = { rejected: [], superseded: [] };
-    records.forEach(({ isCreateOnly = false, ...record }, index) => {
+    records.forEach((pushed, index) => {
+      const { isCreateOnly = false, replacesSince, ...record } = pushed;
       const isAhead = Date.parse(record.updatedAt) > this.getNow().getTime() + MAX_CLOCK_SKEW_MS;
       const reason = isAhead ? 'clock_skew' : this.getRejectionReason(record);
       const stored = this.records.get(record.id);
 
       if (reason) {
         reply.rejected.push({ index, reason });
-      } else if (stored && isSuperseded(record, isCreateOnly, stored)) {
+      } else if (stored && isSuperseded(pushed, stored)) {
         reply.superseded.push(stored.record);
       } else {
         this.records.delete(record.id);
@@ -47,13 +61,14 @@ export class TestServer implements SyncApi {
     return reply;
   }
 
-  async pullRecords(cursor: number): Promise<PullReply> {
+  async pullRecords({ cursor }: PullPosition): Promise<PullReply> {
     const changes = [...this.records.values()].filter(({ sequence }) => sequence > cursor);
     const page = changes.slice(0, this.pageSize);
     return {
       records: page.map(({ record }) => record),
       cursor: page.at(-1)?.sequence ?? cursor,
       hasMore: changes.length > page.length,
+      epoch: this.epoch,
       serverTime: this.getNow().toISOString(),
     };
   }
@@ -62,6 +77,10 @@ export class TestServer implements SyncApi {
     if (!(file instanceof Blob)) throw new ApiError('invalid_request');
     const bytes = new Uint8Array(await file.arrayBuffer());
     this.files.set(assetId, { bytes, contentType: file.type });
+  }
+
+  async hasFile(assetId: string): Promise<boolean> {
+    return this.files.has(assetId);
   }
 
   async downloadFile(assetId: string): Promise<Download> {

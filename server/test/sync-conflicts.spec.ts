@@ -122,6 +122,47 @@ describe('isCreateOnly', () => {
   });
 });
 
+describe('replacesSince', () => {
+  const undoFields = { isCreateOnly: true, replacesSince: laterWeight.updatedAt };
+  const tombstone = createTombstone(shiftRecord(weight, 10));
+  const undo = { ...tombstone, ...undoFields };
+
+  it('deletes the generated version that it names', async () => {
+    await device.push({ ...laterWeight, isCreateOnly: true });
+    await device.push(undo);
+    expect(await device.pullAll()).toEqual([tombstone]);
+  });
+
+  it('replaces the generated version that it names', async () => {
+    await device.push({ ...laterWeight, isCreateOnly: true });
+    await device.push({ ...shiftRecord(weight, 10), ...undoFields });
+    expect(await device.pullAll()).toEqual([shiftRecord(weight, 10)]);
+  });
+
+  it('spares a version that another device generated earlier', async () => {
+    await device.push({ ...weight, isCreateOnly: true });
+    expect((await device.push(undo)).superseded).toEqual([weight]);
+  });
+
+  it('spares an edited version', async () => {
+    await device.push(laterWeight);
+    expect((await device.push(undo)).superseded).toEqual([laterWeight]);
+  });
+
+  it('yields to an earlier version that arrives after it', async () => {
+    await device.push(undo);
+    await device.push(weight);
+    expect(await device.pullAll()).toEqual([weight]);
+  });
+
+  it('leaves a deletion in force', async () => {
+    await device.push(createTombstone(laterWeight));
+    await device.push(undo);
+    await device.push(weight);
+    expect(await device.pullAll()).toEqual([createTombstone(laterWeight)]);
+  });
+});
+
 describe('fields of a newer app', () => {
   const newFields = { scale: { model: 'Kitchen', offsets: [1.5, null] }, prototype: true };
   const newerWeight = { ...weight, data: { ...weight.data, ...newFields } };

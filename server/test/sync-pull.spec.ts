@@ -12,6 +12,7 @@ it('gives a new account an empty page and the server time', async () => {
     records: [],
     cursor: 0,
     hasMore: false,
+    epoch: expect.any(String),
     serverTime: new Date().toISOString(),
   });
 });
@@ -30,6 +31,32 @@ it('keeps the cursor when nothing changed', async () => {
   await device.push(createWeight());
   const { cursor } = await device.pull();
   expect((await device.pull(cursor)).cursor).toBe(cursor);
+});
+
+describe('the epoch', () => {
+  async function openAccount() {
+    const device = await client.signIn();
+    await device.push(createWeight());
+    const pullEpoch = async (since: number, epoch: string) =>
+      (await device.send('get', `/sync/pull?since=${since}&epoch=${epoch}`).expect(200)).body.epoch;
+    return { ...(await device.pull()), pullEpoch };
+  }
+
+  it('stays for a cursor that the server issued', async () => {
+    const { cursor, epoch, pullEpoch } = await openAccount();
+    expect(await pullEpoch(cursor, epoch)).toBe(epoch);
+  });
+
+  it('changes for a cursor beyond the last sequence', async () => {
+    const { cursor, epoch, pullEpoch } = await openAccount();
+    expect(await pullEpoch(cursor + 1, epoch)).not.toBe(epoch);
+  });
+
+  it('changes only once for two devices with such a cursor', async () => {
+    const { cursor, epoch, pullEpoch } = await openAccount();
+    const newEpoch = await pullEpoch(cursor + 1, epoch);
+    expect(await pullEpoch(cursor + 2, epoch)).toBe(newEpoch);
+  });
 });
 
 it.each([

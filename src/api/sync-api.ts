@@ -1,9 +1,10 @@
 import { toFormData } from 'axios';
 
 import { REQUEST_TIMEOUT_MS, type ApiClient } from './api-client';
-import { ApiError } from './api-error';
+import { ApiError, hasErrorCode } from './api-error';
 import { downloadMedia, pullRecords, pushRecords } from './generated/sdk.gen';
 import type {
+  DownloadMediaData,
   PullReply,
   PushReply,
   SyncRecord,
@@ -31,11 +32,18 @@ export interface Download {
   contentType: string;
 }
 
+/** From the previous pull's reply. A first pull has cursor 0 and no epoch. */
+export interface PullPosition {
+  cursor: number;
+  epoch: string | null;
+}
+
 /** The requests that sync makes. Each throws `ApiError`. */
 export interface SyncApi {
   pushRecords(records: SyncRecord[], signal?: AbortSignal): Promise<PushReply>;
-  pullRecords(cursor: number, signal?: AbortSignal): Promise<PullReply>;
+  pullRecords(position: PullPosition, signal?: AbortSignal): Promise<PullReply>;
   uploadFile(upload: Upload, signal?: AbortSignal): Promise<void>;
+  hasFile(assetId: string, signal?: AbortSignal): Promise<boolean>;
   downloadFile(assetId: string, signal?: AbortSignal): Promise<Download>;
 }
 
@@ -50,9 +58,10 @@ export function createSyncApi(client: ApiClient): SyncApi {
       return (await pushRecords({ client, body: { records }, signal, timeout })).data;
     },
 
-    async pullRecords(cursor, signal) {
+    async pullRecords({ cursor, epoch }, signal) {
+      const query = { since: cursor, epoch: epoch ?? undefined };
       const timeout = getTransferTimeout(EXPECTED_PAGE_BYTE_COUNT);
-      return (await pullRecords({ client, query: { since: cursor }, signal, timeout })).data;
+      return (await pullRecords({ client, query, signal, timeout })).data;
     },
 
     // The generated `uploadMedia` would serialize React Native's file object as JSON text.
@@ -66,6 +75,21 @@ export function createSyncApi(client: ApiClient): SyncApi {
       });
       if (data.remoteAssetId !== assetId) {
         throw new ApiError('service_unavailable', `(remoteAssetId is not ${assetId})`);
+      }
+    },
+
+    async hasFile(assetId, signal) {
+      try {
+        await client.head({
+          url: '/media/{id}' satisfies DownloadMediaData['url'],
+          security: [{ scheme: 'bearer', type: 'http' }],
+          path: { id: assetId },
+          signal,
+        });
+        return true;
+      } catch (error) {
+        if (hasErrorCode(error, 'not_found')) return false;
+        throw error;
       }
     },
 

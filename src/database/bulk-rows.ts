@@ -10,7 +10,7 @@ type BulkTable = RecordType | 'tombstone' | 'outbox';
 
 const BOOKKEEPING_COLUMNS = {
   tombstone: ['type'],
-  outbox: ['type', 'isCreateOnly', 'rejectionReason'],
+  outbox: ['type', 'isCreateOnly', 'replacesSince', 'rejectionReason'],
 };
 
 const ID_FILTER = 'where id in (select value from json_each(?))';
@@ -23,6 +23,10 @@ async function runStatement<Result>(
   if (items.length === 0) return [];
   const query = CompiledQuery.raw(statement, [JSON.stringify(items)]);
   return (await database.executeQuery<Result>(query)).rows;
+}
+
+export function getIds(items: readonly { id: string }[]): string[] {
+  return items.map((item) => item.id);
 }
 
 export function loadRows<Table extends BulkTable>(

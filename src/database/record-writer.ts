@@ -1,4 +1,4 @@
-import { deleteRows, loadRows, replaceRows } from './bulk-rows';
+import { deleteRows, getIds, loadRows, replaceRows } from './bulk-rows';
 import {
   getFieldNames,
   recordSchemas,
@@ -11,7 +11,8 @@ import type { Database, TableName } from './tables';
 export interface SaveOptions {
   /**
    * For a generated record with a deterministic id: a live version on the server then stays.
-   * It has no effect on a record that this device has stored or deleted before.
+   * Its Undo spares that version too. It has no effect on a record that this device holds, or
+   * whose deletion the server has yet to acknowledge.
    */
   isCreateOnly?: boolean;
 }
@@ -22,6 +23,9 @@ interface Stamp {
   id: string;
   updatedAt: string;
 }
+
+/** The create-only records of a write, each with its `OutboxEntry.replacesSince`. */
+type CreateOnlyRecords = ReadonlyMap<string, string | null>;
 
 export class MissingRecordError extends Error {
   constructor(type: RecordType, id: string) {
@@ -70,7 +74,14 @@ export class RecordWriter {
 
   /** Replaces records with tombstones. Ids without a row are ignored. */
   async remove(type: RecordType, ids: readonly string[]): Promise<void> {
-    const previousRows = await this.loadStamped(type, ids);
+    await this.removeRows(type, await this.loadStamped(type, ids), new Map());
+  }
+
+  private async removeRows(
+    type: RecordType,
+    previousRows: Stamp[],
+    createOnlyRecords: CreateOnlyRecords,
+  ): Promise<void> {
     if (previousRows.length === 0) return;
 
     const tombstones = previousRows.map((row) => ({
@@ -78,9 +89,9 @@ export class RecordWriter {
       type,
       updatedAt: this.createStamp(row.updatedAt),
     }));
-    await deleteRows(this.database, type, ids);
+    await deleteRows(this.database, type, getIds(previousRows));
     await replaceRows(this.database, 'tombstone', tombstones);
-    await this.enqueue(type, tombstones, () => false);
+    await this.enqueue(type, tombstones, createOnlyRecords);
     this.undoSteps.push((writer) => writer.saveRecords(type, previousRows));
   }
 
@@ -90,7 +101,7 @@ export class RecordWriter {
     { isCreateOnly = false }: SaveOptions = {},
   ): Promise<void> {
     if (records.length === 0) return;
-    const ids = records.map((record) => record.id);
+    const ids = getIds(records);
     const previousRows = await this.loadStamped(type, ids);
     const tombstones = await loadRows(this.database, 'tombstone', ids);
     const previousStamps = indexById([...previousRows, ...tombstones]);
@@ -102,17 +113,47 @@ export class RecordWriter {
       updatedAt: this.createStamp(previousStamps.get(record.id)?.updatedAt),
     }));
     await replaceRows(this.database, type, rows);
-    await deleteRows(this.database, 'tombstone', [...indexById(tombstones).keys()]);
-    await this.enqueue(type, rows, (id) => isCreateOnly && !previousStamps.has(id));
+    await deleteRows(this.database, 'tombstone', getIds(tombstones));
+
+    const previousRowsById = indexById(previousRows);
+    const newRows = rows.filter(({ id }) => !previousRowsById.has(id));
+    const newIds = getIds(newRows);
+    const createOnlyRecords = await this.selectCreateOnly(isCreateOnly ? newIds : []);
+    await this.enqueue(type, rows, createOnlyRecords);
 
     this.undoSteps.push(async (writer) => {
-      const previousIds = indexById(previousRows);
-      await writer.remove(
-        type,
-        ids.filter((id) => !previousIds.has(id)),
-      );
+      await (isCreateOnly ? writer.undoCreateOnly(type, newRows) : writer.remove(type, newIds));
       await writer.saveRecords(type, previousRows);
     });
+  }
+
+  /** Leaves out an id with a pending edit or deletion, which only a plain write can follow. */
+  private async selectCreateOnly(ids: readonly string[]): Promise<CreateOnlyRecords> {
+    const createOnlyRecords = new Map<string, string | null>(ids.map((id) => [id, null]));
+    for (const entry of await loadRows(this.database, 'outbox', ids)) {
+      if (entry.isCreateOnly) createOnlyRecords.set(entry.id, entry.replacesSince);
+      else createOnlyRecords.delete(entry.id);
+    }
+    return createOnlyRecords;
+  }
+
+  /**
+   * After a failed push, only the server knows whether it holds this device's version. The
+   * tombstone names that version, so that it cannot delete another device's.
+   */
+  private async undoCreateOnly(type: RecordType, savedRows: Stamp[]): Promise<void> {
+    const savedRowsById = indexById(savedRows);
+    const rows = await this.loadStamped(type, getIds(savedRows));
+    const earlierStamps = await this.selectCreateOnly(getIds(rows));
+    const currentStamp = this.createStamp(undefined);
+
+    const createOnlyRecords = new Map<string, string>();
+    for (const { id, updatedAt } of rows.filter((row) => earlierStamps.has(row.id))) {
+      const stamp = earlierStamps.get(id) ?? savedRowsById.get(id)?.updatedAt ?? updatedAt;
+      // A stamp in the future came from a wrong clock, and sync has corrected the row's since.
+      createOnlyRecords.set(id, stamp > currentStamp && stamp > updatedAt ? updatedAt : stamp);
+    }
+    await this.removeRows(type, rows, createOnlyRecords);
   }
 
   private loadStamped(type: RecordType, ids: readonly string[]): Promise<Stamp[]> {
@@ -128,13 +169,14 @@ export class RecordWriter {
   private async enqueue(
     type: RecordType,
     stamps: Stamp[],
-    isCreateOnly: (id: string) => boolean,
+    createOnlyRecords: CreateOnlyRecords,
   ): Promise<void> {
     const entries = stamps.map(({ id, updatedAt }) => ({
       id,
       updatedAt,
       type,
-      isCreateOnly: isCreateOnly(id),
+      isCreateOnly: createOnlyRecords.has(id),
+      replacesSince: createOnlyRecords.get(id),
     }));
     await replaceRows(this.database, 'outbox', entries);
     this.changedTables.add(type).add('outbox');

@@ -15,12 +15,18 @@ export interface OutboxEntry {
   type: RecordType;
   updatedAt: string;
   isCreateOnly: SqlBool;
+  /** The stamp of a create-only version that was undone here and that the server may hold. */
+  replacesSince: string | null;
   rejectionReason: string | null;
+  /** Acknowledged once, and queued again because the server was restored from a backup. */
+  isResend: SqlBool;
 }
 
 /** The only row of its table. */
 export interface SyncState {
   cursor: number;
+  /** The server's epoch that `cursor` belongs to. */
+  epoch: string | null;
   /** Server time minus device time. */
   clockOffsetMs: number;
   /** The latest `updatedAt` known to be stored on the server, in epoch milliseconds. */
@@ -39,6 +45,8 @@ export interface MediaFile {
   rejectionReason: string | null;
   /** When a cleanup first found no record that refers to the file. */
   orphanedAt: string | null;
+  /** Uploaded once, but the server was restored from a backup that may lack it. */
+  isResend: SqlBool;
 }
 
 export type Tables = { [Type in RecordType]: Row<Type> } & {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { SyncRecord } from '@/api/generated/types.gen';
-import { deleteRows, loadRows, replaceRows } from '@/database/bulk-rows';
+import { deleteRows, getIds, loadRows, replaceRows } from '@/database/bulk-rows';
 import { isRecordType, type RecordType } from '@/database/record-types';
 import type { Database } from '@/database/tables';
 
@@ -15,10 +15,6 @@ export function groupByType<Item extends { type: RecordType }>(
     else groups.set(item.type, [item]);
   }
   return groups;
-}
-
-export function getIds(items: readonly { id: string }[]): string[] {
-  return items.map((item) => item.id);
 }
 
 /**

@@ -15,8 +15,8 @@ export interface ClockSample {
   receivedAtMs: number;
 }
 
-export function hasPulled({ cursor, lastSyncedAt }: SyncState): boolean {
-  return cursor > 0 || lastSyncedAt !== null;
+export function hasPulled({ epoch }: SyncState): boolean {
+  return epoch !== null;
 }
 
 function clampValue(value: number, min: number, max: number): number {

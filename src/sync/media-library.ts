@@ -142,9 +142,13 @@ export class MediaLibrary {
   }
 
   private async registerFile(
-    file: Omit<MediaFile, 'rejectionReason' | 'orphanedAt'>,
+    file: Omit<MediaFile, 'rejectionReason' | 'orphanedAt' | 'isResend'>,
   ): Promise<void> {
-    await this.database.insertInto('mediaFile').orReplace().values(file).execute();
+    await this.database
+      .insertInto('mediaFile')
+      .orReplace()
+      .values({ ...file, isResend: 0 })
+      .execute();
     this.fileNames.set(file.assetId, file.fileName);
     this.listenersByAssetId.get(file.assetId)?.forEach((listener) => listener());
   }

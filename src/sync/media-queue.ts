@@ -71,7 +71,10 @@ export class MediaQueue {
   }
 
   private async uploadFile(mediaFile: MediaFile, signal?: AbortSignal): Promise<void> {
-    const { assetId, fileName, contentType, byteCount } = mediaFile;
+    const { assetId, fileName, contentType, byteCount, isResend } = mediaFile;
+    if (isResend && (await this.context.api.hasFile(assetId, signal))) {
+      return this.updateFile(assetId, { isUploaded: 1 });
+    }
     const file = this.library.directory.getFormFile(fileName, contentType);
     if (!file) return this.updateFile(assetId, { rejectionReason: MISSING_FILE_REASON });
 

@@ -1,9 +1,9 @@
 import type { SyncRecord } from '@/api/generated/types.gen';
-import { loadRows } from '@/database/bulk-rows';
+import { getIds, loadRows } from '@/database/bulk-rows';
 import type { RecordStore } from '@/database/record-store';
 import type { Database, OutboxEntry } from '@/database/tables';
 
-import { getIds, groupByType } from './apply-records';
+import { groupByType } from './apply-records';
 
 export const MAX_BATCH_RECORD_COUNT = 1000;
 export const MAX_BATCH_BYTE_COUNT = 512 * 1024;
@@ -33,7 +33,7 @@ export function loadBatch(database: Database, afterId: string): Promise<SyncReco
 }
 
 function toSyncRecord(entry: OutboxEntry, rowData: object | undefined): SyncRecord {
-  const { id, type, updatedAt, isCreateOnly } = entry;
+  const { id, type, updatedAt, isCreateOnly, replacesSince } = entry;
   const data = updatedAt === DISCARD_STAMP ? null : (rowData ?? null);
   // `data` came from the table named `type`, which the compiler cannot correlate.
   return {
@@ -42,6 +42,7 @@ function toSyncRecord(entry: OutboxEntry, rowData: object | undefined): SyncReco
     updatedAt,
     data,
     ...(isCreateOnly ? { isCreateOnly: true } : {}),
+    ...(replacesSince ? { replacesSince } : {}),
   } as SyncRecord;
 }
 
@@ -63,7 +64,7 @@ function limitByteCount(records: SyncRecord[]): SyncRecord[] {
 export async function discardRejectedRecord(store: RecordStore, id: string): Promise<void> {
   await store.database
     .updateTable('outbox')
-    .set({ updatedAt: DISCARD_STAMP, isCreateOnly: 0, rejectionReason: null })
+    .set({ updatedAt: DISCARD_STAMP, isCreateOnly: 0, replacesSince: null, rejectionReason: null })
     .where('id', '=', id)
     .where('rejectionReason', 'is not', null)
     .execute();

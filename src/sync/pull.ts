@@ -1,8 +1,10 @@
 import type { SyncRecord } from '@/api/generated/types.gen';
+import type { PullPosition } from '@/api/sync-api';
 import type { Database, TableName } from '@/database/tables';
 
 import { applyRecords, saveLatestStamp } from './apply-records';
 import { synchronizeClock, type ClockSample } from './clock';
+import { cancelResends, hasResends, queueResends } from './resend';
 import { loadSyncState, type SyncContext } from './sync-context';
 
 /** A commit rewrites most index pages whatever its size, so a long pull commits several pages. */
@@ -14,6 +16,7 @@ const NOTIFY_INTERVAL_MS = 3000;
 interface Page {
   records: SyncRecord[];
   cursor: number;
+  epoch: string;
   hasMore: boolean;
   clockSample: ClockSample;
 }
@@ -24,7 +27,7 @@ export async function pullChanges(
   onPage?: (recordCount: number) => void,
 ): Promise<void> {
   const { store, getNow } = context;
-  let { cursor } = await loadSyncState(store.database);
+  let { cursor, epoch } = await loadSyncState(store.database);
   const unsavedPages: Page[] = [];
   let changedTables = new Set<TableName>();
   let notifiedAtMs = getNow().getTime();
@@ -42,8 +45,14 @@ export async function pullChanges(
 
   try {
     for (let hasMore = true; hasMore;) {
-      const page = await fetchPage(context, cursor);
-      ({ cursor, hasMore } = page);
+      const page = await fetchPage(context, { cursor, epoch });
+      if (epoch !== null && page.epoch !== epoch) {
+        await commitPages();
+        await queueResends(store, page.epoch);
+        [cursor, epoch] = [0, page.epoch];
+        continue;
+      }
+      ({ cursor, epoch, hasMore } = page);
       unsavedPages.push(page);
       onPage?.(page.records.length);
       if (unsavedPages.length === PAGES_PER_COMMIT) await commitPages();
@@ -55,9 +64,12 @@ export async function pullChanges(
   }
 }
 
-async function fetchPage({ api, getNow, signal }: SyncContext, cursor: number): Promise<Page> {
+async function fetchPage(
+  { api, getNow, signal }: SyncContext,
+  position: PullPosition,
+): Promise<Page> {
   const sentAtMs = getNow().getTime();
-  const { serverTime, ...reply } = await api.pullRecords(cursor, signal);
+  const { serverTime, ...reply } = await api.pullRecords(position, signal);
   const receivedAtMs = getNow().getTime();
   return {
     ...reply,
@@ -69,16 +81,18 @@ async function fetchPage({ api, getNow, signal }: SyncContext, cursor: number): 
 async function savePages(database: Database, pages: Page[]): Promise<TableName[]> {
   const lastPage = pages.at(-1);
   if (!lastPage) return [];
-  const { cursor, hasMore, clockSample } = lastPage;
+  const { cursor, epoch, hasMore, clockSample } = lastPage;
   const lastSyncedAt = hasMore ? undefined : new Date(clockSample.receivedAtMs).toISOString();
 
   return database.transaction().execute(async (transaction) => {
     await synchronizeClock(transaction, clockSample);
-    await transaction.updateTable('syncState').set({ cursor, lastSyncedAt }).execute();
+    await transaction.updateTable('syncState').set({ cursor, epoch, lastSyncedAt }).execute();
+    const isResending = await hasResends(transaction);
     // One page at a time, so that the JavaScript thread is free between statements.
     const changedTables: TableName[] = [];
     for (const { records } of pages) {
       await saveLatestStamp(transaction, records);
+      if (isResending) await cancelResends(transaction, records);
       changedTables.push(...(await applyRecords(transaction, records)));
     }
     return changedTables;

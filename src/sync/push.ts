@@ -1,8 +1,8 @@
 import type { PushReply, SyncRecord } from '@/api/generated/types.gen';
-import { deleteRows, loadRows, replaceRows } from '@/database/bulk-rows';
+import { deleteRows, getIds, loadRows, replaceRows } from '@/database/bulk-rows';
 import type { Database, TableName } from '@/database/tables';
 
-import { applyRecords, getIds, saveLatestStamp } from './apply-records';
+import { applyRecords, saveLatestStamp } from './apply-records';
 import { DISCARD_STAMP, loadBatch } from './outbox';
 import type { SyncContext } from './sync-context';
 

@@ -3,6 +3,7 @@ import { hasErrorCode } from '@/api/api-error';
 import { hasPulled } from './clock';
 import { pullChanges } from './pull';
 import { pushChanges, type PushResult } from './push';
+import { hasResends } from './resend';
 import { loadSyncState, type SyncContext } from './sync-context';
 
 export interface ProgressListener {
@@ -15,12 +16,16 @@ export async function syncRecords(
   context: SyncContext,
   listener: ProgressListener = {},
 ): Promise<void> {
-  // A device learns its clock offset from a pull, and must know it before its first push.
-  if (!hasPulled(await loadSyncState(context.store.database))) {
+  const { database } = context.store;
+  // A device learns from a pull its clock offset, which its first push needs, and which of its
+  // resends the server lacks.
+  if (!hasPulled(await loadSyncState(database)) || (await hasResends(database))) {
     await pullChanges(context, listener.onPagePulled);
   }
 
-  if (!(await pushThenPull(context, listener)).hasClockSkew) return;
+  // The pull may leave more to push: corrected stamps, or what a restored server lacks.
+  const { hasClockSkew } = await pushThenPull(context, listener);
+  if (!hasClockSkew && !(await hasResends(database))) return;
   if (!(await pushThenPull(context, listener)).hasClockSkew) return;
   throw new Error('The server rejected corrected stamps with clock_skew');
 }

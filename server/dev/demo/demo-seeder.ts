@@ -15,7 +15,7 @@ export class DemoSeeder {
   ) {}
 
   async seedEmptyAccount(accountId: string): Promise<void> {
-    const { records } = await this.app.get(SyncService).pullRecords(accountId, 0);
+    const { records } = await this.app.get(SyncService).pullRecords(accountId, { since: 0 });
     if (records.length > 0) return;
 
     const demo = new DemoContext(new Date(), {

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/connection.js';
 import { getFirstRow } from '../database/first-row.js';
 import { accounts, pendingMediaDeletions, records } from '../database/tables.js';
@@ -42,6 +42,10 @@ export class AccountRepository {
     changes: Partial<Account>,
   ): Promise<void> {
     await executor.update(accounts).set(changes).where(eq(accounts.id, accountId));
+  }
+
+  async renewEpochs(executor: Executor): Promise<void> {
+    await executor.update(accounts).set({ epoch: sql`gen_random_uuid()` });
   }
 
   /** Sessions and media rows follow by cascade. */

@@ -23,6 +23,8 @@ export const accounts = pgTable('accounts', {
   email: text('email').notNull().unique(),
   createdAt: instant('created_at').notNull().defaultNow(),
   lastSequence: counter('last_sequence').notNull().default(0),
+  /** Changes when the database is restored from a backup, which voids every device's cursor. */
+  epoch: uuid('epoch').notNull().defaultRandom(),
   recordByteCount: counter('record_byte_count').notNull().default(0),
   premiumExpiresAt: instant('premium_expires_at'),
 });

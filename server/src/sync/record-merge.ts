@@ -7,7 +7,7 @@ export interface StoredRecord {
   type: RecordType;
   updatedAtMs: number;
   isDeleted: boolean;
-  /** The stored version was generated, and no device has edited it since. */
+  /** The stored version was generated, or undoes a generated one, and no device has edited it since. */
   isCreateOnly: boolean;
   /** Kept for a while after a delete, so that an undo by an older app loses no newer field. */
   data: Record<string, unknown> | null;
@@ -29,11 +29,19 @@ export const MAX_DATA_BYTE_COUNT = 128 * 1024;
 /** What a row and its index entries count against the storage limit, besides `data`. */
 export const ROW_OVERHEAD_BYTE_COUNT = 200;
 
+/** Whether `stored` is the generated version that the sender of `record` has undone. */
+function isUndoneBy({ replacesSince }: SyncRecord, stored: StoredRecord): boolean {
+  if (replacesSince === undefined) return false;
+  return stored.isCreateOnly && stored.updatedAtMs >= Date.parse(replacesSince);
+}
+
 function isSuperseded(record: SyncRecord, stored: StoredRecord): boolean {
-  if (record.isCreateOnly && !stored.isDeleted) return true;
-  // An edit made offline beats a generated copy that is stamped later but arrived first.
+  const isStale = Date.parse(record.updatedAt) <= stored.updatedAtMs;
+  if (record.isCreateOnly && !stored.isDeleted) return isStale || !isUndoneBy(record, stored);
+  if (record.isCreateOnly && record.data === null) return true;
+  // A record saved offline beats a generated copy, or its Undo, that is stamped later.
   if (stored.isCreateOnly && record.data !== null) return false;
-  return Date.parse(record.updatedAt) <= stored.updatedAtMs;
+  return isStale;
 }
 
 function mergeRecord(record: SyncRecord, stored?: StoredRecord): StoredRecord {
@@ -43,7 +51,7 @@ function mergeRecord(record: SyncRecord, stored?: StoredRecord): StoredRecord {
     type: record.type,
     updatedAtMs: Date.parse(record.updatedAt),
     isDeleted: record.data === null,
-    isCreateOnly: record.isCreateOnly === true && record.data !== null,
+    isCreateOnly: record.isCreateOnly === true,
     data,
     byteCount: ROW_OVERHEAD_BYTE_COUNT + (data ? Buffer.byteLength(JSON.stringify(data)) : 0),
   };

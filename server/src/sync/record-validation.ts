@@ -60,13 +60,21 @@ function findUnstorableValue(value: unknown, depth = 0): Required<ValidationIssu
   return undefined;
 }
 
-function lowercaseIds({ id, type, updatedAt, data, isCreateOnly }: SyncRecord): SyncRecord {
+function lowercaseIds(record: SyncRecord): SyncRecord {
+  const { id, type, updatedAt, data, isCreateOnly, replacesSince } = record;
   const lowercasedData = data && { ...data };
   for (const field of idFieldsByType.get(type) ?? []) {
     const value = lowercasedData?.[field];
     if (lowercasedData && typeof value === 'string') lowercasedData[field] = value.toLowerCase();
   }
-  return { id: id.toLowerCase(), type, updatedAt, data: lowercasedData, isCreateOnly };
+  return {
+    id: id.toLowerCase(),
+    type,
+    updatedAt,
+    data: lowercasedData,
+    isCreateOnly,
+    replacesSince,
+  };
 }
 
 function validateRecord(input: unknown, now: Date): ValidationResult {

@@ -36,6 +36,6 @@ export class SyncController {
     @CurrentIdentity() identity: Identity,
     @Query({ schema: pullQuerySchema }) query: PullQuery,
   ): Promise<PullReply> {
-    return this.syncService.pullRecords(identity.accountId, query.since);
+    return this.syncService.pullRecords(identity.accountId, query);
   }
 }

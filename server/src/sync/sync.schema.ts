@@ -16,6 +16,9 @@ function createRecordSchema(type: string, dataSchema: z.ZodObject) {
       updatedAt: instantSchema,
       data: dataSchema.nullable().describe('null is a tombstone.'),
       isCreateOnly: z.boolean().optional().describe('Push only: a live stored record stays.'),
+      replacesSince: instantSchema
+        .optional()
+        .describe('Push only, with isCreateOnly: an unedited version this recent does not stay.'),
     })
     .meta({ id: getComponentName(type) });
 }
@@ -46,6 +49,7 @@ export interface SyncRecord {
   updatedAt: string;
   data: Record<string, unknown> | null;
   isCreateOnly?: boolean;
+  replacesSince?: string;
 }
 
 /** Elements are documented as records but validated one by one, so that one cannot fail a batch. */
@@ -82,6 +86,7 @@ function parseDigits(value: unknown): unknown {
 
 export const pullQuerySchema = z.object({
   since: z.preprocess(parseDigits, z.int().min(0)).describe('The last `cursor`; 0 at first.'),
+  epoch: idSchema.optional().describe('The `epoch` that came with that cursor.'),
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 
@@ -90,6 +95,7 @@ export const pullReplySchema = z
     records: z.array(syncRecordSchema),
     cursor: z.int().min(0),
     hasMore: z.boolean(),
+    epoch: idSchema.describe('Changes after a restore: pull from 0, then push what is missing.'),
     serverTime: instantSchema,
   })
   .meta({ id: 'PullReply' });

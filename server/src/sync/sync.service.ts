@@ -1,14 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { type Account, AccountRepository } from '../accounts/account.repository.js';
 import { AccountService } from '../accounts/account.service.js';
 import { Settings } from '../config/settings.js';
 import { DatabaseService } from '../database/database.service.js';
-import { ApiError } from '../errors/api.error.js';
+import { ApiError, createUnauthorizedError } from '../errors/api.error.js';
 import { mergeBatch, type StoredRecord } from './record-merge.js';
 import { validateBatch } from './record-validation.js';
 import { RecordRepository } from './record.repository.js';
 import {
   MAX_BATCH_RECORD_COUNT,
+  type PullQuery,
   type PullReply,
   type PushReply,
   type SyncRecord,
@@ -57,7 +59,9 @@ export class SyncService {
     };
   }
 
-  async pullRecords(accountId: string, since: number): Promise<PullReply> {
+  async pullRecords(accountId: string, query: PullQuery): Promise<PullReply> {
+    const { since } = query;
+    const epoch = await this.resolveEpoch(accountId, query);
     const page = await this.recordRepository.findPage(this.database.executor, accountId, {
       since,
       maxRecordCount: MAX_BATCH_RECORD_COUNT,
@@ -68,6 +72,7 @@ export class SyncService {
       records: page.map(convertToSyncRecord),
       cursor: lastRecord?.sequence ?? since,
       hasMore: lastRecord?.hasSuccessor ?? false,
+      epoch,
       serverTime: new Date().toISOString(),
     };
   }
@@ -85,6 +90,18 @@ export class SyncService {
         recordByteCount: account.recordByteCount - byteCount,
       });
     });
+  }
+
+  /** A cursor that this epoch never issued proves a restore that `db:restored` did not follow. */
+  private async resolveEpoch(accountId: string, { since, epoch }: PullQuery): Promise<string> {
+    const { executor } = this.database;
+    const account = await this.accountRepository.findAccount(executor, accountId);
+    if (!account) throw createUnauthorizedError();
+    if (epoch !== account.epoch || since <= account.lastSequence) return account.epoch;
+
+    const newEpoch = randomUUID();
+    await this.accountRepository.updateAccount(executor, accountId, { epoch: newEpoch });
+    return newEpoch;
   }
 
   /** A push that adds no bytes, such as a delete, is allowed above the limit. */

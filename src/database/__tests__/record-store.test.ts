@@ -92,8 +92,19 @@ describe('a create-only save', () => {
     expect(await loadFlag()).toBe(0);
   });
 
-  test('is not flagged after an undo, so that it replaces the undone version', async () => {
+  test('names the undone version that it replaces', async () => {
     await (await saveCreateOnly()).undo();
+
+    await saveCreateOnly();
+
+    expect(await loadRows(store.database, 'outbox', [setting.id])).toMatchObject([
+      { isCreateOnly: 1, replacesSince: store.getNow().toISOString() },
+    ]);
+  });
+
+  test('is not flagged while a deletion of the record is pending', async () => {
+    await saveCreateOnly();
+    await store.write((writer) => writer.remove('setting', [setting.id]));
 
     await saveCreateOnly();
 

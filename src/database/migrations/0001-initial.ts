@@ -140,13 +140,14 @@ const syncStatements = [
   `create table tombstone (id text primary key, type text not null, updatedAt text not null)
     strict, without rowid`,
   `create table outbox (id text primary key, type text not null, updatedAt text not null,
-    isCreateOnly integer not null, rejectionReason text) strict`,
+    isCreateOnly integer not null, replacesSince text, rejectionReason text,
+    isResend integer not null default 0) strict`,
   `create table syncState (cursor integer not null, clockOffsetMs integer not null,
-    latestStampMs integer not null, lastSyncedAt text) strict`,
-  'insert into syncState values (0, 0, 0, null)',
+    latestStampMs integer not null, lastSyncedAt text, epoch text) strict`,
+  'insert into syncState values (0, 0, 0, null, null)',
   `create table mediaFile (assetId text primary key, fileName text not null,
     contentType text not null, byteCount integer not null, isUploaded integer not null,
-    rejectionReason text, orphanedAt text) strict`,
+    rejectionReason text, orphanedAt text, isResend integer not null default 0) strict`,
   'create index mediaFileByUploadState on mediaFile (isUploaded)',
 ];
 

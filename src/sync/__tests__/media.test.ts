@@ -48,6 +48,43 @@ function deletePhoto(photo) {
   return phone.write((writer) => writer.remove('photo', [photo.id]));
 }
 
+describe('after the server is restored from a backup', () => {
+  async function uploadPhoto() {
+    const photo = await addPhoto();
+    await sync(phone);
+    await sender.queue.uploadBatch();
+    return photo;
+  }
+
+  it('uploads only the files that the backup lacks', async () => {
+    await uploadPhoto();
+    const restoreBackup = server.createBackup();
+    const lostPhoto = await uploadPhoto();
+    restoreBackup();
+    const uploadFile = jest.spyOn(server, 'uploadFile');
+
+    await sync(phone);
+    await sender.queue.uploadBatch();
+
+    expect(uploadFile.mock.calls.map(([{ assetId }]) => assetId).sort()).toEqual(
+      [lostPhoto.remoteAssetId, lostPhoto.thumbnailAssetId].sort(),
+    );
+  });
+
+  it('uploads a file from a device that had downloaded it', async () => {
+    const restoreBackup = server.createBackup();
+    const { remoteAssetId } = await uploadPhoto();
+    await sync(tablet);
+    await receiver.queue.downloadBatch();
+    restoreBackup();
+
+    await sync(tablet);
+    await receiver.queue.uploadBatch();
+
+    expect(server.files.has(remoteAssetId)).toBe(true);
+  });
+});
+
 describe('import', () => {
   it('gives the file a URI that survives a restart', async () => {
     const assetId = await importImage('image');
