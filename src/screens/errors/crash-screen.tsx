@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/empty-state';
 import { ScrollScreen } from '@/components/scroll-screen';
+import { describeCrash } from '@/i18n/describe-error';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   useEffect(() => SplashScreen.hide(), []);
 
@@ -18,8 +19,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
     <ScrollScreen>
       <EmptyState
         icon="warning"
-        title={t('common.errors.crashTitle')}
-        hint={t('common.errors.crashHint')}
+        {...describeCrash(error)}
         action={{ label: t('common.actions.retry'), onPress: () => void retry() }}
         secondaryAction={{ label: t('common.errors.goHome'), onPress: restartAtToday }}
       />

@@ -54,3 +54,48 @@ test.each([
     { seed: 1, numRuns: 500 },
   );
 });
+
+describe.each([US, GERMAN, FRENCH])('for random text with separators %j', (separators) => {
+  const textArbitrary = fc.string({ unit: fc.constantFrom(..."00112359..,, '-+e"), maxLength: 12 });
+
+  function assertForReadableText(check: (text: string, result: string) => void) {
+    const property = fc.property(textArbitrary, (text) => {
+      const result = parseDecimal(text, separators);
+      if (result !== null) check(text, result);
+    });
+    fc.assert(property, { seed: 2027, numRuns: 10_000 });
+  }
+
+  test('returns a plain decimal or null', () => {
+    const property = fc.property(fc.oneof(textArbitrary, fc.string({ unit: 'binary' })), (text) => {
+      expect(parseDecimal(text, separators) ?? '0').toMatch(/^-?\d+(\.\d+)?$/);
+    });
+    fc.assert(property, { seed: 2027, numRuns: 2000 });
+  });
+
+  test('keeps every digit and the sign', () => {
+    const getDigits = (text: string) => text.replace(/[^\d-]/g, '').replace(/^(-?)0+/, '$1');
+    assertForReadableText((text, result) => expect(getDigits(result)).toBe(getDigits(text)));
+  });
+
+  test("reads a single mark of the locale's own as the decimal mark", () => {
+    assertForReadableText((text, result) => {
+      const [, fraction, ...rest] = text.trim().split(separators.decimal);
+      if (!fraction || rest.length > 0 || /\D/.test(fraction)) return;
+      expect(result.split('.')[1]).toBe(fraction);
+    });
+  });
+
+  test('drops a separator only before a group of three digits', () => {
+    assertForReadableText((text, result) => {
+      if (!result.includes('.')) expect(text.trim()).toMatch(/^[+-]?\d+[.,]?$|\D\d{3}[.,]?$/);
+    });
+  });
+});
+
+test.each(['1', '1,', '1 ', '.', '1,00'])(
+  'refuses "%s" repeated 100,000 times before a letter',
+  (unit) => {
+    expect(parseDecimal(`${unit.repeat(100_000)}x`, US)).toBeNull();
+  },
+);
