@@ -19,8 +19,8 @@ export const EXPORT_DIRECTORY = path.resolve(
 );
 
 /** The PostgreSQL server of `DATABASE_URL`, with a database of the tests' own. */
-export function getDatabaseUrl(): string {
+export function getDatabaseUrl(nameSuffix = ''): string {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
-  url.pathname = process.env.E2E_DATABASE_NAME ?? 'scutebook_e2e';
+  url.pathname = (process.env.E2E_DATABASE_NAME ?? 'scutebook_e2e') + nameSuffix;
   return url.href;
 }

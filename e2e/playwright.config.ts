@@ -7,16 +7,15 @@ import { PROJECT_DIRECTORY } from '@dev/scripts/hash-files';
 
 import {
   API_PORT,
-  API_URL,
   getDatabaseUrl,
   OUTPUT_DIRECTORY,
   PREVIEW_API_HOST,
   PREVIEW_PORT,
   PREVIEW_URL,
 } from './environment';
+import { BUILD_TIMEOUT_MS, getApiServerOptions } from './servers/api-server';
 import { PHONE_VIEWPORT } from './support/variants';
 
-const BUILD_TIMEOUT_MS = 600_000;
 const { executablePath, args = [] } = getChromiumOptions();
 
 export default defineConfig({
@@ -50,19 +49,7 @@ export default defineConfig({
     },
   ],
   webServer: [
-    {
-      name: 'server',
-      command: 'npx tsx e2e/servers/build-server.ts && npm --prefix server run start:dev:built',
-      cwd: PROJECT_DIRECTORY,
-      env: {
-        DATABASE_URL: getDatabaseUrl(),
-        HOST: '127.0.0.1',
-        PORT: String(API_PORT),
-        MEDIA_DIRECTORY: path.join(OUTPUT_DIRECTORY, 'media'),
-      },
-      url: `${API_URL}/health`,
-      timeout: BUILD_TIMEOUT_MS,
-    },
+    getApiServerOptions(getDatabaseUrl(), path.join(OUTPUT_DIRECTORY, 'media')),
     {
       name: 'preview',
       command: 'npx tsx e2e/servers/serve-preview.ts',

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
-import type { RecordWriter } from '@/database/record-writer';
-import { repairEggs } from '@/domain/breeding/egg-repair';
-import { repairSeries } from '@/domain/tasks/series-repair';
+import { repairRecords } from '@/domain/repair-records';
 import { useAccount } from '@/hooks/use-account';
 import { useServices } from '@/hooks/use-services';
 import { isBubbleHomeOpen$ } from '@/state/bubble-home';
@@ -14,11 +12,6 @@ function openToday(): void {
   if (router.canDismiss()) router.dismissAll();
   isBubbleHomeOpen$.set(false);
   router.navigate('/');
-}
-
-async function repairRecords(writer: RecordWriter): Promise<void> {
-  await repairSeries(writer);
-  await repairEggs(writer);
 }
 
 /** Schedules reminders, opens Today on a tap of one, and repairs records after each sync. */
