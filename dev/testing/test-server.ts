@@ -9,13 +9,16 @@ interface StoredRecord {
   record: SyncRecord;
   sequence: number;
   isCreateOnly: boolean;
+  replacesSince?: string;
 }
 
-function isSuperseded(pushed: SyncRecord, { record, isCreateOnly }: StoredRecord): boolean {
+function isSuperseded(pushed: SyncRecord, stored: StoredRecord): boolean {
+  const { record, isCreateOnly, replacesSince = '' } = stored;
   const isStale = record.updatedAt >= pushed.updatedAt;
   const isUndone = isCreateOnly && pushed.replacesSince && record.updatedAt >= pushed.replacesSince;
   if (pushed.isCreateOnly && record.data) return isStale || !isUndone;
   if (pushed.data === null) return isStale || pushed.isCreateOnly === true;
+  if (pushed.isCreateOnly) return isStale && pushed.updatedAt >= replacesSince;
   return isStale && !isCreateOnly;
 }
 
@@ -55,7 +58,12 @@ export class TestServer implements SyncApi {
         reply.superseded.push(stored.record);
       } else {
         this.records.delete(record.id);
-        this.records.set(record.id, { record, isCreateOnly, sequence: ++this.sequence });
+        this.records.set(record.id, {
+          record,
+          isCreateOnly,
+          replacesSince,
+          sequence: ++this.sequence,
+        });
       }
     });
     return reply;

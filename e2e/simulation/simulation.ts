@@ -7,6 +7,8 @@ import type { Tables } from '@/database/tables';
 import { repairRecords } from '@/domain/repair-records';
 import { RuleError } from '@/domain/rule-error';
 import { isOpenTask } from '@/domain/tasks/open-task';
+import { hasPulled } from '@/sync/clock';
+import { loadSyncState } from '@/sync/sync-context';
 import { countUnsyncedChanges, loadQueueStatus } from '@/sync/sync-status';
 import { toCalendarDate } from '@/utils/calendar-date';
 
@@ -88,7 +90,7 @@ export class Simulation {
     const percentile = this.random.drawInteger(100);
     if (percentile < 62) await this.runRandomAction(device);
     else if (percentile < 72) await this.undoAction(device);
-    else if (percentile < 74) this.changeClock(device);
+    else if (percentile < 74) await this.changeClock(device);
     else if (percentile < 77) await this.delayedRequests.shift()?.().catch(ignoreFault);
     else await this.syncWithFaults(device);
   }
@@ -136,7 +138,10 @@ export class Simulation {
     await this.history.recordWrite(device, undo);
   }
 
-  private changeClock(device: Device): void {
+  private async changeClock(device: Device): Promise<void> {
+    if (!hasPulled(await loadSyncState(device.store.database))) {
+      this.history.markStampsWrong(device.name);
+    }
     device.clockErrorMs = this.random.drawItem(CLOCK_ERRORS_MS);
     this.logEvent(device, `clock error ${device.clockErrorMs / DAY_MS} days`);
   }

@@ -69,6 +69,13 @@ export class WriteHistory {
     return result;
   }
 
+  /** A first pull corrects every stamp by one offset, which is wrong for those before a jump. */
+  markStampsWrong(deviceName: string): void {
+    for (const version of [...this.versionsById.values()].flat()) {
+      if (version.deviceName === deviceName) version.isStampWrong = true;
+    }
+  }
+
   /** The server must hold, for each id, a saved version that no other one is sure to replace. */
   findLostRecords(server: Snapshot): string[] {
     return [...this.versionsById].flatMap(([id, versions]) => {

@@ -155,6 +155,19 @@ describe('replacesSince', () => {
     expect(await device.pullAll()).toEqual([weight]);
   });
 
+  it('yields to an earlier generated version that arrives after it', async () => {
+    await device.push(undo);
+    await device.push({ ...weight, isCreateOnly: true });
+    expect(await device.pullAll()).toEqual([weight]);
+  });
+
+  it('holds against a late repeat of the push that it undid', async () => {
+    await device.push({ ...laterWeight, isCreateOnly: true });
+    await device.push(undo);
+    await device.push({ ...laterWeight, isCreateOnly: true });
+    expect(await device.pullAll()).toEqual([tombstone]);
+  });
+
   it('leaves a deletion in force', async () => {
     await device.push(createTombstone(laterWeight));
     await device.push(undo);

@@ -80,6 +80,7 @@ export const records = pgTable(
     byteCount: integer('byte_count').notNull(),
     isDeleted: boolean('is_deleted').notNull(),
     isCreateOnly: boolean('is_create_only').notNull().default(false),
+    replacesSinceMs: counter('replaces_since_ms').notNull().default(0),
     type: text('type').$type<RecordType>().notNull(),
     data: jsonb('data').$type<Record<string, unknown>>(),
   },

@@ -9,6 +9,8 @@ export interface StoredRecord {
   isDeleted: boolean;
   /** The stored version was generated, or undoes a generated one, and no device has edited it since. */
   isCreateOnly: boolean;
+  /** The `replacesSince` of the stored version, or 0. */
+  replacesSinceMs: number;
   /** Kept for a while after a delete, so that an undo by an older app loses no newer field. */
   data: Record<string, unknown> | null;
   byteCount: number;
@@ -36,10 +38,13 @@ function isUndoneBy({ replacesSince }: SyncRecord, stored: StoredRecord): boolea
 }
 
 function isSuperseded(record: SyncRecord, stored: StoredRecord): boolean {
-  const isStale = Date.parse(record.updatedAt) <= stored.updatedAtMs;
+  const updatedAtMs = Date.parse(record.updatedAt);
+  const isStale = updatedAtMs <= stored.updatedAtMs;
   if (record.isCreateOnly && !stored.isDeleted) return isStale || !isUndoneBy(record, stored);
   if (record.isCreateOnly && record.data === null) return true;
-  // A record saved offline beats a generated copy, or its Undo, that is stamped later.
+  // An Undo holds against a late repeat of the push that it undid, but not against an earlier copy.
+  if (record.isCreateOnly) return isStale && updatedAtMs >= stored.replacesSinceMs;
+  // An edit made offline beats a generated copy, or its Undo, that is stamped later.
   if (stored.isCreateOnly && record.data !== null) return false;
   return isStale;
 }
@@ -52,6 +57,7 @@ function mergeRecord(record: SyncRecord, stored?: StoredRecord): StoredRecord {
     updatedAtMs: Date.parse(record.updatedAt),
     isDeleted: record.data === null,
     isCreateOnly: record.isCreateOnly === true,
+    replacesSinceMs: record.replacesSince ? Date.parse(record.replacesSince) : 0,
     data,
     byteCount: ROW_OVERHEAD_BYTE_COUNT + (data ? Buffer.byteLength(JSON.stringify(data)) : 0),
   };

@@ -28,6 +28,7 @@ const onConflictUpdate = sql`
     stored_at = excluded.stored_at,
     is_deleted = excluded.is_deleted,
     is_create_only = excluded.is_create_only,
+    replaces_since_ms = excluded.replaces_since_ms,
     data = excluded.data,
     byte_count = excluded.byte_count
 `;
@@ -44,7 +45,8 @@ export class RecordRepository {
     const { rows } = await executor.execute<StoredRecord & Record<string, unknown>>(sql`
       select stored.* from unnest(${createArray(ids)}::uuid[]) as requested (id), lateral (
         select id, type, ${updatedAtMs} as "updatedAtMs", is_deleted as "isDeleted", data,
-          is_create_only as "isCreateOnly", byte_count as "byteCount"
+          is_create_only as "isCreateOnly", replaces_since_ms::float8 as "replacesSinceMs",
+          byte_count as "byteCount"
         from records where account_id = ${accountId} and id = requested.id limit 1
       ) as stored
     `);
@@ -66,20 +68,21 @@ export class RecordRepository {
     await transaction.execute(sql`
       with upserted as (
         insert into records (account_id, sequence, id, type, updated_at, is_deleted, is_create_only,
-          byte_count, data)
+          replaces_since_ms, byte_count, data)
         select ${account.id}::uuid, ${account.lastSequence}::bigint + ordinality,
           id, type, to_timestamp(updated_at_ms / 1000), is_deleted, is_create_only,
-          byte_count, nullif(data, 'null')
+          replaces_since_ms, byte_count, nullif(data, 'null')
         from rows from (
           unnest(${getColumn('id')}::uuid[]),
           unnest(${getColumn('type')}::text[]),
           unnest(${getColumn('updatedAtMs')}::float8[]),
           unnest(${getColumn('isDeleted')}::boolean[]),
           unnest(${getColumn('isCreateOnly')}::boolean[]),
+          unnest(${getColumn('replacesSinceMs')}::bigint[]),
           unnest(${getColumn('byteCount')}::integer[]),
           jsonb_array_elements(${JSON.stringify(writes.map((write) => write.data))}::jsonb)
         ) with ordinality as writes (id, type, updated_at_ms, is_deleted, is_create_only,
-          byte_count, data)
+          replaces_since_ms, byte_count, data)
         ${hasUpdates ? onConflictUpdate : sql.empty()}
       ), counted as (
         update accounts
@@ -98,6 +101,7 @@ export class RecordRepository {
         updatedAtMs: updatedAtMs.as('updated_at_ms'),
         isDeleted: records.isDeleted,
         isCreateOnly: records.isCreateOnly,
+        replacesSinceMs: records.replacesSinceMs,
         data: records.data,
         byteCount: records.byteCount,
         sequence: records.sequence,

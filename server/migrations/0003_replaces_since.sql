@@ -1,0 +1,1 @@
+ALTER TABLE "records" ADD COLUMN "replaces_since_ms" bigint DEFAULT 0 NOT NULL;
