@@ -58,9 +58,12 @@ export function ChoiceField<Values extends FieldValues, Name extends FieldPath<V
 
 /** One of several options, in a menu, so that the row stays on one line. */
 export function MenuField<Values extends FieldValues, Name extends FieldPath<Values>>(
-  props: ChoiceFieldProps<Values, Name>,
+  props: ChoiceFieldProps<Values, Name> & {
+    /** Runs after a choice, for a field that depends on this one. */
+    onSelect?(value: FieldPathValue<Values, Name>): void;
+  },
 ): ReactNode {
-  const { control, name, label, hint, options } = props;
+  const { control, name, label, hint, options, onSelect } = props;
   const { t } = useTranslation();
   const {
     field: { value, onChange },
@@ -78,7 +81,10 @@ export function MenuField<Values extends FieldValues, Name extends FieldPath<Val
           items={options.map((option) => ({
             label: option.label,
             isSelected: option.value === value,
-            onPress: () => onChange(option.value),
+            onPress: () => {
+              onChange(option.value);
+              onSelect?.(option.value);
+            },
           }))}
         />
       </View>

@@ -1,12 +1,12 @@
 import { loadRows } from '@/database/bulk-rows';
 import type { RecordInput } from '@/database/record-types';
 import type { RecordWriter } from '@/database/record-writer';
+import { requireRow } from '@/database/require-row';
 import { createId } from '@/utils/id';
 
 import { RuleError } from '../rule-error';
 import { attachHatchlings, loadEggs } from './egg-queries';
 import { MAX_EGG_COUNT, type EggState } from './egg-states';
-import { requireRow } from './require-row';
 
 /** An egg becomes `hatched` only through `hatchEggs`. */
 export type SettableEggState = Exclude<EggState, 'hatched'>;

@@ -1,4 +1,5 @@
 import { loadRow } from '@/database/bulk-rows';
+import type { Row } from '@/database/record-types';
 import { MissingRecordError, type RecordWriter } from '@/database/record-writer';
 import type { Database } from '@/database/tables';
 import { toCalendarDate, type CalendarDate } from '@/utils/calendar-date';
@@ -55,9 +56,7 @@ export async function hatchEggs(
     const fields: AnimalInput = {
       name: code,
       referenceCode: code,
-      speciesName: dam?.speciesName ?? '',
-      scientificName: dam?.scientificName ?? null,
-      taxonId: dam?.taxonId ?? null,
+      ...getInheritedSpecies(dam),
       ...animal,
       hatchDate,
       hatchDatePrecision: 'day',
@@ -78,6 +77,16 @@ export async function hatchEggs(
     })),
   );
   return hatchlings.map(({ id }) => id);
+}
+
+export function getInheritedSpecies(
+  dam: Row<'animal'> | null,
+): Pick<Row<'animal'>, 'speciesName' | 'scientificName' | 'taxonId'> {
+  return {
+    speciesName: dam?.speciesName ?? '',
+    scientificName: dam?.scientificName ?? null,
+    taxonId: dam?.taxonId ?? null,
+  };
 }
 
 function requireViableEgg(clutch: ClutchDetail, eggId: string): Egg {

@@ -1,12 +1,12 @@
 import type { RecordData, Row } from '@/database/record-types';
 import type { RecordWriter } from '@/database/record-writer';
+import { requireRow } from '@/database/require-row';
 import { createId } from '@/utils/id';
 
 import { RuleError } from '../rule-error';
 import { assertDistinctMates, assertNotFuture } from './pairing';
 import { loadPlanEvents } from './plan-queries';
 import { changePlanRecords, loadImpliedState, type PlanState } from './plan-state';
-import { requireRow } from './require-row';
 
 export type PlanInput = Omit<RecordData<'breedingPlan'>, 'state'>;
 export type EventInput = RecordData<'breedingEvent'>;

@@ -1,6 +1,7 @@
-import { loadRow, loadRows } from '@/database/bulk-rows';
+import { loadRows } from '@/database/bulk-rows';
 import type { RecordData, RecordFields, RecordInput } from '@/database/record-types';
-import { MissingRecordError, type RecordWriter, type SaveOptions } from '@/database/record-writer';
+import type { RecordWriter, SaveOptions } from '@/database/record-writer';
+import { requireRow } from '@/database/require-row';
 import type { Tables } from '@/database/tables';
 import { createId } from '@/utils/id';
 
@@ -38,8 +39,7 @@ export async function updateCareRecord<Type extends CareType>(
   id: string,
   changes: CareChanges<Type> & CareOwner,
 ): Promise<Tables[Type]> {
-  const previous = await loadRow(writer.database, type, id);
-  if (!previous) throw new MissingRecordError(type, id);
+  const previous = await requireRow(writer.database, type, id);
   const record = { ...previous, ...changes };
   await assertOwnersExist(writer, [record]);
   if (Object.keys(changes).length > 0) await writer.update(type, [id], changes);

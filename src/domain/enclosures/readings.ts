@@ -1,6 +1,7 @@
 import { loadRow } from '@/database/bulk-rows';
 import type { RecordData, Row } from '@/database/record-types';
-import { MissingRecordError, type RecordWriter } from '@/database/record-writer';
+import type { RecordWriter } from '@/database/record-writer';
+import { requireRow } from '@/database/require-row';
 import type { Database } from '@/database/tables';
 import { createId } from '@/utils/id';
 
@@ -18,9 +19,7 @@ export async function saveReading(
   if (input.tempC === null && input.humidity === null) {
     throw new RuleError('enclosures.errors.emptyReading', {}, 'tempC');
   }
-  if (!(await loadEnclosure(writer.database, input.enclosureId))) {
-    throw new MissingRecordError('enclosure', input.enclosureId);
-  }
+  await requireRow(writer.database, 'enclosure', input.enclosureId);
   await writer.save('envReading', [{ ...input, id: readingId, source: 'manual' }]);
   return readingId;
 }

@@ -1,6 +1,6 @@
-import { loadRow } from '@/database/bulk-rows';
 import type { RecordData, RecordFields, Row } from '@/database/record-types';
-import { MissingRecordError, type RecordWriter } from '@/database/record-writer';
+import type { RecordWriter } from '@/database/record-writer';
+import { requireRow } from '@/database/require-row';
 import { createId } from '@/utils/id';
 
 export const ADJUSTMENT_KINDS = ['restock', 'use', 'count'] as const;
@@ -41,9 +41,7 @@ export async function adjustStock(
   { inventoryItemId, kind, quantity, adjustedAt }: AdjustmentInput,
   adjustmentId = createId(),
 ): Promise<string> {
-  if (!(await loadRow(writer.database, 'inventoryItem', inventoryItemId))) {
-    throw new MissingRecordError('inventoryItem', inventoryItemId);
-  }
+  await requireRow(writer.database, 'inventoryItem', inventoryItemId);
   await writer.save('stockAdjustment', [
     {
       id: adjustmentId,

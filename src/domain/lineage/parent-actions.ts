@@ -1,4 +1,5 @@
 import type { RecordWriter } from '@/database/record-writer';
+import { requireRow } from '@/database/require-row';
 
 import { RuleError } from '../rule-error';
 import { createsAncestorLoop, loadAncestry, type Parents } from './ancestry';
@@ -7,8 +8,10 @@ import { createsAncestorLoop, loadAncestry, type Parents } from './ancestry';
 export async function setParents(
   writer: RecordWriter,
   animalId: string,
-  { sireId, damId }: Parents,
+  changes: Partial<Parents>,
 ): Promise<void> {
+  const animal = await requireRow(writer.database, 'animal', animalId);
+  const { sireId, damId } = { ...animal, ...changes };
   if (sireId !== null && sireId === damId) {
     throw new RuleError('lineage.errors.sameParent', {}, 'damId');
   }
@@ -18,7 +21,7 @@ export async function setParents(
 
   for (const fieldName of ['sireId', 'damId'] as const) {
     const parentId = parents[fieldName];
-    if (parentId === null || parentId === ancestry.get(animalId)?.[fieldName]) continue;
+    if (parentId === null || parentId === animal[fieldName]) continue;
     if (createsAncestorLoop(ancestry, animalId, parentId)) {
       throw new RuleError('lineage.errors.ownAncestor', {}, fieldName);
     }

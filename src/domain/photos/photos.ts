@@ -1,6 +1,7 @@
 import { loadRow } from '@/database/bulk-rows';
 import type { RecordData, Row } from '@/database/record-types';
-import { MissingRecordError, type RecordWriter } from '@/database/record-writer';
+import type { RecordWriter } from '@/database/record-writer';
+import { requireRow } from '@/database/require-row';
 import type { Database } from '@/database/tables';
 import { createId } from '@/utils/id';
 
@@ -37,8 +38,7 @@ export async function addPhotos(
   inputs: readonly PhotoInput[],
   { isCover = false } = {},
 ): Promise<void> {
-  const animal = await loadRow(writer.database, 'animal', animalId);
-  if (!animal) throw new MissingRecordError('animal', animalId);
+  const animal = await requireRow(writer.database, 'animal', animalId);
   const cover =
     animal.coverPhotoId && (await loadRow(writer.database, 'photo', animal.coverPhotoId));
 

@@ -14,6 +14,7 @@ import { SheetBody } from '@/components/sheet-body';
 import { filterByScope, getRackScopes, type BatchScope } from '@/domain/care/batch-scope';
 import type { WeighingAnimal } from '@/domain/care/batch-weighing';
 import { useFormatters } from '@/hooks/use-formatters';
+import { toggleItem } from '@/utils/toggle-item';
 
 import { describeScope } from '../care/describe-scope';
 
@@ -78,11 +79,7 @@ function SelectionPicker(
           onPress={() => props.onChoose({ type: 'selection', animalIds })}
         />
       }
-      onSelect={(animalId) =>
-        setAnimalIds((ids) =>
-          ids.includes(animalId) ? ids.filter((id) => id !== animalId) : [...ids, animalId],
-        )
-      }
+      onSelect={(animalId) => setAnimalIds((ids) => toggleItem(ids, animalId))}
       onClose={props.onClose}
     />
   );

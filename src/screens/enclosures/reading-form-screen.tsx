@@ -65,13 +65,13 @@ function ReadingForm({ subject }: { subject: ReadingSubject }): ReactNode {
     <FormSheet
       form={form}
       title={t('enclosures.reading.title')}
-      subtitle={enclosure ? getEnclosureLabel(enclosure) : undefined}
+      subtitle={enclosure && !reading ? getEnclosureLabel(enclosure) : undefined}
       leading={<CategoryIcon category="environment" />}
       submitLabel={t('enclosures.reading.save')}
       deletion={deletion ?? undefined}
     >
       <RowGroup>
-        {!enclosure && (
+        {(reading !== null || enclosure === null) && (
           <EnclosureField
             control={control}
             name="enclosureId"

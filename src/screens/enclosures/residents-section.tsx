@@ -18,6 +18,7 @@ import type { AnimalSummary } from '@/domain/animals/animal-queries';
 import type { EnclosureOverview } from '@/domain/enclosures/enclosure-overview';
 import { useWrite } from '@/hooks/use-write';
 import { showErrorToast } from '@/state/toast';
+import { toggleItem } from '@/utils/toggle-item';
 
 /** The animals housed in an enclosure, with moving in and out. */
 export function ResidentsSection({ enclosure }: { enclosure: EnclosureOverview }): ReactNode {
@@ -102,9 +103,7 @@ function MoveInSheet({ enclosureId, onMove, onClose }: MoveInSheetProps): ReactN
   );
 
   function toggleAnimal(animalId: string): void {
-    setSelectedIds((ids) =>
-      ids.includes(animalId) ? ids.filter((id) => id !== animalId) : [...ids, animalId],
-    );
+    setSelectedIds((ids) => toggleItem(ids, animalId));
   }
 
   return (

@@ -1,14 +1,12 @@
 import { t } from 'i18next';
 
-import { useCloseScreen } from '@/components/pane-context';
 import {
   countEnclosureDependents,
   deleteEnclosures,
   type EnclosureDependents,
 } from '@/domain/enclosures/enclosure-deletion';
 import { useAccount } from '@/hooks/use-account';
-import { useServices } from '@/hooks/use-services';
-import { useWrite } from '@/hooks/use-write';
+import { useConfirmedDeletion } from '@/hooks/use-confirmed-deletion';
 import { showErrorToast } from '@/state/toast';
 
 function describeDependents(dependents: EnclosureDependents, slotCount: number): string {
@@ -36,24 +34,17 @@ function describeDependents(dependents: EnclosureDependents, slotCount: number):
 /** Returns a function that asks, deletes an enclosure or a rack's slots, and leaves the screen. */
 export function useEnclosureDeletion(): (name: string, enclosureIds: string[]) => void {
   const { store } = useAccount();
-  const { dialogs } = useServices();
-  const write = useWrite();
-  const closeScreen = useCloseScreen();
+  const confirmDeletion = useConfirmedDeletion();
 
-  async function confirmAndDelete(name: string, enclosureIds: string[]): Promise<void> {
+  async function requestDeletion(name: string, enclosureIds: string[]): Promise<void> {
     const dependents = await countEnclosureDependents(store.database, enclosureIds);
-    const isConfirmed = await dialogs.confirm({
+    confirmDeletion({
       title: t('enclosures.deletion.title', { name }),
-      message: describeDependents(dependents, enclosureIds.length),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await write((writer) => deleteEnclosures(writer, enclosureIds), {
+      sentences: [describeDependents(dependents, enclosureIds.length)],
       undoMessage: t('enclosures.deletion.done', { name }),
+      action: (writer) => deleteEnclosures(writer, enclosureIds),
     });
-    closeScreen();
   }
 
-  return (name, enclosureIds) => void confirmAndDelete(name, enclosureIds).catch(showErrorToast);
+  return (name, enclosureIds) => void requestDeletion(name, enclosureIds).catch(showErrorToast);
 }

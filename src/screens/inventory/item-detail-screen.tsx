@@ -16,11 +16,8 @@ import { spacing } from '@/constants/theme';
 import { deleteItem } from '@/domain/inventory/inventory-actions';
 import { loadStockItem, type StockItem } from '@/domain/inventory/inventory-queries';
 import { loadStockHistoryPage } from '@/domain/inventory/stock-history';
+import { useConfirmedDeletion } from '@/hooks/use-confirmed-deletion';
 import { usePagedRecordQuery, useRecordQuery } from '@/hooks/use-record-query';
-import { useServices } from '@/hooks/use-services';
-import { useWrite } from '@/hooks/use-write';
-import { goBack } from '@/navigation/go-back';
-import { showErrorToast } from '@/state/toast';
 
 import { HistoryRow } from './history-row';
 import { ItemSummary } from './item-summary';
@@ -42,21 +39,15 @@ export function ItemDetailScreen(): ReactNode {
 
 function ItemMenu({ item: { id, name } }: { item: StockItem }): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
-  const write = useWrite();
+  const confirmDeletion = useConfirmedDeletion();
 
-  async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+  function requestDeletion(): void {
+    confirmDeletion({
       title: t('inventory.detail.deleteTitle', { name }),
-      message: t('inventory.detail.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await write((writer) => deleteItem(writer, id), {
+      sentences: [t('inventory.detail.deleteMessage')],
       undoMessage: t('inventory.detail.deleted', { name }),
+      action: (writer) => deleteItem(writer, id),
     });
-    goBack();
   }
 
   return (
@@ -72,7 +63,7 @@ function ItemMenu({ item: { id, name } }: { item: StockItem }): ReactNode {
           label: t('inventory.detail.delete'),
           icon: 'delete',
           isDestructive: true,
-          onPress: () => void confirmAndDelete().catch(showErrorToast),
+          onPress: requestDeletion,
         },
       ]}
     />

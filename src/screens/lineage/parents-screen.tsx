@@ -16,6 +16,7 @@ import { setParents } from '@/domain/lineage/parent-actions';
 import { useSnapshotQuery } from '@/hooks/use-record-query';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
+import { pickChangedFields } from '@/utils/changed-fields';
 
 import { RelationshipBanner } from './relationship-banner';
 
@@ -37,7 +38,7 @@ function ParentsSheet({ animal }: { animal: Row<'animal'> }): ReactNode {
     schema: parentsSchema,
     defaultValues: { sireId: animal.sireId, damId: animal.damId },
     save: (parents) =>
-      write((writer) => setParents(writer, animal.id, parents), {
+      write((writer) => setParents(writer, animal.id, pickChangedFields(animal, parents)), {
         undoMessage: t('lineage.parents.saved', { name: animal.name }),
       }),
   });

@@ -1,5 +1,6 @@
 import { AnimalLimitError, applyAnimalLimit } from '../../subscription/animal-limit';
-import { deleteClutch, recordClutch, updateClutch } from '../clutch-actions';
+import { deleteClutch, recordClutch } from '../clutch-actions';
+import { updateClutch } from '../clutch-corrections';
 import { loadClutches } from '../clutch-queries';
 import { addEggs, deleteEggs } from '../egg-actions';
 import { getExpectedHatch } from '../incubation';

@@ -3,7 +3,8 @@ import { openTestStore } from '@dev/testing/test-store';
 
 import { updateAnimal } from '../../animals/animal-actions';
 import { deleteAnimal } from '../../animals/animal-deletion';
-import { applyClutchSire, deleteClutch, updateClutch } from '../clutch-actions';
+import { deleteClutch } from '../clutch-actions';
+import { applyClutchSire, updateClutch } from '../clutch-corrections';
 import { renameEgg, setEggStates } from '../egg-actions';
 import { repairEggs } from '../egg-repair';
 import { hatch, loadEggRows, loadHatchlings, openBreedingStore } from './breeding-fixture';

@@ -162,3 +162,12 @@ describe('editing and deleting a plan', () => {
     expect(await loadHatchlings(store)).toHaveLength(2);
   });
 });
+
+test('a change to one field of a plan keeps the others', async () => {
+  const { store, planId, planInput } = await openBreedingStore();
+  await store.run((writer) => updatePlan(writer, planId, { notes: 'Hold back one' }));
+  expect(await loadPlan(store.database, planId)).toMatchObject({
+    ...planInput,
+    notes: 'Hold back one',
+  });
+});

@@ -3,8 +3,11 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '@dev/testing/render-screen';
 
 import { loadHatchlings, openBreedingStore } from '@/domain/breeding/__tests__/breeding-fixture';
+import { loadClutchDetail } from '@/domain/breeding/clutch-queries';
+import { createPlan } from '@/domain/breeding/plan-actions';
 
 import { ClutchDetailScreen } from '../clutches/clutch-detail-screen';
+import { EditClutchScreen } from '../clutches/edit-clutch-screen';
 import { HatchScreen } from '../clutches/hatch-screen';
 
 test('a selected egg can be marked as fertile', async () => {
@@ -28,4 +31,53 @@ test('the hatch form hatches only the eggs that it was opened with', async () =>
   await waitFor(async () => {
     expect(await loadHatchlings(store)).toMatchObject([{ name: '27-JA-02' }]);
   });
+});
+
+test('a clutch moved to another plan takes the male of that plan as its sire', async () => {
+  const { store, planInput, addClutch } = await openBreedingStore();
+  const { clutchId } = await addClutch();
+  const maleId = await store.addAnimal({ name: 'Onyx', sex: 'male' });
+  const planId = await store.run((writer) => createPlan(writer, { ...planInput, maleId }));
+  await renderScreen(EditClutchScreen, { store, params: { id: clutchId } });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Plan, Atlas, 2027' }));
+  await userEvent.press(screen.getByRole('menuitem', { name: 'Onyx, 2027' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save clutch' }));
+
+  await waitFor(async () => {
+    expect(await loadClutchDetail(store.database, clutchId)).toMatchObject({
+      planId,
+      sireId: maleId,
+    });
+  });
+});
+
+test('saving a clutch keeps a field that sync changed while the form was open', async () => {
+  const { store, addClutch } = await openBreedingStore();
+  const { clutchId } = await addClutch();
+  await renderScreen(EditClutchScreen, { store, params: { id: clutchId } });
+  await userEvent.clear(await screen.findByLabelText('Incubation'));
+  await userEvent.type(screen.getByLabelText('Incubation'), '55');
+
+  await store.run((writer) => writer.update('clutch', [clutchId], { layDate: '2027-03-02' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save clutch' }));
+
+  await waitFor(async () => {
+    expect(await loadClutchDetail(store.database, clutchId)).toMatchObject({
+      incubationDays: 55,
+      layDate: '2027-03-02',
+    });
+  });
+});
+
+test('the outcome picker closes before the gene editor opens', async () => {
+  const { store, addClutch } = await openBreedingStore();
+  const { clutchId } = await addClutch({ goodCount: 1 });
+  await renderScreen(HatchScreen, { store, params: { id: clutchId } });
+
+  await userEvent.press(await screen.findByRole('button', { name: /^Genes, / }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Enter other genes' }));
+
+  expect(await screen.findByRole('button', { name: 'Use these genes' })).toBeOnTheScreen();
+  expect(screen.queryByText('Possible outcomes')).toBeNull();
 });

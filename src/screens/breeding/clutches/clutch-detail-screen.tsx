@@ -1,18 +1,14 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnimalAvatar } from '@/components/animal/animal-photo';
-import { SexIcon } from '@/components/animal/sex-icon';
 import { Button } from '@/components/button';
-import { ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { RowGroup } from '@/components/row-group';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 import { Section } from '@/components/section';
 import { TaskSection } from '@/components/task/task-section';
-import { describeAnimal } from '@/domain/animals/animal-caption';
 import {
   isIncubating,
   loadClutchDetail,
@@ -21,8 +17,8 @@ import {
 import { isViable } from '@/domain/breeding/egg-states';
 import { useRecordQuery } from '@/hooks/use-record-query';
 import { describeEggCounts, getClutchWording } from '@/i18n/describe-clutch';
-import { joinCaption } from '@/utils/text';
 
+import { OffspringRow } from '../../lineage/offspring-row';
 import { ClutchMenu } from './clutch-menu';
 import { ClutchHeading, IncubationCard, OutcomeCard } from './clutch-summary';
 import { EggGrid } from './egg-grid';
@@ -92,17 +88,7 @@ function HatchlingSection({ clutch }: { clutch: ClutchDetail }): ReactNode {
       <SireNotice clutch={clutch} />
       <RowGroup>
         {hatchlings.map((animal) => (
-          <ListRow
-            key={animal.id}
-            leading={<AnimalAvatar animal={animal} />}
-            title={animal.name}
-            subtitle={joinCaption(
-              animal.status !== 'active' && t(`animals.status.${animal.status}`),
-              describeAnimal(animal),
-            )}
-            detail={<SexIcon sex={animal.sex} />}
-            onPress={() => router.push(`/animals/${animal.id}`)}
-          />
+          <OffspringRow key={animal.id} animal={animal} />
         ))}
       </RowGroup>
     </Section>

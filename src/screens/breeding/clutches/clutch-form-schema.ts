@@ -19,24 +19,25 @@ const fields = recordSchemas.clutch.shape;
 
 export interface ClutchValues
   extends
-    Pick<ClutchInput, 'planId' | 'sireId' | 'layDate' | 'enclosureId'>,
+    Pick<ClutchInput, 'planId' | 'damId' | 'sireId' | 'layDate' | 'enclosureId'>,
     Record<keyof LayCounts, string> {
   kind: ClutchWording;
   incubationDays: string;
   incubationTempC: string;
 }
 
-export type ClutchOutput = Omit<ClutchInput, 'damId'> & LayCounts;
+export type ClutchOutput = ClutchInput & LayCounts;
 
 export function toClutchValues(
-  clutch: Omit<ClutchInput, 'damId'>,
+  clutch: ClutchInput,
   kind: ClutchWording,
   formatters: Formatters,
 ): ClutchValues {
-  const { planId, sireId, layDate, enclosureId } = clutch;
+  const { planId, damId, sireId, layDate, enclosureId } = clutch;
   return {
     kind,
     planId,
+    damId,
     sireId,
     layDate,
     enclosureId,
@@ -62,6 +63,7 @@ export function createClutchSchema(
   ).transform((count) => count ?? 0);
   const layFields = {
     planId: fields.planId,
+    damId: fields.damId,
     sireId: fields.sireId.unwrap(),
     layDate: pastDateSchema,
     goodCount: countSchema,

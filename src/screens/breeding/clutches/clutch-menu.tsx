@@ -6,12 +6,11 @@ import { MenuButton } from '@/components/icon-button';
 import { deleteClutch } from '@/domain/breeding/clutch-actions';
 import type { ClutchDetail } from '@/domain/breeding/clutch-queries';
 import { addEggs } from '@/domain/breeding/egg-actions';
+import { useConfirmedDeletion } from '@/hooks/use-confirmed-deletion';
 import { useWrite } from '@/hooks/use-write';
 import { describePair, getClutchWording } from '@/i18n/describe-clutch';
 import type { MenuItem } from '@/services/controls';
 import { showErrorToast } from '@/state/toast';
-
-import { useConfirmedDeletion } from '../use-confirmed-deletion';
 
 export function ClutchMenu({ clutch }: { clutch: ClutchDetail }): ReactNode {
   const { id, planId, eggs } = clutch;

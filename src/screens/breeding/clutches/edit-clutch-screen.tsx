@@ -9,9 +9,9 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { QueryView } from '@/components/query-view';
 import { RowGroup } from '@/components/row-group';
 import { StateSheet } from '@/components/sheet';
-import { updateClutch } from '@/domain/breeding/clutch-actions';
+import { updateClutch } from '@/domain/breeding/clutch-corrections';
 import { loadClutchDetail, type ClutchDetail } from '@/domain/breeding/clutch-queries';
-import { loadPlan } from '@/domain/breeding/plan-queries';
+import { loadPlans } from '@/domain/breeding/plan-queries';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery, useSnapshotQuery } from '@/hooks/use-record-query';
 import { useValidatedForm } from '@/hooks/use-validated-form';
@@ -19,9 +19,9 @@ import { useWrite } from '@/hooks/use-write';
 import { describePair, getClutchWording } from '@/i18n/describe-clutch';
 import { pickChangedFields } from '@/utils/changed-fields';
 
-import { PairingWarnings } from '../pairing-warnings';
-import { IncubationFields, SireField } from './clutch-fields';
 import { createClutchSchema, toClutchValues } from './clutch-form-schema';
+import { IncubationFields } from './incubation-fields';
+import { ParentFields } from './parent-fields';
 
 export function EditClutchScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -37,25 +37,17 @@ function ClutchForm({ clutch }: { clutch: ClutchDetail }): ReactNode {
   const write = useWrite();
   const formatters = useFormatters();
   const wording = getClutchWording(clutch);
-  const { data: plan } = useRecordQuery(loadPlan, clutch.planId ?? '');
+  const { data: plans = [] } = useRecordQuery(loadPlans);
   const form = useValidatedForm({
     schema: createClutchSchema(clutch.incubationTempC, formatters),
     defaultValues: toClutchValues(clutch, wording, formatters),
-    save: ({ sireId, layDate, incubationDays, incubationTempC, enclosureId }) => {
-      const changes = pickChangedFields(clutch, {
-        sireId,
-        layDate,
-        incubationDays,
-        incubationTempC,
-        enclosureId,
-      });
-      return write((writer) => updateClutch(writer, clutch.id, changes), {
+    save: (values) =>
+      write((writer) => updateClutch(writer, clutch.id, pickChangedFields(clutch, values)), {
         undoMessage: t(`breeding.${wording}.saved`),
-      });
-    },
+      }),
   });
   const { control } = form;
-  const sireId = useWatch({ control, name: 'sireId' });
+  const [planId, damId] = useWatch({ control, name: ['planId', 'damId'] });
 
   return (
     <FormSheet
@@ -67,15 +59,14 @@ function ClutchForm({ clutch }: { clutch: ClutchDetail }): ReactNode {
     >
       <RowGroup>
         <DateField control={control} name="layDate" label={t(`breeding.${wording}.date`)} />
-        <SireField
-          control={control}
-          damId={clutch.damId}
-          plan={plan}
-          hint={clutch.eggCounts.hatched > 0 ? t('breeding.clutches.sireHint') : undefined}
-        />
       </RowGroup>
-      <PairingWarnings femaleId={clutch.damId} maleId={sireId ?? plan?.maleId ?? null} />
       <IncubationFields control={control} />
+      <ParentFields
+        form={form}
+        plans={plans.filter(({ id, femaleId }) => femaleId === damId || id === planId)}
+        hasDamField
+        hint={clutch.eggCounts.hatched > 0 ? t('breeding.clutches.parentHint') : undefined}
+      />
     </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AnimalAvatar } from '@/components/animal/animal-photo';
-import { ChoiceField, MenuField } from '@/components/form/choice-field';
+import { ChoiceField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
 import { FormSheet } from '@/components/form/form-sheet';
 import { NumberField } from '@/components/form/text-field';
@@ -18,10 +18,10 @@ import { useSnapshotQuery } from '@/hooks/use-record-query';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { useLimitedWrite } from '@/screens/subscription/use-limited-write';
 
-import { PairingWarnings } from '../pairing-warnings';
-import { IncubationFields, SireField } from './clutch-fields';
 import { createClutchSchema, toClutchValues, type ClutchOutput } from './clutch-form-schema';
 import { DamChooser } from './dam-chooser';
+import { IncubationFields } from './incubation-fields';
+import { ParentFields } from './parent-fields';
 
 const KINDS = ['clutch', 'litter'] as const;
 
@@ -48,7 +48,7 @@ function LayForm({ dam, plans, isLiveBirth, defaults }: LaySubject): ReactNode {
   const [clutchId, setClutchId] = useState('');
 
   async function saveClutch(values: ClutchOutput): Promise<boolean> {
-    const id = await write((writer) => recordClutch(writer, { ...values, damId: dam.id }, values));
+    const id = await write((writer) => recordClutch(writer, values, values));
     if (id !== false) setClutchId(id);
     return id !== false;
   }
@@ -56,23 +56,15 @@ function LayForm({ dam, plans, isLiveBirth, defaults }: LaySubject): ReactNode {
   const form = useValidatedForm({
     schema: createClutchSchema(defaults.incubationTempC, formatters),
     defaultValues: toClutchValues(
-      { ...defaults, sireId: null, layDate: formatters.today },
+      { ...defaults, damId: dam.id, sireId: null, layDate: formatters.today },
       isLiveBirth ? 'litter' : 'clutch',
       formatters,
     ),
     save: saveClutch,
   });
   const { control } = form;
-  const [kind, planId, sireId] = useWatch({ control, name: ['kind', 'planId', 'sireId'] });
-  const plan = plans.find(({ id }) => id === planId);
+  const kind = useWatch({ control, name: 'kind' });
   const countProps = { control, kind: 'integer', placeholder: formatters.formatNumber(0) } as const;
-  const planOptions = plans.map(({ id, sire, season }) => ({
-    value: id,
-    label: t('breeding.clutches.planOption', {
-      sire: sire?.name ?? t('breeding.unknownParent'),
-      season,
-    }),
-  }));
 
   return (
     <FormSheet
@@ -101,18 +93,7 @@ function LayForm({ dam, plans, isLiveBirth, defaults }: LaySubject): ReactNode {
         <NumberField {...countProps} name="slugCount" label={t('breeding.clutches.slugs')} />
       </RowGroup>
       <IncubationFields control={control} />
-      <RowGroup>
-        {plans.length > 0 && (
-          <MenuField
-            control={control}
-            name="planId"
-            label={t('breeding.clutches.plan')}
-            options={[...planOptions, { value: null, label: t('breeding.clutches.noPlan') }]}
-          />
-        )}
-        <SireField control={control} damId={dam.id} plan={plan} />
-      </RowGroup>
-      <PairingWarnings femaleId={dam.id} maleId={sireId ?? plan?.maleId ?? null} />
+      <ParentFields form={form} plans={plans} />
       {paywall}
     </FormSheet>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
-import { applyClutchSire } from '@/domain/breeding/clutch-actions';
+import { applyClutchSire } from '@/domain/breeding/clutch-corrections';
 import type { ClutchDetail } from '@/domain/breeding/clutch-queries';
 import { useWrite } from '@/hooks/use-write';
 import { showErrorToast } from '@/state/toast';

@@ -11,6 +11,7 @@ import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useWrite } from '@/hooks/use-write';
 import { getClutchWording } from '@/i18n/describe-clutch';
 import { showErrorToast } from '@/state/toast';
+import { toggleItem } from '@/utils/toggle-item';
 
 export interface EggSelection {
   eggs: Egg[];
@@ -44,10 +45,7 @@ export function useEggSelection(clutch: ClutchDetail): EggSelection {
   return {
     eggs,
     clear,
-    toggle: (eggId) =>
-      setSelectedIds((ids) =>
-        ids.includes(eggId) ? ids.filter((id) => id !== eggId) : [...ids, eggId],
-      ),
+    toggle: (eggId) => setSelectedIds((ids) => toggleItem(ids, eggId)),
     selectViable: viableIds.length > 0 ? () => setSelectedIds(viableIds) : null,
     setState: (state) => {
       const label = t(`breeding.${wording}.states.${state}`).toLocaleLowerCase();

@@ -59,9 +59,8 @@ function PlanForm({ plan, mateIds }: { plan: PlanSummary | null; mateIds: MateId
   async function savePlan(input: PlanInput): Promise<void> {
     if (!plan) return setCreatedId(await write((writer) => createPlan(writer, input)));
     const undoMessage = t('breeding.plans.saved');
-    await write((writer) => updatePlan(writer, plan.id, pickChangedFields(plan, input)), {
-      undoMessage,
-    });
+    const changes = pickChangedFields(plan, input);
+    await write((writer) => updatePlan(writer, plan.id, changes), { undoMessage });
   }
 
   const form = useValidatedForm({

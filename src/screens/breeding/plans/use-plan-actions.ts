@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { deletePlan, reopenPlan, setPlanState } from '@/domain/breeding/plan-actions';
 import type { PlanDetail } from '@/domain/breeding/plan-queries';
 import type { PlanState } from '@/domain/breeding/plan-state';
+import { useConfirmedDeletion } from '@/hooks/use-confirmed-deletion';
 import { useWrite } from '@/hooks/use-write';
 import { describePair } from '@/i18n/describe-clutch';
 import type { MenuItem } from '@/services/controls';
 import { showErrorToast } from '@/state/toast';
-
-import { useConfirmedDeletion } from '../use-confirmed-deletion';
 
 export interface PlanActions {
   menuItems: MenuItem[];

@@ -1,7 +1,7 @@
-import { loadRow } from '@/database/bulk-rows';
-import type { RecordType } from '@/database/record-types';
-import { MissingRecordError } from '@/database/record-writer';
-import type { Database, Tables } from '@/database/tables';
+import { loadRow } from './bulk-rows';
+import type { RecordType } from './record-types';
+import { MissingRecordError } from './record-writer';
+import type { Database, Tables } from './tables';
 
 /** Throws `MissingRecordError` for a record that sync deleted while its form was open. */
 export async function requireRow<Type extends RecordType>(

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AnimalField } from '@/components/animal/animal-picker';
 import { EnclosureField } from '@/components/enclosure/enclosure-picker';
 import { TemperatureField } from '@/components/enclosure/temperature-field';
 import { FieldRow } from '@/components/form/field-row';
@@ -11,17 +10,16 @@ import { useFieldAlignment } from '@/components/form/use-field-alignment';
 import { RowGroup } from '@/components/row-group';
 import { Text } from '@/components/text';
 import { getExpectedHatch } from '@/domain/breeding/incubation';
-import type { PlanSummary } from '@/domain/breeding/plan-queries';
 import { useFormatters } from '@/hooks/use-formatters';
 
 import { createIncubationDaysSchema, type ClutchValues } from './clutch-form-schema';
 
-interface ClutchFieldsProps {
+interface IncubationFieldsProps {
   control: Control<ClutchValues, unknown, unknown>;
 }
 
 /** Nothing for a litter. */
-export function IncubationFields({ control }: ClutchFieldsProps): ReactNode {
+export function IncubationFields({ control }: IncubationFieldsProps): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { textAlign } = useFieldAlignment();
@@ -60,30 +58,5 @@ export function IncubationFields({ control }: ClutchFieldsProps): ReactNode {
         label={t('breeding.clutches.incubator')}
       />
     </RowGroup>
-  );
-}
-
-interface SireFieldProps extends ClutchFieldsProps {
-  damId: string;
-  plan: PlanSummary | null | undefined;
-  hint?: string;
-}
-
-/** A sire may have been sold or died since the pairing, so animals of every status are offered. */
-export function SireField({ control, damId, plan, hint }: SireFieldProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <AnimalField
-      control={control}
-      name="sireId"
-      label={t('breeding.sire')}
-      hint={hint}
-      isEligible={({ id }) => id !== damId}
-      noneLabel={
-        plan?.sire
-          ? t('breeding.clutches.planSire', { name: plan.sire.name })
-          : t('breeding.unknownParent')
-      }
-    />
   );
 }

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useCloseScreen } from '@/components/pane-context';
 import type { Action } from '@/database/record-store';
-import { useServices } from '@/hooks/use-services';
-import { useWrite } from '@/hooks/use-write';
 import { showErrorToast } from '@/state/toast';
+
+import { useServices } from './use-services';
+import { useWrite } from './use-write';
 
 interface Deletion {
   title: string;
