@@ -14,7 +14,8 @@ import { joinCaption } from '@/utils/text';
 import { EmptyState } from '../empty-state';
 import type { FieldProps } from '../form/field-row';
 import { PickerRow } from '../form/picker-row';
-import { PickerSheet, type PickerOption } from '../picker-sheet';
+import type { PickerOption } from '../option-list';
+import { PickerSheet } from '../picker-sheet';
 import { AnimalAvatar } from './animal-photo';
 
 export type AnimalPredicate = (animal: AnimalSummary) => boolean;

@@ -9,6 +9,7 @@ import { compareByName } from '@/domain/animals/animal-queries';
 import { getNameKey } from '@/domain/genetics/gene';
 import { describeInheritance } from '@/i18n/describe-genes';
 
+import { CustomGeneSheet } from './custom-gene-sheet';
 import { GeneCard } from './gene-card';
 import { GenePicker } from './gene-picker';
 import type { GeneForm } from './use-gene-form';
@@ -17,7 +18,8 @@ export function GeneFields({ form }: { form: GeneForm }): ReactNode {
   const { control, table, customGenes, fields } = form;
   const { t } = useTranslation();
   const { errors } = useFormState({ control, name: 'genes' });
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'picker' | 'custom' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   const selectedGenes = fields.map(({ definition }) => definition);
   const allGenes = [...selectedGenes, ...customGenes, ...(table?.genes ?? [])];
@@ -43,15 +45,19 @@ export function GeneFields({ form }: { form: GeneForm }): ReactNode {
         variant="secondary"
         icon="add"
         label={t('genetics.editor.add')}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={() => setOpenSheet('picker')}
       />
-      {isPickerOpen && (
+      {openSheet === 'picker' && (
         <GenePicker
           genes={knownGenes}
           selectedNames={knownGenes.filter(form.hasGene).map(({ name }) => name)}
           onToggle={form.toggleGene}
-          onClose={() => setIsPickerOpen(false)}
+          onDefine={() => setOpenSheet('custom')}
+          onClose={closeSheet}
         />
+      )}
+      {openSheet === 'custom' && (
+        <CustomGeneSheet knownGenes={knownGenes} onCreate={form.toggleGene} onClose={closeSheet} />
       )}
     </>
   );

@@ -10,12 +10,12 @@ import type { GeneDefinition } from '@/domain/genetics/gene';
 import type { TableGene } from '@/domain/genetics/gene-table';
 import { describeInheritance } from '@/i18n/describe-genes';
 
-import { CustomGeneSheet } from './custom-gene-sheet';
-
 interface GenePickerProps {
   genes: TableGene[];
   selectedNames: string[];
   onToggle(gene: GeneDefinition): void;
+  /** Runs once the picker has closed, when the keeper asks to define a gene. */
+  onDefine(): void;
   onClose(): void;
 }
 
@@ -23,6 +23,7 @@ export function GenePicker({
   genes,
   selectedNames,
   onToggle,
+  onDefine,
   onClose,
 }: GenePickerProps): ReactNode {
   const { t } = useTranslation();
@@ -62,17 +63,11 @@ export function GenePicker({
           <Button label={t('common.actions.done')} style={styles.button} onPress={onClose} />
         </ButtonRow>
       }
+      isFinished={isDefining}
+      onFinished={onDefine}
       onSelect={toggleByName}
       onClose={onClose}
-    >
-      {isDefining && (
-        <CustomGeneSheet
-          knownGenes={genes}
-          onCreate={onToggle}
-          onClose={() => setIsDefining(false)}
-        />
-      )}
-    </PickerSheet>
+    />
   );
 }
 

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/button';
 import { PickerRow } from '@/components/form/picker-row';
 import type { Gene } from '@/domain/genetics/gene';
 import { loadGeneticProfile } from '@/domain/genetics/gene-records';
@@ -27,11 +26,11 @@ export function HatchlingGenesRow(props: HatchlingGenesRowProps): ReactNode {
   const { t } = useTranslation();
   const { data: dam } = useRecordQuery(loadGeneticProfile, damId);
   const [openSheet, setOpenSheet] = useState<'outcomes' | 'editor' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
   const table = findGeneTable(dam ?? {});
   const morph = genes && describeGenes(table, genes);
 
   function changeGenes(nextGenes: Gene[]): void {
-    setOpenSheet(null);
     onChange(nextGenes, describeGenes(table, nextGenes));
   }
 
@@ -44,32 +43,23 @@ export function HatchlingGenesRow(props: HatchlingGenesRowProps): ReactNode {
         error={error}
         onPress={() => setOpenSheet('outcomes')}
       />
-      {openSheet !== null && (
+      {openSheet === 'outcomes' && (
         <OutcomePicker
           sireId={sireId}
           damId={damId}
           selectedLabel={morph}
-          footer={
-            dam && (
-              <Button
-                variant="secondary"
-                label={t('genetics.outcomePicker.enterGenes')}
-                onPress={() => setOpenSheet('editor')}
-              />
-            )
-          }
           onSelect={changeGenes}
-          onClose={() => setOpenSheet(null)}
-        >
-          {openSheet === 'editor' && dam && (
-            <GeneSetSheet
-              species={dam}
-              genes={genes ?? []}
-              onChange={changeGenes}
-              onClose={() => setOpenSheet('outcomes')}
-            />
-          )}
-        </OutcomePicker>
+          onEnterGenes={dam ? () => setOpenSheet('editor') : undefined}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'editor' && dam && (
+        <GeneSetSheet
+          species={dam}
+          genes={genes ?? []}
+          onChange={changeGenes}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

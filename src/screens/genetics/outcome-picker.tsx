@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { PickerSheet } from '@/components/picker-sheet';
 import type { Gene } from '@/domain/genetics/gene';
@@ -18,18 +19,18 @@ interface OutcomePickerProps {
   damId: string | null;
   /** The description of the current genes. */
   selectedLabel?: string | null;
-  footer?: ReactNode;
   onSelect(genes: Gene[]): void;
+  /** Adds a button for other genes, and runs once that button has closed the picker. */
+  onEnterGenes?(): void;
   onClose(): void;
-  /** A further modal sheet. */
-  children?: ReactNode;
 }
 
 /** The viable outcomes of a pair, to choose the genes of one of its offspring from. */
 export function OutcomePicker(props: OutcomePickerProps): ReactNode {
-  const { sireId, damId, selectedLabel, footer, onSelect, onClose, children } = props;
+  const { sireId, damId, selectedLabel, onSelect, onEnterGenes, onClose } = props;
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const [isEnteringGenes, setIsEnteringGenes] = useState(false);
   const pair = usePairOdds(sireId, damId);
   const outcomes = pair?.odds.kind === 'outcomes' ? pair.odds.outcomes : [];
   const options = (outcomes.length > MAX_OPTION_COUNT ? [] : outcomes)
@@ -60,14 +61,22 @@ export function OutcomePicker(props: OutcomePickerProps): ReactNode {
           hint={t('genetics.outcomePicker.emptyHint')}
         />
       }
-      footer={footer}
+      footer={
+        onEnterGenes && (
+          <Button
+            variant="secondary"
+            label={t('genetics.outcomePicker.enterGenes')}
+            onPress={() => setIsEnteringGenes(true)}
+          />
+        )
+      }
+      isFinished={isEnteringGenes}
+      onFinished={onEnterGenes}
       onSelect={(value) => {
         onClose();
         onSelect(options[Number(value)]?.genes ?? []);
       }}
       onClose={onClose}
-    >
-      {children}
-    </PickerSheet>
+    />
   );
 }

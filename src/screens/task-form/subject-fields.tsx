@@ -8,11 +8,13 @@ import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ChoiceField } from '@/components/form/choice-field';
 import { PickerRow } from '@/components/form/picker-row';
-import { PickerSheet, type PickerOption } from '@/components/picker-sheet';
+import type { PickerOption } from '@/components/option-list';
+import { PickerSheet } from '@/components/picker-sheet';
 import { RowGroup } from '@/components/row-group';
 import { getEnclosureLabel } from '@/domain/enclosures/enclosure-label';
 import { loadEnclosures } from '@/domain/enclosures/enclosure-queries';
 import { useRecordQuery } from '@/hooks/use-record-query';
+import { toggleItem } from '@/utils/toggle-item';
 
 import type { TaskFieldProps } from './task-fields';
 import { SUBJECT_KINDS } from './task-form-schema';
@@ -118,9 +120,7 @@ function SubjectPicker(props: SubjectPickerProps): ReactNode {
           isMultiple
           emptyState={<EmptyState icon={kind} title={emptyTitle} hint={emptyHint} />}
           footer={footer}
-          onSelect={(id) =>
-            onChange(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])
-          }
+          onSelect={(id) => onChange(toggleItem(ids, id))}
           onClose={() => setIsOpen(false)}
         />
       )}
