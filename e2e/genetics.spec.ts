@@ -35,6 +35,10 @@ async function pickGenes(page: Page, names: string[]) {
   await tapButton(page, 'Done');
 }
 
+function openGeneticsTab(page: Page) {
+  return page.getByRole('radio', { name: 'Genetics' }).last().tap();
+}
+
 async function openOutcomePicker(page: Page, account: TestAccount) {
   const plan = await addPlan(account, { morph: 'Pastel het Clown' });
   const clutchId = await account.addRecord('clutch', {
@@ -112,6 +116,7 @@ test('a hatchling can get genes that no outcome has', async ({ page, account }) 
 test('genes are suggested from the morph text, which stays as typed', async ({ page, account }) => {
   const morph = 'pastel pos het pied';
   await page.goto(`/animals/${await addBallPython(account, { morph })}`);
+  await openGeneticsTab(page);
 
   await tapButton(page, /Read from the morph/);
   await page.getByRole('textbox', { name: 'Chance' }).fill('66');
@@ -146,7 +151,6 @@ test('a keeper defines a gene for a species without a table', async ({ page, acc
   await tapButton(page, 'Define a gene');
   await page.getByRole('textbox', { name: 'Name' }).fill('Kahl Albino');
   await tapButton(page, 'Add gene');
-  await tapButton(page, 'Done');
   await page.getByRole('radio', { name: 'Het', exact: true }).tap();
   await tapButton(page, 'Save genes');
 
@@ -176,10 +180,13 @@ test('a great-grandparent opens from the pedigree', async ({ page, account }) =>
     sireId = await addBallPython(account, { name, sireId });
   }
   await page.goto(`/animals/${sireId}`);
+  await openGeneticsTab(page);
 
   await tapButton(page, 'Sire of Titan · Goliath');
 
   await expect(page).toHaveURL(new RegExp(greatGrandsireId));
+  await page.getByRole('heading', { name: 'Goliath' }).waitFor();
+  await openGeneticsTab(page);
   await expect(page.getByRole('button', { name: /^Titan/ })).toBeVisible();
 });
 
@@ -188,6 +195,7 @@ test('a descendant is refused as a parent, and another is accepted', async ({ pa
   await addBallPython(account, { name: 'Pip', sireId: id });
   await addBallPython(account, { name: 'Titan' });
   await page.goto(`/animals/${id}`);
+  await openGeneticsTab(page);
   await tapButton(page, 'Add parents');
 
   await tapButton(page, /^Sire, /);
@@ -207,6 +215,7 @@ test('a loop that arrived by sync is shown with a way to fix it', async ({ page,
   await account.addRecord('animal', buildAnimal(id, { name: 'Atlas', sireId }, new Date()));
 
   await page.goto(`/animals/${id}`);
+  await openGeneticsTab(page);
 
   await expect(page.getByText('Atlas is recorded as their own ancestor')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Change parents' })).toBeVisible();

@@ -45,6 +45,7 @@ function openDetailSection(name: string, animalName: string, heading: string): S
     account: 'demo',
     async open(page, account) {
       await page.goto(`/animals/${await findAnimalId(account, animalName)}`);
+      await page.getByRole('radio', { name: 'Genetics' }).tap();
       await page.getByText('Change parents').waitFor();
       await scrollToHeading(page, heading);
     },

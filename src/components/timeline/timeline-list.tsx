@@ -28,11 +28,13 @@ interface TimelineListProps extends Omit<ListScreenProps<TimelineEntry>, 'data' 
   animalId: string | null;
   /** Shown when there are no records at all. */
   emptyState: ReactNode;
+  /** Shown in place of the filters and records. The list keeps its scroll position. */
+  replacement?: ReactNode;
 }
 
 /** The body of a screen: `header`, then the filters, then the paged records. */
 export function TimelineList(props: TimelineListProps): ReactNode {
-  const { animalId, emptyState, header, ...listProps } = props;
+  const { animalId, emptyState, header, replacement, ...listProps } = props;
   const { t } = useTranslation();
   const { formatDay, formatMonth } = useFormatters();
   const [filter, setFilter] = useState(NO_FILTER);
@@ -95,20 +97,22 @@ export function TimelineList(props: TimelineListProps): ReactNode {
   return (
     <ListScreen
       {...listProps}
-      data={entries}
+      data={replacement ? [] : entries}
       keyExtractor={(entry) => `${entry.animalId}:${entry.id}`}
       renderItem={renderEntry}
-      onEndReached={query.loadNextPage}
+      onEndReached={replacement ? undefined : query.loadNextPage}
       header={
         <>
           {header}
-          {(isFiltered || entries.length > 0) && filterBar}
+          {replacement ?? ((isFiltered || entries.length > 0) && filterBar)}
         </>
       }
       ListEmptyComponent={
-        <QueryView query={query} Frame={Fragment}>
-          {() => (isFiltered ? noMatchesState : emptyState)}
-        </QueryView>
+        replacement ? null : (
+          <QueryView query={query} Frame={Fragment}>
+            {() => (isFiltered ? noMatchesState : emptyState)}
+          </QueryView>
+        )
       }
     />
   );

@@ -16,6 +16,7 @@ import { useRecordQuery } from '@/hooks/use-record-query';
 import { AnimalHero } from './animal-hero';
 import { DetailHeader } from './detail-header';
 import { DetailSections } from './detail-sections';
+import { DetailPanel, DetailTabBar, type DetailTab } from './detail-tabs';
 import { useAnimalMenu } from './use-animal-menu';
 
 /** The header turns solid when the name on the photo has scrolled beneath it. */
@@ -35,6 +36,7 @@ function AnimalDetailBody({ animal }: { animal: AnimalDetail }): ReactNode {
   const menu = useAnimalMenu(animal, useCloseScreen());
   const { padding, onLayout } = useContentPadding();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [tab, setTab] = useState<DetailTab>('records');
 
   function openPhotos(): void {
     router.push({ pathname: '/animals/[id]/photos', params: { id: animal.id } });
@@ -53,8 +55,10 @@ function AnimalDetailBody({ animal }: { animal: AnimalDetail }): ReactNode {
           <>
             <AnimalHero animal={animal} gutter={Number(padding.paddingHorizontal)} />
             <DetailSections animal={animal} />
+            <DetailTabBar tab={tab} onChange={setTab} />
           </>
         }
+        replacement={tab === 'records' ? null : <DetailPanel animal={animal} tab={tab} />}
         emptyState={
           <EmptyState
             icon="history"

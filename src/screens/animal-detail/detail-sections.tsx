@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { DocumentSection } from '@/components/document/document-section';
 import { TaskSection } from '@/components/task/task-section';
 
-import { AnimalGenesSection } from '../genetics/animal-genes-section';
-import { OffspringSection } from '../lineage/offspring-section';
-import { PedigreeSection } from '../lineage/pedigree-section';
 import { AnimalSalesSection } from '../sales/animal-sales-section';
 import { AnimalFacts } from './animal-facts';
 import { AnimalFigures } from './animal-figures';
@@ -14,7 +10,7 @@ import type { SectionProps } from './section-props';
 import { StatusBanner } from './status-banner';
 import { WeightTrendCard } from './weight-trend-card';
 
-/** Between the photo and the timeline. A section loads its own data, and is `null` when empty. */
+/** Between the photo and the tabs. A section loads its own data, and is `null` when empty. */
 export function DetailSections({ animal }: SectionProps): ReactNode {
   return (
     <>
@@ -25,10 +21,6 @@ export function DetailSections({ animal }: SectionProps): ReactNode {
       <WeightTrendCard animal={animal} />
       {animal.status === 'active' && <TaskSection owner={{ animalId: animal.id }} />}
       <AnimalFacts animal={animal} />
-      <AnimalGenesSection animalId={animal.id} />
-      <PedigreeSection animal={animal} />
-      <OffspringSection animalId={animal.id} />
-      <DocumentSection owner={{ animalId: animal.id }} />
     </>
   );
 }
