@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/badge';
 import { ListRow } from '@/components/list-row';
-import { PickerSheet, type PickerOption } from '@/components/picker-sheet';
+import type { PickerOption } from '@/components/option-list';
+import { PickerSheet } from '@/components/picker-sheet';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { EXPORT_FIELDS, KIND_FIELDS, type Field } from '@/domain/import/fields';

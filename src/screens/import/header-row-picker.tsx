@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/list-row';
-import { PickerSheet, type PickerOption } from '@/components/picker-sheet';
+import type { PickerOption } from '@/components/option-list';
+import { PickerSheet } from '@/components/picker-sheet';
 import { HEADER_SEARCH_ROW_COUNT, type Sheet } from '@/domain/import/sheet';
 
 import { describeCells } from './describe-import';
