@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useCloseScreen } from '@/components/pane-context';
 import { loadDocuments } from '@/domain/documents/documents';
 import { cancelSale, canCancelSale, confirmSale, deleteSale } from '@/domain/sales/sale-actions';
 import { getSoldLines, type Sale } from '@/domain/sales/sale-queries';
 import { useAccount } from '@/hooks/use-account';
+import { useConfirmedDeletion } from '@/hooks/use-confirmed-deletion';
 import { useServices } from '@/hooks/use-services';
 import type { MenuItem } from '@/services/controls';
 import { showErrorToast } from '@/state/toast';
@@ -18,7 +18,7 @@ export function useSaleMenu(): (sale: Sale) => MenuItem[] {
   const { store } = useAccount();
   const { dialogs } = useServices();
   const write = useSaleWrite();
-  const closeScreen = useCloseScreen();
+  const confirmDeletion = useConfirmedDeletion();
   const { shareSale } = useSaleReport();
 
   function describeReactivation(sale: Sale): string {
@@ -42,7 +42,7 @@ export function useSaleMenu(): (sale: Sale) => MenuItem[] {
     }
   }
 
-  async function confirmAndDelete(sale: Sale): Promise<void> {
+  async function requestDeletion(sale: Sale): Promise<void> {
     const documents = await loadDocuments(store.database, { saleId: sale.id });
     const { lines, payments, refunds } = sale;
     const items = [
@@ -51,16 +51,15 @@ export function useSaleMenu(): (sale: Sale) => MenuItem[] {
       refunds.length > 0 && t('sales.detail.counts.refunds', { count: refunds.length }),
       documents.length > 0 && t('detail.deletion.counts.document', { count: documents.length }),
     ];
-    const message = t('detail.deletion.owned', { items: items.filter(Boolean).join(', ') });
-    const isConfirmed = await dialogs.confirm({
+    confirmDeletion({
       title: t('sales.detail.deleteTitle'),
-      message: `${message} ${describeReactivation(sale)}`.trim(),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
+      sentences: [
+        t('detail.deletion.owned', { items: items.filter(Boolean).join(', ') }),
+        describeReactivation(sale),
+      ],
+      undoMessage: t('sales.detail.deleted'),
+      action: (writer) => deleteSale(writer, sale.id),
     });
-    if (!isConfirmed) return;
-    await write((writer) => deleteSale(writer, sale.id), t('sales.detail.deleted'));
-    closeScreen();
   }
 
   function reopen({ id }: Sale): void {
@@ -89,7 +88,7 @@ export function useSaleMenu(): (sale: Sale) => MenuItem[] {
         label: t('sales.detail.delete'),
         icon: 'delete',
         isDestructive: true,
-        onPress: () => void confirmAndDelete(sale).catch(showErrorToast),
+        onPress: () => void requestDeletion(sale).catch(showErrorToast),
       },
     ];
     return items.filter((item) => item !== false);

@@ -13,6 +13,7 @@ import {
   type LineInput,
   type SaleInput,
 } from '@/domain/sales/sale-actions';
+import { getSaleChanges } from '@/domain/sales/sale-changes';
 import type { SaleState } from '@/domain/sales/sale-figures';
 import type { Sale } from '@/domain/sales/sale-queries';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -58,10 +59,7 @@ export function useSaleForm(sale: Sale | null, animal: AnimalSummary | null): Sa
       if (state === 'confirmed') await confirmSale(writer, saleId);
       return saleId;
     }
-    const removedLineIds = sale.lines
-      .map(({ id }) => id)
-      .filter((id) => !input.lines.some(({ lineId }) => lineId === id));
-    await updateSale(writer, sale.id, { ...input, removedLineIds });
+    await updateSale(writer, sale.id, getSaleChanges(sale, input));
     return sale.id;
   }
 
