@@ -8,13 +8,15 @@ import {
   moneySchema,
 } from './field.schema.js';
 
+const currencySchema = z.string().regex(/^[A-Z]{3}$/);
+
 /** Has no total and no payment states: devices derive them from lines, payments and refunds. */
 export const saleSchema = z
   .object({
     soldOn: calendarDateSchema,
     buyerLabel: labelSchema,
     state: z.enum(['draft', 'confirmed', 'cancelled']),
-    currency: z.string().regex(/^[A-Z]{3}$/),
+    currency: currencySchema,
   })
   .meta({ id: 'SaleData' });
 
@@ -33,6 +35,8 @@ export const paymentSchema = z
     at: instantSchema,
     amount: moneySchema,
     method: labelSchema,
+    /** The sale's currency when this was entered, which another device can change meanwhile. */
+    currency: currencySchema.nullish(),
   })
   .meta({ id: 'PaymentData' });
 

@@ -127,7 +127,7 @@ const saleStatements = [
   defineRecordTable('saleLine', 'saleId text, animalId text, description text, price text'),
   'create index saleLineBySale on saleLine (saleId)',
   'create index saleLineByAnimal on saleLine (animalId)',
-  defineRecordTable('payment', 'saleId text, at text, amount text, method text'),
+  defineRecordTable('payment', 'saleId text, at text, amount text, method text, currency text'),
   'create index paymentBySale on payment (saleId)',
   defineRecordTable(
     'refund',

@@ -24,7 +24,7 @@ function getMinPayment(sale: Sale, payment?: Row<'payment'>): BigNumber {
 /** Adds a payment, which confirms a draft, or replaces the one with `paymentId`. */
 export function savePayment(
   writer: RecordWriter,
-  input: RecordData<'payment'>,
+  input: Omit<RecordData<'payment'>, 'currency'>,
   paymentId = createId(),
 ): Promise<void> {
   return changeSale(writer, input.saleId, async (sale) => {
@@ -42,7 +42,7 @@ export function savePayment(
     if (minimum.gt(amount)) {
       throw new AmountError('sales.errors.belowRefunds', minimum, currency, 'amount');
     }
-    await writer.save('payment', [{ ...input, id: paymentId, amount }]);
+    await writer.save('payment', [{ ...input, id: paymentId, amount, currency }]);
     if (state === 'draft') await writer.update('sale', [sale.id], { state: 'confirmed' });
   });
 }

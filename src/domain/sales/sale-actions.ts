@@ -43,7 +43,10 @@ export function updateSale(
 ): Promise<void> {
   return changeSale(writer, saleId, async (sale) => {
     const { soldOn, buyerLabel, currency } = { ...sale, ...changes };
-    if (currency !== sale.currency && sale.payments.length > 0) {
+    if (
+      currency !== sale.currency &&
+      sale.payments.some((payment) => payment.currency !== currency)
+    ) {
       throw new RuleError('sales.errors.currencyLocked', { currency: sale.currency }, 'currency');
     }
     if (soldOn !== sale.soldOn || buyerLabel !== sale.buyerLabel || currency !== sale.currency) {

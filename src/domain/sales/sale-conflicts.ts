@@ -5,11 +5,21 @@ import type { Sale, SaleLine } from './sale-queries';
 /** A rule that no single device breaks, but that the changes of two devices can break together. */
 export type SaleConflict =
   | { type: 'overpaid' | 'overRefunded' | 'paidDraft' | 'paidCancelled'; amount: BigNumber }
-  | { type: 'soldTwice' | 'reservedButSold' | 'stillActive'; line: SaleLine };
+  | { type: 'soldTwice' | 'reservedButSold' | 'stillActive'; line: SaleLine }
+  | { type: 'otherCurrency'; paymentCurrency: string };
+
+/** The currency of a payment that was entered while another device changed the sale's. */
+export function findOtherCurrency(sale: Sale): string | null {
+  return (
+    sale.payments.find(({ currency }) => currency && currency !== sale.currency)?.currency ?? null
+  );
+}
 
 export function findSaleConflicts(sale: Sale): SaleConflict[] {
   const { state, total, paid, refunded, refundable } = sale;
   const conflicts: SaleConflict[] = [];
+  const paymentCurrency = findOtherCurrency(sale);
+  if (paymentCurrency) conflicts.push({ type: 'otherCurrency', paymentCurrency });
   if (paid.gt(total)) conflicts.push({ type: 'overpaid', amount: paid.minus(total) });
   if (refunded.gt(paid)) conflicts.push({ type: 'overRefunded', amount: refunded.minus(paid) });
   if (state !== 'confirmed' && refundable.gt(0)) {

@@ -2,7 +2,7 @@ import { syncStores } from '@dev/testing/sync-stores';
 
 import { updateAnimal } from '../../animals/animal-actions';
 import { deletePayment } from '../payment-actions';
-import { cancelSale } from '../sale-actions';
+import { cancelSale, updateSale } from '../sale-actions';
 import { findSaleConflicts } from '../sale-conflicts';
 import { buildLine, openSalesStore } from './sale-fixture';
 
@@ -81,4 +81,26 @@ test('an animal that a later edit kept active is flagged', async () => {
   const saleId = await phone.addSale([buildLine('300', animalId)]);
   await tablet.run((writer) => updateAnimal(writer, animalId, { morph: 'Pastel' }));
   expect(await loadConflicts(saleId)).toEqual(['stillActive Juniper']);
+});
+
+describe('a payment entered while another device changed the currency', () => {
+  let saleId;
+
+  beforeEach(async () => {
+    saleId = await addSharedSale();
+    await phone.pay(saleId, '100');
+    await tablet.run((writer) => updateSale(writer, saleId, { currency: 'EUR' }));
+    await syncStores(phone, tablet);
+  });
+
+  test('is shown as a conflict', async () => {
+    expect(findSaleConflicts(await phone.loadSale(saleId))).toEqual([
+      { type: 'otherCurrency', paymentCurrency: 'USD' },
+    ]);
+  });
+
+  test('lets the currency change back', async () => {
+    await phone.run((writer) => updateSale(writer, saleId, { currency: 'USD' }));
+    expect(await loadConflicts(saleId)).toEqual([]);
+  });
 });

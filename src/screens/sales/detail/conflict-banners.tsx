@@ -23,6 +23,10 @@ function ConflictBanner(props: { conflict: SaleConflict; currency: string }): Re
   const { formatMoney } = useFormatters();
   const write = useSaleWrite();
 
+  if (conflict.type === 'otherCurrency') {
+    const values = { currency, paymentCurrency: conflict.paymentCurrency };
+    return <Banner tone="danger" message={t('sales.conflicts.otherCurrency', values)} />;
+  }
   if ('amount' in conflict) {
     const amount = formatMoney(conflict.amount, currency);
     return <Banner tone="danger" message={t(`sales.conflicts.${conflict.type}`, { amount })} />;

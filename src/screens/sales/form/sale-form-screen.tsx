@@ -18,6 +18,7 @@ import { RowGroup } from '@/components/row-group';
 import { StateSheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { loadAnimalSummary, type AnimalSummary } from '@/domain/animals/animal-queries';
+import { findOtherCurrency } from '@/domain/sales/sale-conflicts';
 import { loadBuyerLabels, loadSale, type Sale } from '@/domain/sales/sale-queries';
 import { useRecordQuery, useSnapshotQuery } from '@/hooks/use-record-query';
 import { createSearchMatcher } from '@/utils/text';
@@ -87,7 +88,7 @@ function SaleForm(props: { sale: Sale | null; animal: AnimalSummary | null }): R
         <DateField control={control} name="soldOn" label={t('sales.form.date')} />
         <CurrencyRow
           currency={currency}
-          isLocked={Boolean(sale?.payments.length)}
+          isLocked={Boolean(sale?.payments.length && !findOtherCurrency(sale))}
           onChange={changeCurrency}
         />
       </RowGroup>
