@@ -49,11 +49,22 @@ export interface MediaFile {
   isResend: SqlBool;
 }
 
+/** The outcome of a command from the watch or a shortcut. It stays on this device. */
+export interface CommandReceipt {
+  commandId: string;
+  type: 'completeTask' | 'logFeeding' | 'logWeight' | 'unknown';
+  createdAt: string | null;
+  /** `null` when the command was applied. */
+  rejectionReason: string | null;
+  dismissedAt: string | null;
+}
+
 export type Tables = { [Type in RecordType]: Row<Type> } & {
   tombstone: Tombstone;
   outbox: OutboxEntry;
   syncState: SyncState;
   mediaFile: MediaFile;
+  commandReceipt: CommandReceipt;
 };
 
 export type TableName = keyof Tables;

@@ -2,13 +2,14 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import type { RecordStore } from '@/database/record-store';
+import type { CommandReceipt } from '@/database/tables';
 import { RuleError } from '@/domain/rule-error';
 import { describeError } from '@/i18n/describe-error';
 import { deriveId } from '@/utils/id';
 
 import { applyCommand } from './apply-command';
 import { commandSchema, type Receipt } from './contract';
-import { loadReceipt, saveReceipt, type CommandReceipt } from './receipts';
+import { loadReceipt, saveReceipt } from './receipts';
 
 /** What can be read of any command, also of an invalid one, to identify it. */
 const headerSchema = z

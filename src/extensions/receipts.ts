@@ -1,52 +1,29 @@
-import { sql, type Kysely } from 'kysely';
-
 import type { RecordWriter } from '@/database/record-writer';
-import type { Database, Tables } from '@/database/tables';
+import type { CommandReceipt, Database } from '@/database/tables';
 
-/** The outcome of a command from the watch or a shortcut. It stays on this device. */
-export interface CommandReceipt {
-  commandId: string;
-  type: 'completeTask' | 'logFeeding' | 'logWeight' | 'unknown';
-  createdAt: string | null;
-  /** `null` when the command was applied. */
-  rejectionReason: string | null;
-  dismissedAt: string | null;
-}
-
-type ReceiptTables = { commandReceipt: CommandReceipt };
-
-/** The table is in the account's database, so that a receipt commits with its records. */
-async function openReceipts(database: Database): Promise<Kysely<Tables & ReceiptTables>> {
-  await sql`create table if not exists commandReceipt (commandId text primary key,
-    type text not null, createdAt text, rejectionReason text, dismissedAt text)
-    strict, without rowid`.execute(database);
-  return database.withTables<ReceiptTables>();
-}
-
-export async function loadReceipt(
+export function loadReceipt(
   database: Database,
   commandId: string,
 ): Promise<CommandReceipt | undefined> {
-  const receipts = await openReceipts(database);
-  return receipts
+  return database
     .selectFrom('commandReceipt')
     .selectAll()
     .where('commandId', '=', commandId)
     .executeTakeFirst();
 }
 
+/** Commits with the command's records, so that a repeated command finds it. */
 export async function saveReceipt(
   writer: RecordWriter,
   receipt: Omit<CommandReceipt, 'dismissedAt'>,
 ): Promise<void> {
-  const receipts = await openReceipts(writer.database);
-  await receipts.insertInto('commandReceipt').values(receipt).execute();
+  await writer.database.insertInto('commandReceipt').values(receipt).execute();
+  writer.changedTables.add('commandReceipt');
 }
 
 /** The rejections that the keeper has not dismissed, the earliest first. */
-export async function loadRejections(database: Database): Promise<CommandReceipt[]> {
-  const receipts = await openReceipts(database);
-  return receipts
+export function loadRejections(database: Database): Promise<CommandReceipt[]> {
+  return database
     .selectFrom('commandReceipt')
     .selectAll()
     .where('rejectionReason', 'is not', null)
@@ -56,10 +33,10 @@ export async function loadRejections(database: Database): Promise<CommandReceipt
 }
 
 export async function dismissRejection(writer: RecordWriter, commandId: string): Promise<void> {
-  const receipts = await openReceipts(writer.database);
-  await receipts
+  await writer.database
     .updateTable('commandReceipt')
     .set({ dismissedAt: writer.now.toISOString() })
     .where('commandId', '=', commandId)
     .execute();
+  writer.changedTables.add('commandReceipt');
 }

@@ -1,18 +1,12 @@
-import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { repairRecords } from '@/domain/repair-records';
 import { useAccount } from '@/hooks/use-account';
 import { useServices } from '@/hooks/use-services';
-import { isBubbleHomeOpen$ } from '@/state/bubble-home';
 import { startReminders } from '@/state/reminders';
 import { syncStatus$ } from '@/state/sync-status';
 
-function openToday(): void {
-  if (router.canDismiss()) router.dismissAll();
-  isBubbleHomeOpen$.set(false);
-  router.navigate('/');
-}
+import { openToday } from './open-today';
 
 /** Schedules reminders, opens Today on a tap of one, and repairs records after each sync. */
 export function TaskMonitor(): ReactNode {

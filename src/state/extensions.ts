@@ -1,4 +1,3 @@
-import { event } from '@legendapp/state';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
 
@@ -12,9 +11,6 @@ import { showErrorToast, showToast } from './toast';
 
 /** A run of entries, or the pages of one sync, cause one snapshot. */
 const PUBLISH_DELAY_MS = 3_000;
-
-/** Fires after a batch of commands has been applied or rejected. */
-export const commandsSettled = event();
 
 /** Operations run one at a time, also across accounts, so that the last snapshot decides. */
 let queue: Promise<void> = Promise.resolve();
@@ -52,7 +48,6 @@ export function startExtensions(
     else if (appliedCount > 0)
       showToast({ message: t('extensions.saved', { count: appliedCount }) });
     if (receipts.length === 0) return;
-    commandsSettled.fire();
     // The snapshot goes first, or the watch would show an acknowledged task as open again.
     await publishSnapshot().finally(() => batch.acknowledge(receipts));
   }

@@ -161,4 +161,6 @@ export const initialMigration = [
   ...saleStatements,
   defineRecordTable('setting', 'key text, value text'),
   ...syncStatements,
+  `create table commandReceipt (commandId text primary key, type text not null, createdAt text,
+    rejectionReason text, dismissedAt text) strict, without rowid`,
 ];

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
@@ -6,7 +6,6 @@ import { dismissRejection, loadRejections } from '@/extensions/receipts';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
 import { useWrite } from '@/hooks/use-write';
-import { commandsSettled } from '@/state/extensions';
 import { showErrorToast } from '@/state/toast';
 
 /** An entry from the watch or Siri that was not saved. It stays until the keeper has seen it. */
@@ -14,8 +13,7 @@ export function CommandRejection(): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const write = useWrite();
-  const { data: rejections = [], refetch } = useRecordQuery(loadRejections);
-  useEffect(() => commandsSettled.on(() => refetch()), [refetch]);
+  const { data: rejections = [] } = useRecordQuery(loadRejections);
   const [rejection] = rejections;
   if (!rejection) return null;
 
@@ -34,10 +32,7 @@ export function CommandRejection(): ReactNode {
         label:
           count > 0 ? t('extensions.rejection.next', { count }) : t('extensions.rejection.dismiss'),
         onPress: () =>
-          void write((writer) => dismissRejection(writer, commandId)).then(
-            () => refetch(),
-            showErrorToast,
-          ),
+          void write((writer) => dismissRejection(writer, commandId)).catch(showErrorToast),
       }}
     />
   );
