@@ -38,6 +38,18 @@ test.describe('the grid', () => {
     await expect(getCards(page)).toHaveCount(3);
   });
 
+  test('the list view leaves no gap between its rows', async ({ page }) => {
+    await chooseMenuItem(page, 'Sort and view', 'Show as a list');
+
+    const measureRowSpan = () =>
+      getCards(page).evaluateAll((rows) => {
+        const tops = rows.map((row) => row.getBoundingClientRect().top);
+        return Math.max(...tops) - Math.min(...tops);
+      });
+    await expect(getCards(page)).toHaveCount(3);
+    await expect.poll(measureRowSpan).toBeLessThan(160);
+  });
+
   test('search ignores case and accents', async ({ page }) => {
     await page.getByPlaceholder('Name, morph, ID or tub').fill('ECLAIR');
 

@@ -68,6 +68,8 @@ export function AnimalGrid({ animals, header, openId, onOpen }: AnimalGridProps)
   return (
     <View style={styles.grid} onLayout={onLayout}>
       <ListScreen
+        // FlashList would keep the cards' heights for the rows.
+        key={grid.isListView ? 'list' : 'grid'}
         data={grid.visibleAnimals}
         numColumns={columnCount}
         maxWidth={grid.isListView ? undefined : GRID_MAX_WIDTH}
