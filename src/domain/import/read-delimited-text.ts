@@ -17,8 +17,16 @@ const SAMPLE_LENGTH = 50_000;
 /** Excel can save this many empty rows below the data. */
 const MAX_LINE_COUNT = 1_048_576;
 
+const OWN_EXPORT_HEADER = /^[^\n]*,Record ID\r\n/;
+
+/** Our export quotes consistently, so the line ends inside its cells can stay as they were typed. */
+function normalizeLineEnds(text: string): string {
+  if (!OWN_EXPORT_HEADER.test(text)) return text.replace(/\r\n?/g, '\n');
+  return text.replace(/("[^"]*")|\r\n?/g, (_, quotedText?: string) => quotedText ?? '\n');
+}
+
 export function readDelimitedText(fileText: string): SheetRow[] {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  const text = normalizeLineEnds(fileText);
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE.exec(text) ?? [];
   const rows: SheetRow[] = [];
   let rowNumber = 0;

@@ -67,6 +67,13 @@ function DataSection(): ReactNode {
           href="/import"
         />
         <LinkRow
+          icon="backup"
+          category="inventory"
+          title={t('data.title')}
+          subtitle={t('data.summary')}
+          href="/settings/data"
+        />
+        <LinkRow
           icon="privacy"
           category="environment"
           title={t('privacy.title')}

@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { FigureGrid, FigureTile } from '@/components/figure-tile';
+import { Icon } from '@/components/icon';
+import { JobStatus } from '@/components/job-status';
+import { ListRow } from '@/components/list-row';
+import { QueryView } from '@/components/query-view';
+import { RowGroup } from '@/components/row-group';
+import { ScreenHeader } from '@/components/screen-header';
+import { ScrollScreen } from '@/components/scroll-screen';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import {
+  loadBackupContents,
+  sumByteCounts,
+  type BackupContents,
+} from '@/domain/backup/backup-contents';
+import { sumCounts } from '@/domain/export/record-pages';
+import { useBackgroundJob } from '@/hooks/use-background-job';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useRecordQuery } from '@/hooks/use-record-query';
+
+import { RowIcon } from '../settings/link-row';
+import { listCounts, RecordTypeRow } from './record-type-row';
+import { RestoreSheet } from './restore-sheet';
+import { useBackupPicker } from './use-backup-picker';
+import { useExports } from './use-exports';
+
+const BYTES_PER_MEGABYTE = 1_000_000;
+
+export function DataScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScreenHeader title={t('data.title')} />
+      <QueryView query={useRecordQuery(loadBackupContents)}>
+        {(contents) => <DataOptions {...contents} />}
+      </QueryView>
+    </>
+  );
+}
+
+function DataOptions({ recordCounts, files }: BackupContents): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const job = useBackgroundJob();
+  const { shareBackup, shareAllCsv, shareCsv } = useExports(job);
+  const { backup, pickBackup, closeBackup } = useBackupPicker(job);
+  const recordCount = sumCounts(recordCounts);
+  const megabyteCount = Math.ceil(sumByteCounts(files) / BYTES_PER_MEGABYTE);
+  const shareIcon = <Icon name="share" size={20} color="accent" />;
+
+  const footer = (
+    <JobStatus job={job}>
+      <Button
+        icon="backup"
+        label={t('data.backup.submit')}
+        isDisabled={recordCount === 0}
+        onPress={shareBackup}
+      />
+    </JobStatus>
+  );
+
+  return (
+    <>
+      <ScrollScreen footer={footer}>
+        <Section title={t('data.backup.title')} footer={t('data.backup.hint')}>
+          <FigureGrid>
+            <FigureTile
+              label={t('data.backup.records')}
+              value={formatNumber(recordCount)}
+              caption={t('data.backup.animals', { count: recordCounts.animal ?? 0 })}
+            />
+            <FigureTile
+              label={t('data.backup.files')}
+              value={formatNumber((recordCounts.photo ?? 0) + (recordCounts.document ?? 0))}
+              caption={t('data.backup.megabytes', { value: formatNumber(megabyteCount) })}
+            />
+          </FigureGrid>
+        </Section>
+        <RowGroup>
+          <ListRow
+            leading={<RowIcon icon="history" category="weight" />}
+            title={t('data.restore.pick')}
+            subtitle={t('data.restore.pickHint')}
+            onPress={pickBackup}
+          />
+        </RowGroup>
+        <Section title={t('data.export.title')}>
+          {recordCount === 0 ? (
+            <Text color="textSecondary">{t('data.export.empty')}</Text>
+          ) : (
+            <RowGroup>
+              <ListRow
+                leading={<RowIcon icon="table" category="sales" />}
+                title={t('data.export.all')}
+                subtitle={t('data.export.allHint')}
+                indicator={shareIcon}
+                onPress={shareAllCsv}
+              />
+              {listCounts(recordCounts).map((item) => (
+                <RecordTypeRow
+                  key={item.type}
+                  {...item}
+                  indicator={shareIcon}
+                  onPress={() => shareCsv(item.type)}
+                />
+              ))}
+            </RowGroup>
+          )}
+        </Section>
+      </ScrollScreen>
+      {backup && <RestoreSheet backup={backup} onClose={closeBackup} />}
+    </>
+  );
+}
