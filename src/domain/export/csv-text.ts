@@ -1,7 +1,8 @@
-import { formatISO9075 } from 'date-fns';
 import Papa from 'papaparse';
 
 export type CsvCell = string | number | null | undefined;
+
+const MINUTE_MS = 60_000;
 
 /** Makes Excel read the file as UTF-8. */
 export const BYTE_ORDER_MARK = '\ufeff';
@@ -20,7 +21,10 @@ export function formatCsvRows(rows: CsvCell[][]): string {
 
 /** `2027-05-09 16:10:00` in the device's time zone, which spreadsheets read as a date. */
 export function formatLocalTime(instant: string | null): string | null {
-  return instant && formatISO9075(new Date(instant));
+  if (instant === null) return null;
+  const date = new Date(instant);
+  date.setTime(date.getTime() - date.getTimezoneOffset() * MINUTE_MS);
+  return date.toISOString().slice(0, 19).replace('T', ' ');
 }
 
 /** `water_change` becomes `Water change`. */

@@ -1,4 +1,4 @@
-import { deflateSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { deflateSync, Zip, ZipPassThrough } from 'fflate';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -39,8 +39,9 @@ export class ZipWriter {
     return this.addEntry(new CompressedEntry(name), bytes);
   }
 
+  /** Stored, not compressed: without a JIT compiler, deflating dominates the time of an export. */
   async addStream(name: string, writeContent: (write: WriteBytes) => Promise<void>): Promise<void> {
-    const entry = new ZipDeflate(name, DEFLATE_OPTIONS);
+    const entry = new ZipPassThrough(name);
     this.zip.add(entry);
     await writeContent((bytes) => {
       entry.push(bytes);
