@@ -5,6 +5,7 @@ import {
   type RecordData,
   type RecordInput,
   type RecordType,
+  type Row,
 } from './record-types';
 import type { Database, TableName } from './tables';
 
@@ -70,6 +71,21 @@ export class RecordWriter {
       return { ...row, ...changes };
     });
     await this.saveRecords(type, records);
+  }
+
+  /**
+   * Stores a backup's records with their own stamps, so that a later version on the server still
+   * wins. They must have no tombstone. Undo skips them, since a backup can hold a million.
+   */
+  async restore<Type extends RecordType>(type: Type, records: readonly Row<Type>[]): Promise<void> {
+    if (records.length === 0) return;
+    const rows = records.map((record) => ({
+      ...recordSchemas[type].parse(record),
+      id: record.id,
+      updatedAt: record.updatedAt,
+    }));
+    await replaceRows(this.database, type, rows);
+    await this.enqueue(type, rows, new Map());
   }
 
   /** Replaces records with tombstones. Ids without a row are ignored. */

@@ -1,6 +1,5 @@
 import type { RecordStore } from '@/database/record-store';
 import type { RecordWriter } from '@/database/record-writer';
-import { restoreRecords } from '@/database/restore-records';
 import { toSqlList } from '@/database/sql-list';
 import type { MediaLibrary } from '@/sync/media-library';
 
@@ -26,7 +25,7 @@ async function mergePages(
     const rows = await archive.readPage(type, name);
     const { missing, newer, deleted } = await compareRows(writer.database, type, rows);
     const revived = includesDeleted ? deleted : [];
-    await restoreRecords(writer, type, [...missing, ...newer]);
+    await writer.restore(type, [...missing, ...newer]);
     // `save` stamps a record later than its tombstone, so it also returns on other devices.
     await writer.save(type, revived);
     restoredCount += missing.length + newer.length + revived.length;
