@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
 import { loadRow } from '@/database/bulk-rows';
+import { requireRow } from '@/database/require-row';
 import { createAnimal, updateAnimal } from '@/domain/animals/animal-actions';
 import { deleteAnimal } from '@/domain/animals/animal-deletion';
-import { requireRow } from '@/domain/breeding/require-row';
 import { logWeight } from '@/domain/care/weight-actions';
 import { completeTask } from '@/domain/tasks/complete-task';
 import { createTasks } from '@/domain/tasks/task-actions';
