@@ -149,7 +149,7 @@ test('a round can be backdated', async ({ page, account }) => {
   await addDueAnimals(account, 1);
   await page.goto('/batch-feeding');
 
-  await page.getByLabel('Date').fill(yesterday);
+  await page.getByLabel('Date', { exact: true }).fill(yesterday);
   await getButton(page, 'Save 1 eaten').tap();
 
   await expect
@@ -161,7 +161,7 @@ test('a round dated in the future gets a message', async ({ page, account }) => 
   await addDueAnimals(account, 1);
   await page.goto('/batch-feeding');
 
-  await page.getByLabel('Date').fill(format(addDays(new Date(), 2), 'yyyy-MM-dd'));
+  await page.getByLabel('Date', { exact: true }).fill(format(addDays(new Date(), 2), 'yyyy-MM-dd'));
   await getButton(page, 'Save 1 eaten').tap();
 
   await expect(page.getByText('This can’t be in the future.')).toBeVisible();

@@ -99,7 +99,7 @@ test('bad input gets a message at each field and loses nothing', async ({ page, 
   await page.goto(`/log/feeding?animalId=${await account.addAnimal()}`);
   await getField(page, 'Food').fill('Chick');
   await getField(page, 'Quantity').fill('two');
-  await page.getByLabel('Date').fill(format(addDays(new Date(), 2), 'yyyy-MM-dd'));
+  await page.getByLabel('Date', { exact: true }).fill(format(addDays(new Date(), 2), 'yyyy-MM-dd'));
 
   await tapButton(page, 'Save feeding');
 

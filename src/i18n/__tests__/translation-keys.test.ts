@@ -16,10 +16,12 @@ function listKeys(node, prefix = '') {
 
 /** A pattern for each key in the source. An interpolation matches any name, and a group its keys. */
 function listUsagePatterns() {
-  const source = globSync(['src/**/*.{ts,tsx}', 'dev/preview/**/*.{ts,tsx}'])
+  const source = globSync(['src/**/*.{ts,tsx}', 'dev/preview/**/*.{ts,tsx}', 'plugins/*.ts'])
     .filter((path) => !path.includes('__tests__'))
     .map((path) => readFileSync(path, 'utf8'))
-    .join('\n');
+    .join('\n')
+    // Widgets and config plugins run without i18next and import extensions.json as `texts`.
+    .replace(/\btexts(\.[\w.]+)/g, "'extensions$1'");
   const keyLiteral = new RegExp(
     `['"\`]((?:${Object.keys(en).join('|')})\\.(?:[\\w.-]|\\$\\{[^}]+\\})+)['"\`]`,
     'g',
