@@ -54,18 +54,18 @@ export async function createBackup(
   for (const type of RECORD_TYPES) {
     await visitPages(database, { type }, async (rows) => {
       const name = `records/${type}-${manifest.pages.length + 1}.json`;
-      await zip.addCompressedFile(name, encodeJson(rows));
+      await zip.addFile(name, encodeJson(rows));
       manifest.pages.push({ name, type });
       await advanceProgress(PAGE_PROGRESS_BYTE_COUNT);
     });
   }
   for (const { assetId, fileName, contentType, byteCount } of files) {
     const name = `files/${fileName}`;
-    await zip.addStoredFile(name, await readBytes(media.directory.getUri(fileName)));
+    await zip.addFile(name, await readBytes(media.directory.getUri(fileName)));
     manifest.files.push({ name, assetId, contentType });
     await advanceProgress(byteCount);
   }
-  await zip.addCompressedFile(MANIFEST_NAME, encodeJson(manifest));
+  await zip.addFile(MANIFEST_NAME, encodeJson(manifest));
   await zip.close();
   return manifest;
 }

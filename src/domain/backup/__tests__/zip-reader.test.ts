@@ -10,7 +10,7 @@ const CONTENT = new Uint8Array([1, 2, 3]);
 test('reads an archive with more than 65,535 entries', async () => {
   const archive = await collectBytes(async (write) => {
     const zip = new ZipWriter(write);
-    for (let index = 0; index < 65_540; index += 1) await zip.addStoredFile(`${index}`, CONTENT);
+    for (let index = 0; index < 65_540; index += 1) await zip.addFile(`${index}`, CONTENT);
     await zip.close();
   });
   const zip = await ZipReader.open(openMemoryFile(archive));
