@@ -11,6 +11,8 @@ export function installPageStyle(): void {
     [style*='touch-action: none'] { touch-action: pan-y !important; }
     [data-testid='photo-pager'] [style*='touch-action: none'] { touch-action: pan-x !important; }
     input, textarea { outline: none; }
+    /* The browser's Switch ignores thumbColor while it is on. */
+    div:has(> input[role='switch']) > div:nth-child(2) { background-color: #FFFDF8 !important; }
   `;
   document.head.append(style);
 }
