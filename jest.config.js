@@ -39,6 +39,8 @@ function createDeviceProject(platform) {
 module.exports = {
   // The first test of a screen suite also transforms every module that loads on first render.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedOptions,
