@@ -33,7 +33,7 @@ function defineState(name: string, account: ScreenState['account'], ...steps: Op
 
 const visit = (url: string) => (page: Page) => page.goto(url);
 const waitForText = (text: string | RegExp) => (page: Page) =>
-  page.getByText(text).first().waitFor();
+  page.getByText(text).filter({ visible: true }).first().waitFor();
 const tapButton = (name: string | RegExp) => (page: Page) =>
   page.getByRole('button', { name }).first().tap();
 const tapRadio = (name: string) => (page: Page) => page.getByRole('radio', { name }).tap();

@@ -32,7 +32,7 @@ function openScreen(
     account: name.endsWith('-empty') ? 'empty' : 'demo',
     async open(page, account) {
       await page.goto(typeof path === 'string' ? path : await path(account));
-      await page.getByText(text).first().waitFor();
+      await page.getByText(text).filter({ visible: true }).first().waitFor();
       await interact?.(page);
     },
   };

@@ -25,7 +25,7 @@ function openRoute(name: string, account: ScreenState['account'], path: string, 
     account,
     async open(page: Page) {
       await page.goto(path);
-      await page.getByText(text).first().waitFor();
+      await page.getByText(text).filter({ visible: true }).first().waitFor();
     },
   };
 }

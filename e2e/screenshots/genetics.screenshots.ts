@@ -34,7 +34,7 @@ function openAnimalRoute(
     account: 'demo',
     async open(page, account) {
       await page.goto(`/animals/${await findAnimalId(account, animalName)}/${path}`);
-      await page.getByText(text).first().waitFor();
+      await page.getByText(text).filter({ visible: true }).first().waitFor();
     },
   };
 }

@@ -22,7 +22,7 @@ function showSale(name: string, buyer: string, subpath: string, text: string): S
     account: 'demo',
     async open(page, account) {
       await openSale(page, account, buyer, subpath);
-      await page.getByText(text).first().waitFor();
+      await page.getByText(text).filter({ visible: true }).first().waitFor();
     },
   };
 }

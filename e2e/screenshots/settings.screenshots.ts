@@ -13,7 +13,7 @@ function createPageState(name: string, path: string, text: string): ScreenState 
     account: 'empty',
     async open(page) {
       await page.goto(path);
-      await page.getByText(text).first().waitFor();
+      await page.getByText(text).filter({ visible: true }).first().waitFor();
     },
   };
 }

@@ -21,7 +21,7 @@ function createRouteState(
     account,
     async open(page) {
       await page.goto(path);
-      await page.getByText(text).first().waitFor();
+      await page.getByText(text).filter({ visible: true }).first().waitFor();
     },
   };
 }
