@@ -6,34 +6,15 @@ import type { Page } from '@playwright/test';
 import { OUTPUT_DIRECTORY } from './environment';
 import { setFontScale } from './support/device';
 import { test } from './support/fixtures';
+import { lengthenNames } from './support/long-names';
 import { loadScreenStates, type ScreenState } from './support/screen-states';
 import { selectVariants, type Variant } from './support/variants';
+import { waitUntilSettled } from './support/wait-until-settled';
 
-const SETTLE_INTERVAL_MS = 300;
-const MAX_SETTLE_ATTEMPTS = 10;
+/** Long enough for a pull. A state that is offline never makes one, so no event can be awaited. */
+const RENAME_DELAY_MS = 1500;
 
-const screenNames = process.env.SCREEN?.split(',');
 const variants = selectVariants(process.env.VARIANT?.split(','));
-const screens = loadScreenStates(process.env.AREA?.split(',')).filter(
-  ({ name }) => screenNames?.includes(name) ?? true,
-);
-
-/** Waits until fonts and images have loaded and the document has stopped changing. */
-async function waitUntilSettled(page: Page): Promise<void> {
-  await page.evaluate(async () => {
-    await document.fonts.ready;
-  });
-  let previousContent = '';
-  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
-    const content = await page.content();
-    if (content === previousContent) break;
-    previousContent = content;
-    await page.waitForTimeout(SETTLE_INTERVAL_MS);
-  }
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
-  );
-}
 
 async function applyVariant(page: Page, { viewport, colorScheme }: Variant): Promise<void> {
   await page.emulateMedia({ colorScheme });
@@ -57,6 +38,10 @@ function defineCapture(screen: ScreenState & { area: string }, fontScale: number
     await screen.open(page, account);
     for (const [variantName, variant] of screenVariants) {
       await applyVariant(page, variant);
+      if (variant.hasLongNames) {
+        await lengthenNames(account);
+        await page.waitForTimeout(RENAME_DELAY_MS);
+      }
       await waitUntilSettled(page);
       const fileName = `${screen.name}.${variantName}.png`;
       await page.screenshot({
@@ -67,7 +52,7 @@ function defineCapture(screen: ScreenState & { area: string }, fontScale: number
   });
 }
 
-for (const screen of screens) {
+for (const screen of loadScreenStates()) {
   test.describe(`${screen.area}/${screen.name}`, () => {
     test.use({ accountKind: screen.account });
     for (const fontScale of new Set(variants.map(([, variant]) => variant.fontScale))) {

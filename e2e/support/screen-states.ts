@@ -17,9 +17,12 @@ export interface ScreenState {
   open(page: Page, account: TestAccount): Promise<unknown>;
 }
 
-export function loadScreenStates(areas?: string[]): (ScreenState & { area: string })[] {
+/** All states, or those that the comma-separated `AREA` and `SCREEN` variables name. */
+export function loadScreenStates(): (ScreenState & { area: string })[] {
   const directory = path.join(__dirname, '../screenshots');
-  return loadAreaFiles<{ screens: ScreenState[] }>(directory, '.screenshots.ts', areas).flatMap(
-    ({ area, exports }) => exports.screens.map((screen) => ({ ...screen, area })),
-  );
+  const areas = process.env.AREA?.split(',');
+  const names = process.env.SCREEN?.split(',');
+  return loadAreaFiles<{ screens: ScreenState[] }>(directory, '.screenshots.ts', areas)
+    .flatMap(({ area, exports }) => exports.screens.map((screen) => ({ ...screen, area })))
+    .filter(({ name }) => names?.includes(name) ?? true);
 }

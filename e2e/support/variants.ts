@@ -4,6 +4,7 @@ export interface Variant {
   viewport: { width: number; height: number };
   colorScheme: 'light' | 'dark';
   fontScale: number;
+  hasLongNames?: boolean;
 }
 
 const light: Variant = { viewport: PHONE_VIEWPORT, colorScheme: 'light', fontScale: 1 };
@@ -14,6 +15,8 @@ export const VARIANTS = {
   narrow: { ...light, viewport: { width: 320, height: 568 } },
   tablet: { ...light, viewport: { width: 1194, height: 834 } },
   'large-text': { ...light, fontScale: 2 },
+  // Last, because the names stay long.
+  'long-names': { ...light, hasLongNames: true },
 } satisfies Record<string, Variant>;
 
 export type VariantName = keyof typeof VARIANTS;
