@@ -11,9 +11,6 @@ import { loadScreenStates, type ScreenState } from './support/screen-states';
 import { selectVariants, type Variant } from './support/variants';
 import { waitUntilSettled } from './support/wait-until-settled';
 
-/** Long enough for a pull. A state that is offline never makes one, so no event can be awaited. */
-const RENAME_DELAY_MS = 1500;
-
 const variants = selectVariants(process.env.VARIANT?.split(','));
 
 async function applyVariant(page: Page, { viewport, colorScheme }: Variant): Promise<void> {
@@ -38,10 +35,7 @@ function defineCapture(screen: ScreenState & { area: string }, fontScale: number
     await screen.open(page, account);
     for (const [variantName, variant] of screenVariants) {
       await applyVariant(page, variant);
-      if (variant.hasLongNames) {
-        await lengthenNames(account);
-        await page.waitForTimeout(RENAME_DELAY_MS);
-      }
+      if (variant.hasLongNames) await lengthenNames(page, account);
       await waitUntilSettled(page);
       const fileName = `${screen.name}.${variantName}.png`;
       await page.screenshot({
