@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { RecordWriter } from '@/database/record-writer';
 import type { Database } from '@/database/tables';
 
+import { loadOffspring } from '../lineage/pedigree';
 import { RuleError } from '../rule-error';
 
 /** The types whose records belong to an animal and are deleted with it. */
@@ -17,14 +18,14 @@ export const OWNED_TYPES = [
   'task',
 ] as const;
 
-export type OwnedType = (typeof OWNED_TYPES)[number];
-export type DeletionBlocker = 'sale' | 'plan' | 'clutch';
+type OwnedType = (typeof OWNED_TYPES)[number];
+type DeletionBlocker = 'sale' | 'plan' | 'clutch';
 
 export interface AnimalDeletionImpact {
   /** What refers to the animal, so that it can only be archived. */
   blocker: DeletionBlocker | null;
   ownedIds: { type: OwnedType; ids: string[] }[];
-  offspring: { id: string; sireId: string | null; damId: string | null }[];
+  offspringCount: number;
 }
 
 export async function loadAnimalDeletionImpact(
@@ -42,25 +43,20 @@ export async function loadAnimalDeletionImpact(
       .execute();
     ownedIds.push({ type, ids: rows.map(({ id }) => id) });
   }
-  const offspring = await database
-    .selectFrom('animal')
-    .select(['id', 'sireId', 'damId'])
-    .where((where) => where('sireId', '=', animalId).or('damId', '=', animalId))
-    .execute();
-  return { blocker: await findDeletionBlocker(database, animalId), ownedIds, offspring };
+  const offspringCount = (await loadOffspring(database, animalId)).length;
+  return { blocker: await findDeletionBlocker(database, animalId), ownedIds, offspringCount };
 }
 
-/** Stock adjustments stay, because the food was used whether or not the animal is kept. */
+/**
+ * Stock adjustments stay, because the food was used. Offspring keep their link, which shows as an
+ * unknown parent: siblings stay related, and the pedigree is whole again if the animal returns.
+ */
 export async function deleteAnimal(writer: RecordWriter, animalId: string): Promise<void> {
   const { database } = writer;
-  const { blocker, ownedIds, offspring } = await loadAnimalDeletionImpact(database, animalId);
+  const { blocker, ownedIds } = await loadAnimalDeletionImpact(database, animalId);
   if (blocker) throw new RuleError(`detail.deletion.blockers.${blocker}`);
 
   for (const { type, ids } of ownedIds) await writer.remove(type, ids);
-  for (const parentField of ['sireId', 'damId'] as const) {
-    const ids = offspring.filter((child) => child[parentField] === animalId).map(({ id }) => id);
-    await writer.update('animal', ids, { [parentField]: null });
-  }
   const eggs = await database
     .selectFrom('egg')
     .select('id')

@@ -24,7 +24,10 @@ export async function loadGeneticProfile(
   if (animalId === null) return null;
   const profile = await selectAnimalSummaries(database)
     .select(['animal.scientificName', 'animal.taxonId', 'animal.genes'])
-    .select(['animal.sireId', 'animal.damId'])
+    // A deleted parent is unknown.
+    .leftJoin('animal as sire', 'sire.id', 'animal.sireId')
+    .leftJoin('animal as dam', 'dam.id', 'animal.damId')
+    .select(['sire.id as sireId', 'dam.id as damId'])
     .where('animal.id', '=', animalId)
     .executeTakeFirst();
   return profile ?? null;

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton, MenuButton } from '@/components/icon-button';
 import { OverlayStateFrame } from '@/components/overlay-state-frame';
-import { useCloseScreen } from '@/components/pane-context';
 import { QueryView } from '@/components/query-view';
 import { TimelineList } from '@/components/timeline/timeline-list';
 import { useContentPadding } from '@/components/use-content-padding';
@@ -33,7 +32,7 @@ export function AnimalDetailView({ animalId }: { animalId: string }): ReactNode 
 
 function AnimalDetailBody({ animal }: { animal: AnimalDetail }): ReactNode {
   const { t } = useTranslation();
-  const menu = useAnimalMenu(animal, useCloseScreen());
+  const menu = useAnimalMenu(animal);
   const { padding, onLayout } = useContentPadding();
   const [isScrolled, setIsScrolled] = useState(false);
   const [tab, setTab] = useState<DetailTab>('records');

@@ -7,24 +7,21 @@ import {
 } from '@/domain/animals/animal-deletion';
 import type { AnimalSummary } from '@/domain/animals/animal-queries';
 import { useAccount } from '@/hooks/use-account';
+import { useConfirmedDeletion } from '@/hooks/use-confirmed-deletion';
 import { useServices } from '@/hooks/use-services';
-import { useWrite } from '@/hooks/use-write';
 import { showToast } from '@/state/toast';
 
-interface DeletionCallbacks {
-  /** Runs when the animal cannot be deleted and the keeper accepts archiving. */
-  onArchive(): void;
-  onDeleted?(): void;
-}
-
-/** Returns a function that asks, naming what goes with the animal, and then deletes it. */
+/**
+ * Returns a function that asks, naming what goes with the animal, and then deletes it.
+ * `onArchive` runs when the animal cannot be deleted and the keeper accepts archiving.
+ */
 export function useAnimalDeletion(
   { id, name, status }: AnimalSummary,
-  { onArchive, onDeleted }: DeletionCallbacks,
+  onArchive: () => void,
 ): () => Promise<void> {
   const { store } = useAccount();
   const { dialogs } = useServices();
-  const write = useWrite();
+  const confirmDeletion = useConfirmedDeletion();
 
   async function offerArchiving(reason: string): Promise<void> {
     // Archiving would change nothing, or would hide that the animal died.
@@ -44,27 +41,23 @@ export function useAnimalDeletion(
     const impact = await loadAnimalDeletionImpact(store.database, id);
     if (impact.blocker) return offerArchiving(t(`detail.deletion.blockers.${impact.blocker}`));
 
-    const isConfirmed = await dialogs.confirm({
+    confirmDeletion({
       title: t('detail.deletion.title', { name }),
-      message: describeImpact(impact),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
+      sentences: describeImpact(impact),
+      undoMessage: t('detail.deletion.deleted', { name }),
+      action: (writer) => deleteAnimal(writer, id),
     });
-    if (!isConfirmed) return;
-    await write((writer) => deleteAnimal(writer, id));
-    showToast({ message: t('detail.deletion.deleted', { name }) });
-    onDeleted?.();
   };
 }
 
-function describeImpact({ ownedIds, offspring }: AnimalDeletionImpact): string {
+function describeImpact({ ownedIds, offspringCount }: AnimalDeletionImpact): (string | false)[] {
   const items = ownedIds
     .filter(({ ids }) => ids.length > 0)
     .map(({ type, ids }) => t(`detail.deletion.counts.${type}`, { count: ids.length }));
-  const sentences = [
-    items.length > 0 && t('detail.deletion.owned', { items: items.join(', ') }),
-    offspring.length > 0 && t('detail.deletion.offspring', { count: offspring.length }),
-    t('detail.deletion.permanent'),
+  return [
+    items.length > 0
+      ? t('detail.deletion.owned', { items: items.join(', ') })
+      : t('detail.deletion.noRecords'),
+    offspringCount > 0 && t('detail.deletion.offspring', { count: offspringCount }),
   ];
-  return sentences.filter(Boolean).join(' ');
 }

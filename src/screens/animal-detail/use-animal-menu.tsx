@@ -19,12 +19,12 @@ interface AnimalMenu {
   sheets: ReactNode;
 }
 
-export function useAnimalMenu(animal: AnimalDetail, onDeleted?: () => void): AnimalMenu {
+export function useAnimalMenu(animal: AnimalDetail): AnimalMenu {
   const { t } = useTranslation();
   const { write, paywall } = useLimitedWrite();
   const [isDeceasedSheetOpen, setIsDeceasedSheetOpen] = useState(false);
   const [isReportSheetOpen, setIsReportSheetOpen] = useState(false);
-  const requestDeletion = useAnimalDeletion(animal, { onArchive: archive, onDeleted });
+  const requestDeletion = useAnimalDeletion(animal, archive);
   const { id, name, status, isInSale } = animal;
 
   function archive(): void {
