@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { describeAnimal } from '@/domain/animals/animal-caption';
 import {
@@ -11,12 +10,12 @@ import {
 import { useRecordQuery } from '@/hooks/use-record-query';
 import { joinCaption } from '@/utils/text';
 
-import { EmptyState } from '../empty-state';
 import type { FieldProps } from '../form/field-row';
 import { PickerRow } from '../form/picker-row';
 import type { PickerOption } from '../option-list';
 import { PickerSheet } from '../picker-sheet';
 import { AnimalAvatar } from './animal-photo';
+import { NoAnimalsState } from './no-animals-state';
 
 export type AnimalPredicate = (animal: AnimalSummary) => boolean;
 
@@ -46,7 +45,6 @@ interface AnimalPickerProps {
 
 export function AnimalPicker(props: AnimalPickerProps): ReactNode {
   const { title, selectedId = null, isEligible, noneLabel, onSelect, onClose } = props;
-  const { t } = useTranslation();
   const options = useAnimalOptions(isEligible);
 
   return (
@@ -54,13 +52,7 @@ export function AnimalPicker(props: AnimalPickerProps): ReactNode {
       title={title}
       options={options && noneLabel ? [{ value: null, label: noneLabel }, ...options] : options}
       selectedValues={[selectedId]}
-      emptyState={
-        <EmptyState
-          icon="animal"
-          title={t('animals.picker.emptyTitle')}
-          hint={t('animals.picker.emptyHint')}
-        />
-      }
+      emptyState={<NoAnimalsState />}
       onSelect={(animalId) => {
         onClose();
         onSelect(animalId);

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAnimalOptions } from '@/components/animal/animal-picker';
+import { NoAnimalsState } from '@/components/animal/no-animals-state';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
 import { PickerSheet } from '@/components/picker-sheet';
 import { MIN_COMPARED_ANIMALS } from '@/domain/compare/comparison';
 
@@ -27,13 +27,7 @@ export function ComparisonPicker({ comparison, onClose }: ComparisonPickerProps)
       isMultiple
       options={options}
       selectedValues={selectedIds}
-      emptyState={
-        <EmptyState
-          icon="animal"
-          title={t('animals.picker.emptyTitle')}
-          hint={t('animals.picker.emptyHint')}
-        />
-      }
+      emptyState={<NoAnimalsState />}
       footer={
         <>
           {isOverLimit && <Banner tone="warning" message={t('detail.compare.limit')} />}

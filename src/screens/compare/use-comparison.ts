@@ -9,6 +9,7 @@ import {
 } from '@/domain/compare/comparison';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery, type RecordQuery } from '@/hooks/use-record-query';
+import { toggleItem } from '@/utils/toggle-item';
 
 export interface Comparison {
   query: RecordQuery<ComparedAnimal[]>;
@@ -30,9 +31,7 @@ export function useComparison(): Comparison {
   const query = useRecordQuery(loadComparison, selectedIds, useFormatters().today);
 
   function toggleAnimal(animalId: string): void {
-    const nextIds = selectedIds.includes(animalId)
-      ? selectedIds.filter((id) => id !== animalId)
-      : [...selectedIds, animalId];
+    const nextIds = toggleItem(selectedIds, animalId);
     const isRefused = nextIds.length > MAX_COMPARED_ANIMALS;
     setIsOverLimit(isRefused);
     if (!isRefused) router.setParams({ animalIds: nextIds.join() });

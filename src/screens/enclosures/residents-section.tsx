@@ -3,14 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AnimalAvatar } from '@/components/animal/animal-photo';
-import { useAnimalOptions } from '@/components/animal/animal-picker';
-import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
+import { AnimalSelectionSheet } from '@/components/animal/animal-selection-sheet';
 import { EnclosurePicker } from '@/components/enclosure/enclosure-picker';
 import { Icon } from '@/components/icon';
 import { MenuButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
-import { PickerSheet } from '@/components/picker-sheet';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { moveAnimals } from '@/domain/animals/animal-actions';
@@ -18,7 +15,6 @@ import type { AnimalSummary } from '@/domain/animals/animal-queries';
 import type { EnclosureOverview } from '@/domain/enclosures/enclosure-overview';
 import { useWrite } from '@/hooks/use-write';
 import { showErrorToast } from '@/state/toast';
-import { toggleItem } from '@/utils/toggle-item';
 
 /** The animals housed in an enclosure, with moving in and out. */
 export function ResidentsSection({ enclosure }: { enclosure: EnclosureOverview }): ReactNode {
@@ -71,9 +67,13 @@ export function ResidentsSection({ enclosure }: { enclosure: EnclosureOverview }
         />
       </RowGroup>
       {isMovingIn && (
-        <MoveInSheet
-          enclosureId={enclosure.id}
-          onMove={(animalIds) => saveMove(animalIds, enclosure.id)}
+        <AnimalSelectionSheet
+          title={t('enclosures.detail.moveIn')}
+          isEligible={({ status, enclosureId }) =>
+            status === 'active' && enclosureId !== enclosure.id
+          }
+          getSubmitLabel={(count) => t('enclosures.detail.moveCount', { count })}
+          onSubmit={(animalIds) => saveMove(animalIds, enclosure.id)}
           onClose={() => setIsMovingIn(false)}
         />
       )}
@@ -86,52 +86,5 @@ export function ResidentsSection({ enclosure }: { enclosure: EnclosureOverview }
         />
       )}
     </Section>
-  );
-}
-
-interface MoveInSheetProps {
-  enclosureId: string;
-  onMove(animalIds: string[]): void;
-  onClose(): void;
-}
-
-function MoveInSheet({ enclosureId, onMove, onClose }: MoveInSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const options = useAnimalOptions(
-    (animal) => animal.status === 'active' && animal.enclosureId !== enclosureId,
-  );
-
-  function toggleAnimal(animalId: string): void {
-    setSelectedIds((ids) => toggleItem(ids, animalId));
-  }
-
-  return (
-    <PickerSheet
-      title={t('enclosures.detail.moveIn')}
-      isMultiple
-      options={options}
-      selectedValues={selectedIds}
-      emptyState={
-        <EmptyState
-          icon="animal"
-          title={t('enclosures.detail.noAnimalsTitle')}
-          hint={t('animals.picker.emptyHint')}
-        />
-      }
-      footer={
-        selectedIds.length > 0 && (
-          <Button
-            label={t('enclosures.detail.moveCount', { count: selectedIds.length })}
-            onPress={() => {
-              onClose();
-              onMove(selectedIds);
-            }}
-          />
-        )
-      }
-      onSelect={toggleAnimal}
-      onClose={onClose}
-    />
   );
 }

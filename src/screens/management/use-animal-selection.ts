@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { toggleItem } from '@/utils/toggle-item';
 
 export interface AnimalSelection {
   /** `null` while the grid is not selecting. */
@@ -20,11 +21,7 @@ export function useAnimalSelection(): AnimalSelection {
     selectedIds,
     selectAnimals: (animalIds) => setSelectedIds(new Set(animalIds)),
     toggleAnimal: (animalId) =>
-      setSelectedIds((previousIds) => {
-        const nextIds = new Set(previousIds);
-        if (!nextIds.delete(animalId)) nextIds.add(animalId);
-        return nextIds;
-      }),
+      setSelectedIds((ids) => new Set(toggleItem([...(ids ?? [])], animalId))),
     endSelection,
   };
 }

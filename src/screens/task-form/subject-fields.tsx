@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ButtonRow } from '@/components/action-bar';
 import { useAnimalOptions } from '@/components/animal/animal-picker';
+import { NoAnimalsState } from '@/components/animal/no-animals-state';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ChoiceField } from '@/components/form/choice-field';
@@ -47,8 +48,7 @@ export function SubjectFields({ control }: TaskFieldProps): ReactNode {
           kind={kind}
           options={animalOptions}
           hint={type === 'feed' && mode !== 'never' ? t('tasks.form.replacesSchedule') : undefined}
-          emptyTitle={t('animals.picker.emptyTitle')}
-          emptyHint={t('animals.picker.emptyHint')}
+          emptyState={<NoAnimalsState />}
         />
       )}
       {kind === 'enclosure' && (
@@ -56,8 +56,13 @@ export function SubjectFields({ control }: TaskFieldProps): ReactNode {
           control={control}
           kind={kind}
           options={enclosureOptions}
-          emptyTitle={t('tasks.form.noEnclosuresTitle')}
-          emptyHint={t('tasks.form.noEnclosuresHint')}
+          emptyState={
+            <EmptyState
+              icon="enclosure"
+              title={t('tasks.form.noEnclosuresTitle')}
+              hint={t('tasks.form.noEnclosuresHint')}
+            />
+          }
         />
       )}
     </RowGroup>
@@ -68,12 +73,11 @@ interface SubjectPickerProps extends TaskFieldProps {
   kind: 'animal' | 'enclosure';
   options: PickerOption<string>[] | undefined;
   hint?: string;
-  emptyTitle: string;
-  emptyHint: string;
+  emptyState: ReactNode;
 }
 
 function SubjectPicker(props: SubjectPickerProps): ReactNode {
-  const { control, kind, options, hint, emptyTitle, emptyHint } = props;
+  const { control, kind, options, hint, emptyState } = props;
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const {
@@ -118,7 +122,7 @@ function SubjectPicker(props: SubjectPickerProps): ReactNode {
           options={options}
           selectedValues={ids}
           isMultiple
-          emptyState={<EmptyState icon={kind} title={emptyTitle} hint={emptyHint} />}
+          emptyState={emptyState}
           footer={footer}
           onSelect={(id) => onChange(toggleItem(ids, id))}
           onClose={() => setIsOpen(false)}

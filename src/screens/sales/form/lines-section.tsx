@@ -5,8 +5,8 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { ButtonRow } from '@/components/action-bar';
 import { useAnimalOptions } from '@/components/animal/animal-picker';
+import { NoAnimalsState } from '@/components/animal/no-animals-state';
 import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
 import { ListRow } from '@/components/list-row';
 import { PickerSheet } from '@/components/picker-sheet';
 import { RowGroup } from '@/components/row-group';
@@ -126,13 +126,7 @@ function LineAnimalPicker(props: LineAnimalPickerProps): ReactNode {
       title={t('sales.form.chooseAnimals')}
       options={options}
       selectedValues={selectedIds}
-      emptyState={
-        <EmptyState
-          icon="animal"
-          title={t('animals.picker.emptyTitle')}
-          hint={t('animals.picker.emptyHint')}
-        />
-      }
+      emptyState={<NoAnimalsState />}
       footer={<Button label={t('common.actions.done')} onPress={onClose} />}
       onSelect={(id) =>
         onToggle({ id, name: options?.find(({ value }) => value === id)?.label ?? '' })
