@@ -1,5 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
+const VERSION = '1.0.0';
+/** Raise it for every upload to a store. The widgets and the watch app take the same one. */
+const BUILD_NUMBER = 1;
 const LIGHT_BACKGROUND = '#F8F4EA';
 const DARK_BACKGROUND = '#10130E';
 const ACCENT = '#2F5D3F';
@@ -13,16 +16,17 @@ export function createAppConfig(rootPath: string, apiUrl: string | undefined): E
   return {
     name: 'Scutebook',
     slug: 'scutebook',
-    version: '1.0.0',
+    version: VERSION,
     scheme: 'scutebook',
     platforms: ['ios', 'android'],
     orientation: 'default',
     userInterfaceStyle: 'automatic',
     backgroundColor: LIGHT_BACKGROUND,
+    primaryColor: ACCENT,
     icon: getImagePath('icon'),
     ios: {
       bundleIdentifier: 'app.scutebook',
-      buildNumber: '1',
+      buildNumber: String(BUILD_NUMBER),
       supportsTablet: true,
       icon: {
         light: getImagePath('icon'),
@@ -30,10 +34,14 @@ export function createAppConfig(rootPath: string, apiUrl: string | undefined): E
         tinted: getImagePath('icon-tinted'),
       },
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        // For "Save Image" in the share sheet of a document.
+        NSPhotoLibraryAddUsageDescription: 'Scutebook saves a picture when you choose Save Image.',
+      },
     },
     android: {
       package: 'app.scutebook',
-      versionCode: 1,
+      versionCode: BUILD_NUMBER,
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: getImagePath('adaptive-icon'),
@@ -104,7 +112,13 @@ export default function createReleaseConfig(): ExpoConfig {
   return {
     ...config,
     ios: { ...config.ios, appleTeamId: process.env.APPLE_TEAM_ID },
-    plugins: [...(config.plugins ?? []), './plugins/with-extensions.ts'],
+    plugins: [
+      ...(config.plugins ?? []),
+      './plugins/with-android-colors.ts',
+      './plugins/with-android-permissions.ts',
+      './plugins/with-privacy-manifests.ts',
+      './plugins/with-extensions.ts',
+    ],
     experiments: {
       ...config.experiments,
       inlineModules: { watchedDirectories: ['targets/intents'] },

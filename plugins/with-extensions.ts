@@ -1,4 +1,4 @@
-import { withPlugins, type ConfigPlugin } from 'expo/config-plugins';
+import { withInfoPlist, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
 import texts from '../src/i18n/en/extensions.json';
 
@@ -30,9 +30,18 @@ const WIDGETS = [
   },
 ];
 
+/** expo-widgets declares Live Activities, which adds a switch without effect to Settings. */
+const withoutLiveActivities: ConfigPlugin = (config) =>
+  withInfoPlist(config, (modConfig) => {
+    modConfig.modResults.NSSupportsLiveActivities = false;
+    return modConfig;
+  });
+
 /** Adds the widgets, the watch app, the App Intents and the launcher shortcuts. */
 const withExtensions: ConfigPlugin = (config) =>
   withPlugins(config, [
+    // Mods run in reverse order, so this one runs after those of expo-widgets.
+    withoutLiveActivities,
     [
       'expo-widgets',
       {
