@@ -4,7 +4,6 @@ import type { Account } from '../accounts/account.repository.js';
 import type { Executor } from '../database/connection.js';
 import { getFirstRow } from '../database/first-row.js';
 import { records } from '../database/tables.js';
-import { createPublishStatement } from '../events/account-event.js';
 import { type MergeResult, ROW_OVERHEAD_BYTE_COUNT, type StoredRecord } from './record-merge.js';
 
 export interface PageQuery {
@@ -54,14 +53,14 @@ export class RecordRepository {
   }
 
   /**
-   * Upserts `writes`, numbered after the account's last sequence, then updates the account's
-   * counters and publishes the change. One statement with an array for each column measured fastest.
+   * Upserts `writes`, numbered after the account's last sequence, updates the account's counters
+   * and returns the new cursor. One statement with an array for each column measured fastest.
    */
   async storeWrites(
     transaction: Executor,
     account: Account,
     { writes, hasUpdates, byteCountDelta }: MergeResult,
-  ): Promise<void> {
+  ): Promise<number> {
     const cursor = account.lastSequence + writes.length;
     const getColumn = (key: Exclude<keyof StoredRecord, 'data'>): SQL =>
       createArray(writes.map((write) => write[key]));
@@ -84,13 +83,12 @@ export class RecordRepository {
         ) with ordinality as writes (id, type, updated_at_ms, is_deleted, is_create_only,
           replaces_since_ms, byte_count, data)
         ${hasUpdates ? onConflictUpdate : sql.empty()}
-      ), counted as (
-        update accounts
-        set last_sequence = ${cursor}, record_byte_count = record_byte_count + ${byteCountDelta}
-        where id = ${account.id}
       )
-      ${createPublishStatement({ type: 'recordsChanged', accountId: account.id, cursor })}
+      update accounts
+      set last_sequence = ${cursor}, record_byte_count = record_byte_count + ${byteCountDelta}
+      where id = ${account.id}
     `);
+    return cursor;
   }
 
   findPage(executor: Executor, accountId: string, query: PageQuery): Promise<PageRecord[]> {

@@ -5,6 +5,7 @@ import { AccountService } from '../accounts/account.service.js';
 import { Settings } from '../config/settings.js';
 import { DatabaseService } from '../database/database.service.js';
 import { ApiError, createUnauthorizedError } from '../errors/api.error.js';
+import { createPublishStatement } from '../events/account-event.js';
 import { mergeBatch, type StoredRecord } from './record-merge.js';
 import { validateBatch } from './record-validation.js';
 import { RecordRepository } from './record.repository.js';
@@ -42,17 +43,20 @@ export class SyncService {
     const { valid, invalid } = validateBatch(inputs, new Date());
     const ids = valid.map(({ record }) => record.id);
 
-    const { rejected, superseded } = await this.accountService.runWithAccountLock(
+    const { rejected, superseded, cursor } = await this.accountService.runWithAccountLock(
       accountId,
       async (transaction, account) => {
         const storedRecords = await this.recordRepository.findRecords(transaction, accountId, ids);
         const result = mergeBatch(valid, storedRecords);
         this.assertWithinLimit(account, result.byteCountDelta);
-        if (result.writes.length > 0)
-          await this.recordRepository.storeWrites(transaction, account, result);
-        return result;
+        const cursor =
+          result.writes.length > 0
+            ? await this.recordRepository.storeWrites(transaction, account, result)
+            : null;
+        return { ...result, cursor };
       },
     );
+    if (cursor !== null) await this.publishChange(accountId, cursor);
     return {
       rejected: [...invalid, ...rejected].sort((left, right) => left.index - right.index),
       superseded: superseded.map(convertToSyncRecord),
@@ -90,6 +94,16 @@ export class SyncService {
         recordByteCount: account.recordByteCount - byteCount,
       });
     });
+  }
+
+  /**
+   * Outside the push's transaction: one that notifies holds a server-wide lock while its commit is
+   * flushed, which would limit all accounts together to one push for each disk flush.
+   */
+  private async publishChange(accountId: string, cursor: number): Promise<void> {
+    await this.database.executor.execute(
+      createPublishStatement({ type: 'recordsChanged', accountId, cursor }),
+    );
   }
 
   /** A cursor that this epoch never issued proves a restore that `db:restored` did not follow. */
