@@ -86,3 +86,29 @@ test.describe('after a 401 with an unsynced animal', () => {
     expect(await otherAccount.loadRecords('animal')).toEqual([]);
   });
 });
+
+test.describe('signing in after the server has lost the account', () => {
+  test.beforeEach(async ({ page, account }) => {
+    await account.addAnimal({ name: 'Juniper' });
+    await page.goto('/');
+    await expect(getSyncIndicator(page, 'Up to date')).toBeVisible();
+    await account.deleteAccount();
+    await page.reload();
+    await submitSignIn(page, account.email);
+  });
+
+  test('the kept records reach the new account', async ({ page, account }) => {
+    await page.getByRole('button', { name: 'Keep them' }).click();
+
+    const newAccount = await TestAccount.signIn(account.email);
+    await expect.poll(() => newAccount.loadRecords('animal')).toMatchObject([{ name: 'Juniper' }]);
+  });
+
+  test('erasing the records starts an empty collection', async ({ page }) => {
+    await page.getByRole('button', { name: 'Erase them' }).click();
+    await expect(getSyncIndicator(page, 'Up to date')).toBeVisible();
+
+    await page.goto('/management');
+    await expect(page.getByText('Add your first animal')).toBeVisible();
+  });
+});

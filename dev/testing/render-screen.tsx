@@ -45,11 +45,12 @@ function BlankScreen(): ReactNode {
   return null;
 }
 
-function createTestServices(overrides?: Partial<Services>): Services {
+function createTestServices(account: Account, overrides?: Partial<Services>): Services {
   return {
     ...deviceServices,
     controls: { ...deviceServices.controls, ...testControls },
     dialogs: { ...deviceServices.dialogs, confirm: jest.fn(async () => true) },
+    openMediaDirectory: async () => account.media.directory,
     useFontScale: () => 1,
     ...overrides,
   };
@@ -79,8 +80,8 @@ export async function renderScreen(
   options: RenderOptions = {},
 ): Promise<RenderedScreen> {
   const store = options.store ?? (await openTestStore());
-  const services = createTestServices(options.services);
   const account = await createTestAccount(store);
+  const services = createTestServices(account, options.services);
   const now = store.getNow();
   jest.useFakeTimers({ now });
   today$.set(toCalendarDate(now));

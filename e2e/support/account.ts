@@ -19,9 +19,14 @@ export type AccountKind = 'empty' | 'demo';
 
 type SeedFields<Type extends RecordType> = RecordFields<Type> & { id?: string };
 
-async function callApi(path: string, body?: object, token = ''): Promise<Response> {
+async function callApi(
+  path: string,
+  body?: object,
+  token = '',
+  method = body ? 'POST' : 'GET',
+): Promise<Response> {
   const response = await fetch(API_URL + path, {
-    method: body ? 'POST' : 'GET',
+    method,
     headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` },
     body: JSON.stringify(body),
   });
@@ -41,9 +46,17 @@ export class TestAccount {
     private readonly token: string,
   ) {}
 
-  static async create(kind: AccountKind): Promise<TestAccount> {
-    const email = `${kind === 'demo' ? 'demo' : 'keeper'}+${randomUUID().slice(-8)}@scutebook.test`;
+  static create(kind: AccountKind): Promise<TestAccount> {
+    const prefix = kind === 'demo' ? 'demo' : 'keeper';
+    return TestAccount.signIn(`${prefix}+${randomUUID().slice(-8)}@scutebook.test`);
+  }
+
+  static async signIn(email: string): Promise<TestAccount> {
     return new TestAccount(email, (await createSession(email)).token);
+  }
+
+  async deleteAccount(): Promise<void> {
+    await callApi('/account', undefined, this.token, 'DELETE');
   }
 
   /** Pushes records and returns their ids. An omitted nullable field becomes `null`. */

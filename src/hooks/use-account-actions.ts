@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/api/api-error';
 import { deleteAccount as requestAccountDeletion } from '@/api/generated/sdk.gen';
 import { RuleError } from '@/domain/rule-error';
-import { entitlements$ } from '@/state/entitlements';
-import { insightsSentAt$ } from '@/state/insights';
-import { setBatchDraft } from '@/state/batch-feeding-drafts';
+import { deleteAccountStorage } from '@/state/account-storage';
 import { countUnsyncedChanges, loadQueueStatus } from '@/sync/sync-status';
 
 import { useAccount } from './use-account';
@@ -21,7 +19,8 @@ export interface AccountActions {
 
 export function useAccountActions(): AccountActions {
   const { t } = useTranslation();
-  const { session, dialogs, deleteDatabase } = useServices();
+  const services = useServices();
+  const { session, dialogs } = services;
   const account = useAccount();
 
   async function signOut(): Promise<void> {
@@ -49,10 +48,7 @@ export function useAccountActions(): AccountActions {
     });
     await session.signOut();
     await account.close();
-    setBatchDraft(account.accountId, null);
-    entitlements$[account.accountId]?.delete();
-    insightsSentAt$[account.accountId]?.delete();
-    await Promise.all([deleteDatabase(account.accountId), account.media.directory.deleteAll()]);
+    await deleteAccountStorage(services, account.accountId);
   }
 
   return { signOut, deleteAccount };

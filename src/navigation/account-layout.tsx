@@ -23,7 +23,7 @@ export function AccountLayout(): ReactNode {
   if (session.status !== 'signedIn') return null;
 
   return (
-    <AccountProvider key={session.accountId} accountId={session.accountId}>
+    <AccountProvider key={session.accountId} accountId={session.accountId} email={session.email}>
       <SettingsProvider>
         <FirstSyncGate>
           <LayoutShell>

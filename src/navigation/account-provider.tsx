@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AccountContext, type Account } from '@/hooks/use-account';
 import { useServices } from '@/hooks/use-services';
 import type { Services } from '@/services/services';
+import type { AccountIdentity } from '@/state/account-storage';
 import { openAccount } from '@/state/open-account';
 
 /** An account opens only after the previous one has closed, so two never sync at once. */
@@ -11,9 +12,9 @@ let lastClosing: Promise<unknown> = Promise.resolve();
 
 function acquireAccount(
   services: Services,
-  accountId: string,
+  identity: AccountIdentity,
 ): { opening: Promise<Account>; release(): void } {
-  const opening = lastClosing.then(() => openAccount(services, accountId));
+  const opening = lastClosing.then(() => openAccount(services, identity));
   return {
     opening,
     release() {
@@ -22,21 +23,20 @@ function acquireAccount(
   };
 }
 
-interface AccountProviderProps {
-  accountId: string;
+interface AccountProviderProps extends AccountIdentity {
   children: ReactNode;
 }
 
-export function AccountProvider({ accountId, children }: AccountProviderProps): ReactNode {
+export function AccountProvider({ accountId, email, children }: AccountProviderProps): ReactNode {
   const services = useServices();
   const [account, setAccount] = useState<Account | null>(null);
   const [openError, setOpenError] = useState<Error | null>(null);
 
   useEffect(() => {
-    const { opening, release } = acquireAccount(services, accountId);
+    const { opening, release } = acquireAccount(services, { accountId, email });
     opening.then(setAccount, setOpenError);
     return release;
-  }, [services, accountId]);
+  }, [services, accountId, email]);
 
   if (openError) throw openError;
   if (!account) return null;

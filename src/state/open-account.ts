@@ -8,14 +8,20 @@ import type { Services } from '@/services/services';
 import { MediaLibrary } from '@/sync/media-library';
 import { SyncEngine } from '@/sync/sync-engine';
 
+import { resolveStorageId, type AccountIdentity } from './account-storage';
 import { createRecordQueries } from './record-queries';
 import { syncStatus$ } from './sync-status';
 
 /** Opens an account's own database and files and starts its sync, without awaiting a request. */
-export async function openAccount(services: Services, accountId: string): Promise<Account> {
-  const store = await openRecordStore(await services.openSqlConnection(accountId));
+export async function openAccount(services: Services, identity: AccountIdentity): Promise<Account> {
+  const storageId = await resolveStorageId(services, identity);
+  const store = await openRecordStore(await services.openSqlConnection(storageId));
   try {
-    return await startAccount(services, accountId, store);
+    const media = await MediaLibrary.open(
+      store.database,
+      await services.openMediaDirectory(storageId),
+    );
+    return await startAccount(services, identity.accountId, store, media);
   } catch (error) {
     await store.close();
     throw error;
@@ -23,12 +29,12 @@ export async function openAccount(services: Services, accountId: string): Promis
 }
 
 async function startAccount(
-  { session, openMediaDirectory }: Services,
+  { session }: Services,
   accountId: string,
   store: RecordStore,
+  media: MediaLibrary,
 ): Promise<Account> {
   const client = session.createClient(accountId);
-  const media = await MediaLibrary.open(store.database, await openMediaDirectory(accountId));
   const sync = new SyncEngine({
     store,
     media,

@@ -15,7 +15,11 @@ async function renderAccount(statement: string) {
   const connection = openNodeSqlConnection();
   await connection.query(statement, []);
   const services = { ...deviceServices, openSqlConnection: async () => connection };
-  const Account = () => <AccountProvider accountId="account">{null}</AccountProvider>;
+  const Account = () => (
+    <AccountProvider accountId="account" email="keeper@scutebook.test">
+      {null}
+    </AccountProvider>
+  );
 
   await renderRouter(
     { index: { default: Account, ErrorBoundary: CrashScreen } },
