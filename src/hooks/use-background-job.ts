@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { CancelledError, type ProgressOptions } from '@/domain/export/progress';
+import { CancelledError, type ProgressOptions } from '@/domain/progress';
 import { describeError } from '@/i18n/describe-error';
 
 interface JobText {

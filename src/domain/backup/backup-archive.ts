@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { MAX_FILE_BYTE_COUNT } from '@/api/sync-api';
 import { recordSchemas, type RecordType, type Row } from '@/database/record-types';
 
-import { trackProgress, type AdvanceProgress, type ProgressOptions } from '../export/progress';
 import type { Bytes } from '../export/zip-writer';
+import { trackProgress, type AdvanceProgress, type ProgressOptions } from '../progress';
 import { RuleError } from '../rule-error';
 import {
   BACKUP_VERSION,

@@ -1,6 +1,6 @@
 import type { Database } from '@/database/tables';
 
-import type { ProgressOptions } from '../export/progress';
+import type { ProgressOptions } from '../progress';
 import type { RecordCounts } from '../export/record-pages';
 import { BackupArchive } from './backup-archive';
 import { PAGE_PROGRESS_BYTE_COUNT } from './backup-format';

@@ -2,9 +2,9 @@ import { RECORD_TYPES } from '@/database/record-types';
 import type { Database } from '@/database/tables';
 import type { MediaLibrary } from '@/sync/media-library';
 
-import { trackProgress, type ProgressOptions } from '../export/progress';
 import { PAGE_ROW_COUNT, visitPages } from '../export/record-pages';
 import { ZipWriter, type Bytes, type WriteBytes } from '../export/zip-writer';
+import { trackProgress, type ProgressOptions } from '../progress';
 import { isFileOnDevice, loadBackupContents, sumByteCounts } from './backup-contents';
 import {
   BACKUP_FORMAT,

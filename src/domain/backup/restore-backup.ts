@@ -3,7 +3,7 @@ import type { RecordWriter } from '@/database/record-writer';
 import { toSqlList } from '@/database/sql-list';
 import type { MediaLibrary } from '@/sync/media-library';
 
-import type { AdvanceProgress, ProgressOptions } from '../export/progress';
+import type { AdvanceProgress, ProgressOptions } from '../progress';
 import type { BackupArchive } from './backup-archive';
 import { isFileOnDevice } from './backup-contents';
 import { PAGE_PROGRESS_BYTE_COUNT } from './backup-format';

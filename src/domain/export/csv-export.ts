@@ -2,13 +2,13 @@ import { RECORD_TYPES, type RecordType } from '@/database/record-types';
 import type { Database } from '@/database/tables';
 
 import { OWNED_TYPES } from '../animals/animal-deletion';
+import { trackProgress, type AdvanceProgress, type ProgressOptions } from '../progress';
 import { ANIMAL_TABLES } from './animal-tables';
 import { BREEDING_TABLES } from './breeding-tables';
 import { loadCsvReferences, type CsvReferences } from './csv-references';
 import type { CsvTables } from './csv-table';
 import { BYTE_ORDER_MARK, formatCsvRows } from './csv-text';
 import { FACILITY_TABLES } from './facility-tables';
-import { trackProgress, type AdvanceProgress, type ProgressOptions } from './progress';
 import {
   countRows,
   sumCounts,

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { checkBackup, type CheckedBackup } from '@/domain/backup/check-backup';
-import type { ProgressOptions } from '@/domain/export/progress';
+import type { ProgressOptions } from '@/domain/progress';
 import { useAccount } from '@/hooks/use-account';
 import type { BackgroundJob } from '@/hooks/use-background-job';
 import { useServices } from '@/hooks/use-services';

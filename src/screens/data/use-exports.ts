@@ -4,7 +4,7 @@ import type { RecordType } from '@/database/record-types';
 import { loadBackupContents } from '@/domain/backup/backup-contents';
 import { createBackup } from '@/domain/backup/create-backup';
 import { CSV_TABLES, exportCsv, exportCsvArchive } from '@/domain/export/csv-export';
-import type { ProgressOptions } from '@/domain/export/progress';
+import type { ProgressOptions } from '@/domain/progress';
 import type { WriteBytes } from '@/domain/export/zip-writer';
 import { useAccount } from '@/hooks/use-account';
 import type { BackgroundJob } from '@/hooks/use-background-job';

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { fonts, labelColors } from '@/constants/theme';
 import { getAnimalEnclosure } from '@/domain/animals/animal-caption';
 import { getEnclosureLabel } from '@/domain/enclosures/enclosure-label';
-import { trackProgress, type ProgressOptions } from '@/domain/export/progress';
+import { trackProgress, type ProgressOptions } from '@/domain/progress';
 import type { LabelAnimal } from '@/domain/labels/label-animals';
 import { createLabelCode } from '@/domain/labels/label-code';
 import { layOutLabel, type LabelText } from '@/domain/labels/label-layout';

@@ -1,7 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 
 import { updateAnimal } from '@/domain/animals/animal-actions';
-import { CancelledError } from '@/domain/export/progress';
+import { CancelledError } from '@/domain/progress';
 import { PAGE_ROW_COUNT } from '@/domain/export/record-pages';
 import { loadSettings, saveSetting } from '@/domain/settings/settings';
 import { loadNextUploads } from '@/sync/media-queries';

@@ -8,7 +8,7 @@ import { collectBytes } from '@dev/testing/memory-file';
 import { openTestStore, type TestStore } from '@dev/testing/test-store';
 
 import { exportCsv, exportCsvArchive } from '../csv-export';
-import { CancelledError } from '../progress';
+import { CancelledError } from '../../progress';
 import { PAGE_ROW_COUNT } from '../record-pages';
 
 let store: TestStore;
