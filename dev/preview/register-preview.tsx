@@ -54,6 +54,7 @@ const previewServices: Services = {
       colorScheme === 'auto' ? 'light dark' : colorScheme;
   },
   useFontScale: () => previewFontScale,
+  useIsScreenReaderOn: () => false,
 };
 
 function PreviewWrapper({ children }: PropsWithChildren): ReactNode {

@@ -22,6 +22,8 @@ export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode 
   return (
     <SymbolView
       aria-hidden
+      // The iOS view does not read `aria-hidden`, and would add the symbol's name to its row's label.
+      accessibilityElementsHidden
       name={{ ios, android: material, web: material }}
       size={Platform.OS === 'ios' ? size : size / fontScale}
       tintColor={useColors()[color]}

@@ -17,9 +17,11 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   const control = (
     <View style={{ paddingRight: spacing.sm }}>
       <Switch
-        aria-label={rowProps.title}
+        // `Switch` does not read `aria-label` on a device.
+        accessibilityLabel={rowProps.title}
         value={isOn}
-        trackColor={{ true: colors.accent, false: colors.border }}
+        trackColor={{ true: colors.switchOn, false: colors.switchOff }}
+        ios_backgroundColor={colors.switchOff}
         thumbColor={colors.onPhoto}
         onValueChange={onChange}
       />

@@ -1,36 +1,54 @@
 import { useValue } from '@legendapp/state/react';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { radius, spacing, TOUCH_TARGET } from '@/constants/theme';
+import { useIsScreenReaderOn } from '@/hooks/use-screen-reader';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { hideToast, toast$ } from '@/state/toast';
+import { hideToast, toast$, type Toast } from '@/state/toast';
 
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const VISIBLE_DURATION_MS = 7000;
+const DURATION_MS = 7_000;
+/** Reaching Undo takes several gestures with a screen reader. */
+const SCREEN_READER_DURATION_MS = 20_000;
 /** Clears a tab bar or an action bar. */
 const BOTTOM_OFFSET = 92;
 
 export function ToastHost(): ReactNode {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const toast = useValue(toast$);
+  const isScreenReaderOn = useIsScreenReaderOn();
+  const durationMs = isScreenReaderOn ? SCREEN_READER_DURATION_MS : DURATION_MS;
 
   useEffect(() => hideToast, []);
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, VISIBLE_DURATION_MS);
+    const timer = setTimeout(hideToast, durationMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, durationMs]);
 
   if (!toast) return null;
+  // The overlay takes VoiceOver's focus when it mounts, which would lose the position in a list.
+  if (Platform.OS !== 'ios' || isScreenReaderOn) return <ToastCard toast={toast} />;
+
+  // An iOS sheet covers the root view. The overlay covers the sheets that are open when it mounts.
+  return (
+    <FullWindowOverlay key={toast.id} unstable_accessibilityContainerViewIsModal={false}>
+      <ToastCard toast={toast} />
+    </FullWindowOverlay>
+  );
+}
+
+function ToastCard({ toast }: { toast: Toast }): ReactNode {
   const { message, isError, action } = toast;
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
 
   function runAction(): void {
     // A second press of a double tap finds the toast gone.

@@ -10,6 +10,9 @@ export const lightColors = {
   accent: '#2F5D3F',
   onAccent: '#FFFDF8',
   accentSurface: '#E1EBDA',
+  /** The track of a switch. Each has a contrast of 3:1 with the thumb and with `surface`. */
+  switchOn: '#2F5D3F',
+  switchOff: '#918D77',
   warning: '#855409',
   warningSurface: '#F8E9C8',
   danger: '#A5342A',
@@ -39,6 +42,8 @@ export const darkColors: Colors = {
   accent: '#A3CD8F',
   onAccent: '#12200F',
   accentSurface: '#26361F',
+  switchOn: '#5E9B4E',
+  switchOff: '#6B6F5E',
   warning: '#E9B75C',
   warningSurface: '#3A2E14',
   danger: '#F0917F',

@@ -39,6 +39,7 @@ export interface Services {
   setColorScheme(colorScheme: 'auto' | 'light' | 'dark'): void;
   /** A hook that returns the system's text size factor. */
   useFontScale(): number;
+  useIsScreenReaderOn(): boolean;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -3,6 +3,7 @@ import { observable, ObservableHint } from '@legendapp/state';
 import { describeError } from '@/i18n/describe-error';
 
 export interface Toast {
+  id: number;
   message: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };
@@ -10,9 +11,12 @@ export interface Toast {
 
 export const toast$ = observable<Toast | null>(null);
 
+let lastToastId = 0;
+
 /** Replaces the visible toast. */
-export function showToast(toast: Toast): void {
-  toast$.set(ObservableHint.opaque(toast));
+export function showToast(toast: Omit<Toast, 'id'>): void {
+  lastToastId += 1;
+  toast$.set(ObservableHint.opaque({ ...toast, id: lastToastId }));
 }
 
 export function showErrorToast(error: unknown): void {

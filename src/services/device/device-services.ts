@@ -18,6 +18,7 @@ import { deviceScanner } from './device-scanner';
 import { deviceSharing } from './device-sharing';
 import { deleteExpoDatabase, openExpoSqlConnection } from './expo-sql-connection';
 import { openMediaDirectory } from './media-directory';
+import { useIsScreenReaderOn } from './screen-reader';
 import { deviceSecureStorage } from './secure-storage';
 import { createServerBilling } from './server-billing';
 
@@ -43,4 +44,5 @@ export const deviceServices: Services = {
   openMediaDirectory,
   setColorScheme: Appearance.setColorScheme,
   useFontScale,
+  useIsScreenReaderOn,
 };
