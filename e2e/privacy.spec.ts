@@ -54,8 +54,9 @@ async function uploadDocument(token: string) {
 async function deleteAccount(page: Page) {
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Delete account' }).tap();
+  await page.getByRole('button', { name: 'Delete my account' }).tap();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete account' }).tap();
-  await expect(page.getByLabel('Email address')).toBeVisible();
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
 }
 
 test('no report is sent while both toggles are off', async ({ page, account }) => {

@@ -25,6 +25,18 @@ export const screens: ScreenState[] = [
   createPageState('privacy-policy', '/settings/privacy-policy', 'What the server stores'),
   createPageState('help', '/settings/help', 'The four layouts'),
   createPageState('about', '/settings/about', 'Credits'),
+  createPageState('licenses', '/settings/licenses', '@babel/runtime'),
+  createPageState('terms', '/settings/terms', 'Your account'),
+  createPageState('delete-account', '/settings/delete-account', 'What happens'),
+  {
+    name: 'currency',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/settings');
+      await page.getByRole('button', { name: /^Currency/ }).click();
+      await page.getByRole('radio', { name: /^Afghani/ }).waitFor();
+    },
+  },
   createPageState('subscription', '/settings/subscription', '0 of 10 active animals'),
   {
     name: 'insights-preview',

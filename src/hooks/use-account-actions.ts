@@ -3,13 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/api/api-error';
 import { deleteAccount as requestAccountDeletion } from '@/api/generated/sdk.gen';
 import { RuleError } from '@/domain/rule-error';
+<<<<<<< Updated upstream
 import { deleteAccountStorage } from '@/state/account-storage';
+=======
+import { entitlements$ } from '@/state/entitlements';
+import { insightsSentAt$ } from '@/state/insights';
+import { setBatchDraft } from '@/state/batch-feeding-drafts';
+import { showToast } from '@/state/toast';
+>>>>>>> Stashed changes
 import { countUnsyncedChanges, loadQueueStatus } from '@/sync/sync-status';
 
 import { useAccount } from './use-account';
 import { useServices } from './use-services';
 
-/** Each action asks first and does nothing if declined. Pass a rejection to `showErrorToast`. */
+/** Each action asks first and does nothing if declined. */
 export interface AccountActions {
   /** Works offline. The account's records, unsynced ones included, stay on this device. */
   signOut(): Promise<void>;
@@ -48,7 +55,15 @@ export function useAccountActions(): AccountActions {
     });
     await session.signOut();
     await account.close();
+<<<<<<< Updated upstream
     await deleteAccountStorage(services, account.accountId);
+=======
+    setBatchDraft(account.accountId, null);
+    entitlements$[account.accountId]?.delete();
+    insightsSentAt$[account.accountId]?.delete();
+    await Promise.all([deleteDatabase(account.accountId), account.media.directory.deleteAll()]);
+    showToast({ message: t('sync.deleteAccount.done') });
+>>>>>>> Stashed changes
   }
 
   return { signOut, deleteAccount };

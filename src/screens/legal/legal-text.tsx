@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { Text } from '@/components/text';
 import { operator } from '@/constants/app-info';
 import { spacing } from '@/constants/theme';
+import { FREE_ANIMAL_LIMIT } from '@/domain/subscription/animal-limit';
 import { showToast } from '@/state/toast';
 
 import { OperatorSection } from './operator-section';
@@ -16,7 +17,10 @@ export type LegalDocument = 'terms' | 'privacyPolicy';
 /** The bundled text of a document, which needs no account and no network. */
 export function LegalText({ document }: { document: LegalDocument }): ReactNode {
   const { t } = useTranslation();
-  const sections = t(`legal.${document}.sections`, { returnObjects: true });
+  const sections = t(`legal.${document}.sections`, {
+    returnObjects: true,
+    limit: FREE_ANIMAL_LIMIT,
+  });
   const hostedUrl = operator[`${document}Url`];
 
   function openHostedVersion(url: string): void {

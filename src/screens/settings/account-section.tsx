@@ -1,48 +1,35 @@
-import { useValue } from '@legendapp/state/react';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { useAccountActions } from '@/hooks/use-account-actions';
-import { useColors } from '@/hooks/use-theme';
-import { session$ } from '@/state/session';
+import { useAccountEmail } from '@/hooks/use-account-email';
 import { showErrorToast } from '@/state/toast';
 
-import { RowIcon } from './link-row';
+import { LinkRow, RowIcon } from './link-row';
 
 export function AccountSection(): ReactNode {
   const { t } = useTranslation();
-  const { danger } = useColors();
-  const session = useValue(session$);
-  const { signOut, deleteAccount } = useAccountActions();
-  const [isDeleting, setIsDeleting] = useState(false);
-
-  async function runDeletion(): Promise<void> {
-    if (isDeleting) return;
-    setIsDeleting(true);
-    await deleteAccount().catch(showErrorToast);
-    setIsDeleting(false);
-  }
+  const email = useAccountEmail();
+  const { signOut } = useAccountActions();
 
   return (
-    <Section title={t('settings.account.title')} footer={t('settings.account.footer')}>
+    <Section title={t('settings.account')}>
       <RowGroup>
         <ListRow
           leading={<RowIcon icon="signOut" category="note" />}
           title={t('sync.signOut.confirm')}
-          subtitle={session.status === 'signedIn' ? session.email : undefined}
+          subtitle={email}
           indicator={null}
           onPress={() => void signOut().catch(showErrorToast)}
         />
-        <ListRow
-          leading={<RowIcon icon="delete" category="health" />}
+        <LinkRow
+          icon="delete"
+          category="health"
           title={t('sync.deleteAccount.confirm')}
-          titleColor="danger"
-          indicator={isDeleting ? <ActivityIndicator color={danger} /> : null}
-          onPress={() => void runDeletion()}
+          href="/settings/delete-account"
         />
       </RowGroup>
     </Section>

@@ -8,6 +8,7 @@ import { Text } from '@/components/text';
 import { TextInput } from '@/components/text-input';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
+import { LegalLinks } from '@/screens/legal/legal-links';
 
 import { BrandPanel } from './brand-panel';
 import type { SignInModel } from './use-sign-in';
@@ -55,6 +56,7 @@ export function EmailStep({ model }: { model: SignInModel }): ReactNode {
         isBusy={model.pendingRequest === 'sendCode'}
         onPress={model.sendCode}
       />
+      <LegalLinks />
     </>
   );
 }

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { ToastHost } from '@/components/toast-host';
 import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { LegalLinks } from '@/screens/legal/legal-links';
 
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
@@ -27,9 +27,9 @@ export function SignInScreen(): ReactNode {
       >
         <View style={styles.column}>
           {model.step === 'email' ? <EmailStep model={model} /> : <CodeStep model={model} />}
-          {model.step === 'email' && <LegalLinks />}
         </View>
       </KeyboardAwareScrollView>
+      <ToastHost />
     </SafeAreaView>
   );
 }

@@ -6,23 +6,21 @@ import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
+import { useAccountEmail } from '@/hooks/use-account-email';
 import { useFormatters } from '@/hooks/use-formatters';
-import { session$ } from '@/state/session';
 import { syncStatus$ } from '@/state/sync-status';
 
 export function SyncDetails(): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
-  const session = useValue(session$);
+  const email = useAccountEmail();
   const lastSyncedAt = useValue(syncStatus$.lastSyncedAt);
   const lastSyncText = lastSyncedAt ? formatDayAndTime(lastSyncedAt) : t('sync.details.never');
 
   return (
     <Section title={t('sync.details.title')} footer={t('sync.details.footer')}>
       <RowGroup>
-        {session.status === 'signedIn' && (
-          <ListRow title={t('sync.details.account')} subtitle={session.email} />
-        )}
+        <ListRow title={t('sync.details.account')} subtitle={email} />
         <ListRow
           title={t('sync.details.lastSync')}
           detail={<Text color="textSecondary">{lastSyncText}</Text>}

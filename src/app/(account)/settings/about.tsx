@@ -1,1 +1,1 @@
-export { AboutScreen as default } from '@/screens/settings/about-screen';
+export { AboutScreen as default } from '@/screens/about/about-screen';

@@ -11,8 +11,8 @@ import { Text } from '@/components/text';
 import { APP_VERSION } from '@/constants/app-info';
 import { spacing } from '@/constants/theme';
 import { OperatorSection } from '@/screens/legal/operator-section';
-
-import { TextRow } from './text-row';
+import { LinkRow } from '@/screens/settings/link-row';
+import { TextRow } from '@/screens/settings/text-row';
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function AboutScreen(): ReactNode {
       <ScrollScreen>
         <View style={styles.brand}>
           <EggMark width={96} />
-          <Text variant="display" align="center">
+          <Text role="heading" variant="display" align="center">
             {t('common.appName')}
           </Text>
           <Text variant="figureSmall" color="textSecondary" align="center">
@@ -40,6 +40,13 @@ export function AboutScreen(): ReactNode {
             {credits.map((credit) => (
               <TextRow key={credit.title} {...credit} />
             ))}
+            <LinkRow
+              icon="document"
+              category="note"
+              title={t('settings.licenses.title')}
+              subtitle={t('settings.licenses.summary')}
+              href="/settings/licenses"
+            />
           </RowGroup>
         </Section>
       </ScrollScreen>
