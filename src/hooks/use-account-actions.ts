@@ -3,14 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/api/api-error';
 import { deleteAccount as requestAccountDeletion } from '@/api/generated/sdk.gen';
 import { RuleError } from '@/domain/rule-error';
-<<<<<<< Updated upstream
 import { deleteAccountStorage } from '@/state/account-storage';
-=======
-import { entitlements$ } from '@/state/entitlements';
-import { insightsSentAt$ } from '@/state/insights';
-import { setBatchDraft } from '@/state/batch-feeding-drafts';
 import { showToast } from '@/state/toast';
->>>>>>> Stashed changes
 import { countUnsyncedChanges, loadQueueStatus } from '@/sync/sync-status';
 
 import { useAccount } from './use-account';
@@ -55,15 +49,8 @@ export function useAccountActions(): AccountActions {
     });
     await session.signOut();
     await account.close();
-<<<<<<< Updated upstream
     await deleteAccountStorage(services, account.accountId);
-=======
-    setBatchDraft(account.accountId, null);
-    entitlements$[account.accountId]?.delete();
-    insightsSentAt$[account.accountId]?.delete();
-    await Promise.all([deleteDatabase(account.accountId), account.media.directory.deleteAll()]);
     showToast({ message: t('sync.deleteAccount.done') });
->>>>>>> Stashed changes
   }
 
   return { signOut, deleteAccount };
