@@ -5,7 +5,7 @@ import type { Database, OutboxEntry } from '@/database/tables';
 
 import { groupByType } from './apply-records';
 
-export const MAX_BATCH_RECORD_COUNT = 1000;
+const MAX_BATCH_RECORD_COUNT = 1000;
 export const MAX_BATCH_BYTE_COUNT = 512 * 1024;
 
 /** Loses to every stored version. */

@@ -26,7 +26,7 @@ export interface MergeResult {
   byteCountDelta: number;
 }
 
-export const MAX_DATA_BYTE_COUNT = 128 * 1024;
+const MAX_DATA_BYTE_COUNT = 128 * 1024;
 
 /** What a row and its index entries count against the storage limit, besides `data`. */
 export const ROW_OVERHEAD_BYTE_COUNT = 200;

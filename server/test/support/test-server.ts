@@ -31,7 +31,7 @@ export async function startEnvironment() {
 }
 
 /** Starts the release's services in this process, with relaxed rate limits by default. */
-export async function startServer(settings: Partial<Settings> = {}) {
+async function startServer(settings: Partial<Settings> = {}) {
   const { mailServer, mediaDirectory, variables, stop } = await startEnvironment();
   const services = createReleaseServices(
     environmentSchema.parse({ ...variables, LOG_LEVEL: 'silent' }),
