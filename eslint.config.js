@@ -39,6 +39,11 @@ const FRAMEWORK_IMPORTS = {
   message: 'domain, database and sync import no React, React Native or Expo module.',
 };
 
+const DATE_FNS_INDEX_IMPORT = {
+  selector: 'ImportDeclaration[source.value="date-fns"]',
+  message: 'The index evaluates about 250 modules. Import each function from date-fns/<name>.',
+};
+
 const HERMES_MESSAGE = 'Hermes lacks this built-in, although Node and Chromium have it.';
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
@@ -90,6 +95,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYER_ZONES }],
+      'no-restricted-syntax': ['error', DATE_FNS_INDEX_IMPORT],
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
       'no-restricted-globals': ['error', { name: 'Buffer', message: HERMES_MESSAGE }],
     },

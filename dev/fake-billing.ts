@@ -1,5 +1,5 @@
 import { observable } from '@legendapp/state';
-import { addYears } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
 
 import type { ApiClient } from '@/api/api-client';
 import { getEntitlement } from '@/api/generated/sdk.gen';

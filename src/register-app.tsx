@@ -3,6 +3,7 @@ import { ExpoRoot, SplashScreen } from 'expo-router';
 import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 
 import '@/i18n';
+import { AppearanceProvider } from '@/navigation/appearance-provider';
 import { ServicesContext, type Services } from '@/services/services';
 
 const routes = require.context('./app');
@@ -11,7 +12,9 @@ export function registerApp(services: Services, wrapper?: ComponentType<PropsWit
   function App(): ReactNode {
     return (
       <ServicesContext value={services}>
-        <ExpoRoot context={routes} wrapper={wrapper} />
+        <AppearanceProvider>
+          <ExpoRoot context={routes} wrapper={wrapper} />
+        </AppearanceProvider>
       </ServicesContext>
     );
   }

@@ -11,6 +11,7 @@ import { createApiClient } from '@/api/api-client';
 import { ToastHost } from '@/components/toast-host';
 import { AccountContext, type Account } from '@/hooks/use-account';
 import '@/i18n';
+import { AppearanceProvider } from '@/navigation/appearance-provider';
 import { SettingsProvider } from '@/navigation/settings-provider';
 import { deviceServices } from '@/services/device/device-services';
 import { ServicesContext, type Services } from '@/services/services';
@@ -91,14 +92,16 @@ export async function renderScreen(
     return (
       <GestureHandlerRootView>
         <ServicesContext value={services}>
-          <AccountContext value={account}>
-            <QueryClientProvider client={account.queries.client}>
-              <SettingsProvider>
-                <Stack />
-                <ToastHost />
-              </SettingsProvider>
-            </QueryClientProvider>
-          </AccountContext>
+          <AppearanceProvider>
+            <AccountContext value={account}>
+              <QueryClientProvider client={account.queries.client}>
+                <SettingsProvider>
+                  <Stack />
+                  <ToastHost />
+                </SettingsProvider>
+              </QueryClientProvider>
+            </AccountContext>
+          </AppearanceProvider>
         </ServicesContext>
       </GestureHandlerRootView>
     );

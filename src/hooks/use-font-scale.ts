@@ -1,10 +1,11 @@
-import { useServices } from './use-services';
+import { createContext, use } from 'react';
 
 const LARGE_TEXT_SCALE = 1.35;
 
+export const FontScaleContext = createContext(1);
+
 export function useFontScale(): number {
-  'use no memo'; // React Compiler cannot verify that a hook from a context never changes.
-  return useServices().useFontScale();
+  return use(FontScaleContext);
 }
 
 /** True when side-by-side content should stack. */

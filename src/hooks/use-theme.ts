@@ -1,20 +1,12 @@
-import { useValue } from '@legendapp/state/react';
-import {
-  StyleSheet,
-  useColorScheme,
-  type ImageStyle,
-  type TextStyle,
-  type ViewStyle,
-} from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from '@/constants/theme';
-import { preferences$ } from '@/state/preferences';
+
+export const ColorSchemeContext = createContext<'light' | 'dark'>('light');
 
 export function useColorSchemeName(): 'light' | 'dark' {
-  const systemScheme = useColorScheme();
-  const theme = useValue(preferences$.theme);
-  if (theme !== 'system') return theme;
-  return systemScheme === 'dark' ? 'dark' : 'light';
+  return use(ColorSchemeContext);
 }
 
 export function useColors(): Colors {

@@ -1,5 +1,5 @@
 import { observable } from '@legendapp/state';
-import { startOfTomorrow } from 'date-fns';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { AppState } from 'react-native';
 
 import { toCalendarDate } from '@/utils/calendar-date';

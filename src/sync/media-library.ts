@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { MAX_FILE_BYTE_COUNT, type Download } from '@/api/sync-api';

@@ -1,4 +1,5 @@
-import { formatISO, parseISO } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 /** `YYYY-MM-DD`. It belongs to no time zone, and sorts as text. */
 export type CalendarDate = string;

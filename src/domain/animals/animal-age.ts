@@ -1,4 +1,4 @@
-import { differenceInMonths } from 'date-fns';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 
 import type { Row } from '@/database/record-types';
 import { countDaysBetween, parseCalendarDate, type CalendarDate } from '@/utils/calendar-date';

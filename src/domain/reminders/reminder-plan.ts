@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { Database } from '@/database/tables';
 import { addCalendarDays, toCalendarDate, type CalendarDate } from '@/utils/calendar-date';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import type { RecordWriter } from '@/database/record-writer';
 import { addCalendarDays } from '@/utils/calendar-date';

@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { getReminderDate } from '@/domain/reminders/reminder-plan';
 import { useFormatters } from '@/hooks/use-formatters';
