@@ -7,11 +7,15 @@ import { createSession, type TestAccount } from './account';
 const SESSION_STORAGE_KEY = 'preview.secureStorage.session';
 const FONT_SCALE_STORAGE_KEY = 'preview.fontScale';
 
-/** Writes to the preview's storage from a blank page of its origin, without starting the app. */
-async function setStorageItem(page: Page, key: string, value: string): Promise<void> {
+/** Gives access to the preview's storage without starting the app. */
+export async function openBlankPage(page: Page): Promise<void> {
   const blankUrl = `${PREVIEW_URL}/blank`;
   await page.route(blankUrl, (route) => route.fulfill({ contentType: 'text/html' }), { times: 1 });
   await page.goto(blankUrl);
+}
+
+async function setStorageItem(page: Page, key: string, value: string): Promise<void> {
+  await openBlankPage(page);
   await page.evaluate((item) => localStorage.setItem(item.key, item.value), { key, value });
 }
 
