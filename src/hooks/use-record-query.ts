@@ -5,7 +5,7 @@ import {
   type InfiniteData,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useId } from 'react';
+import { useId, useState } from 'react';
 
 import type { Page } from '@/database/page';
 import type { Database } from '@/database/tables';
@@ -29,7 +29,7 @@ export function useRecordQuery<Data, Arguments extends unknown[]>(
 ): RecordQuery<Data> {
   const { id, database } = useAccount().queries.getLoaderState(loader);
   const { data, isError, refetch } = useQuery({
-    queryKey: [id, loaderArguments],
+    queryKey: useQueryKey(id, loaderArguments),
     queryFn: () => loader(database, ...loaderArguments),
     enabled: useIsQueryEnabled(),
     placeholderData: keepPreviousData,
@@ -48,7 +48,7 @@ export function usePagedRecordQuery<Item, Cursor, Arguments extends unknown[]>(
 ): RecordQuery<Item[]> & { loadNextPage(): void } {
   const { id, database } = useAccount().queries.getLoaderState(loader);
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: [id, loaderArguments],
+    queryKey: useQueryKey(id, loaderArguments),
     queryFn: ({ pageParam }) => loader(database, pageParam as Cursor | null, ...loaderArguments),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page: Page<Item, Cursor>) => page.nextCursor,
@@ -75,6 +75,18 @@ export function useSnapshotQuery<Data, Arguments extends unknown[]>(
     gcTime: 0,
   });
   return { data, isError, refetch };
+}
+
+/**
+ * After a write, the previous result stays cached for the components that already show it. One that
+ * mounts meanwhile gets its own cache entry, so that its initial state never comes from that result.
+ */
+function useQueryKey(loaderId: number, loaderArguments: unknown[]): unknown[] {
+  const { client } = useAccount().queries;
+  const componentId = useId();
+  const sharedKey = [loaderId, loaderArguments];
+  const [wasStaleOnMount] = useState(() => client.getQueryState(sharedKey)?.isInvalidated);
+  return wasStaleOnMount ? [...sharedKey, componentId] : sharedKey;
 }
 
 /** A screen that mounts without focus, such as one below a linked sheet, still loads once. */

@@ -9,8 +9,9 @@ const drafts$ = observable<Record<string, BatchDraft | null>>({});
 
 persistState(drafts$, 'batchFeedingDrafts');
 
+/** Inside an observer, the read is tracked. */
 export function getBatchDraft(accountId: string): BatchDraft | null {
-  return drafts$.peek()[accountId] ?? null;
+  return drafts$.get()[accountId] ?? null;
 }
 
 export function setBatchDraft(accountId: string, draft: BatchDraft | null): void {

@@ -1,4 +1,5 @@
 import { observable, type Observable } from '@legendapp/state';
+import { useObserveEffect } from '@legendapp/state/react';
 import { useState } from 'react';
 
 import {
@@ -33,20 +34,24 @@ export function useBatchEntries(
 ): BatchEntriesModel {
   const { accountId } = useAccount();
   const { today } = useFormatters();
-  const [resumedDraft, setResumedDraft] = useState(() =>
-    getResumableDraft(getBatchDraft(accountId), allAnimals, today),
-  );
+  const readDraft = (): BatchDraft | null =>
+    getResumableDraft(getBatchDraft(accountId), allAnimals, today);
+  const [resumedDraft, setResumedDraft] = useState(readDraft);
   const [entries$] = useState(() => observable<BatchEntries>({ ...resumedDraft?.entries }));
   const animalIds = scopedAnimals.map((animal) => animal.id);
 
-  function saveDraft(): void {
-    const entries = { ...entries$.peek() };
+  // The Undo of the previous batch can restore its marks after this one has opened.
+  useObserveEffect(readDraft, ({ value: draft }) => {
+    if (draft) entries$.assign(draft.entries);
+  });
+
+  function saveDraft(entries: BatchEntries): void {
     setBatchDraft(accountId, { scope, animalIds, entries, changedAt: new Date().toISOString() });
   }
 
   function changeEntries(changes: BatchEntries): void {
     entries$.assign(changes);
-    saveDraft();
+    saveDraft({ ...entries$.peek() });
   }
 
   function discardEntries(): void {
@@ -72,6 +77,6 @@ export function useBatchEntries(
     changeEntries,
     discardEntries,
     releaseSavedEntries,
-    restoreDraft: saveDraft,
+    restoreDraft: () => saveDraft({ ...entries$.peek(), ...getBatchDraft(accountId)?.entries }),
   };
 }
