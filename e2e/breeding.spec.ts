@@ -3,7 +3,9 @@ import type { Page } from '@playwright/test';
 import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
 
 import type { TestAccount } from './support/account';
+import { chooseMenuItem } from './support/animals';
 import { expect, goOffline, goOnline, test } from './support/fixtures';
+import { getField } from './support/locators';
 import { addActiveAnimals, redeemCode } from './support/subscription';
 
 const getDay = (offset: number) => addCalendarDays(toCalendarDate(new Date()), offset);
@@ -31,15 +33,6 @@ async function loadHatchlings(account: TestAccount) {
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last();
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-async function chooseMenuItem(page: Page, name: string) {
-  await getButton(page, 'More').tap();
-  await page.getByRole('menuitem', { name }).tap();
 }
 
 async function chooseAnimal(page: Page, label: string, name: string) {
@@ -177,7 +170,7 @@ test('a live birth from a female alone adds her young', async ({ page, account }
 test('a pairing of two females warns and still saves', async ({ page, account }) => {
   await account.addAnimal({ name: 'Olive', sex: 'female' });
   await page.goto(`/animals/${await account.addAnimal({ sex: 'female' })}`);
-  await chooseMenuItem(page, 'Start a breeding plan');
+  await chooseMenuItem(page, 'More', 'Start a breeding plan');
   await chooseAnimal(page, 'Male', 'Olive');
   await expect(page.getByText('Olive is recorded as female.')).toBeVisible();
 
@@ -188,7 +181,7 @@ test('a pairing of two females warns and still saves', async ({ page, account })
 
 test('logging an introduction makes the plan paired', async ({ page, account }) => {
   await page.goto(`/breeding/plans/${(await addPlan(account)).planId}`);
-  await getButton(page, 'Log pairing').tap();
+  await getButton(page, 'Add to log').tap();
   await getButton(page, 'Save entry').tap();
 
   await expect(getButton(page, 'State, Paired')).toBeVisible();
@@ -198,7 +191,7 @@ test('deleting a clutch names what goes and keeps its hatchling', async ({ page,
   await page.goto(`/clutches/${(await addClutch(account)).clutchId}`);
   await submitHatch(page);
   await getButton(page, /^Egg 1 · Hatched/).waitFor();
-  await chooseMenuItem(page, 'Delete clutch');
+  await chooseMenuItem(page, 'More', 'Delete clutch');
   await expect(page.getByRole('alertdialog')).toContainText('Its hatchling stays');
 
   await getButton(page, 'Delete').tap();

@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import type { TestAccount } from '../support/account';
+import { chooseMenuItem, findAnimalIds } from '../support/animals';
+import { getField, tapButton } from '../support/locators';
 import type { ScreenState } from '../support/screen-states';
 
 type PathLoader = (account: TestAccount) => Promise<string>;
@@ -39,9 +43,17 @@ function openScreen(
 }
 
 async function findMismatchedPair(account: TestAccount) {
-  const animals = await account.loadRecords('animal');
-  const findId = (name: string) => animals.find((animal) => animal.name === name)?.id;
-  return `/breeding/plans/new?femaleId=${findId('Juniper')}&maleId=${findId('Maple')}`;
+  const [femaleId, maleId] = await findAnimalIds(account, 'Juniper', 'Maple');
+  return `/breeding/plans/new?femaleId=${femaleId}&maleId=${maleId}`;
+}
+
+async function recordLitter(page: Page, account: TestAccount) {
+  await page.goto(`/clutches/new?damId=${await account.addAnimal({ name: 'Luna' })}`);
+  await page.getByRole('radio', { name: 'Live birth' }).tap();
+  await getField(page, 'Live young').fill('2');
+  await getField(page, 'Stillborn').fill('1');
+  await tapButton(page, 'Save litter');
+  await page.getByText('Born alive').waitFor();
 }
 
 export const screens: ScreenState[] = [
@@ -66,16 +78,21 @@ export const screens: ScreenState[] = [
     page.getByRole('radio', { name: 'Live birth' }).tap(),
   ),
   openScreen('hatch', findClutch(0, '/hatch'), 'Hatch 6 eggs'),
+  openScreen('clutch-edit', findClutch(0, '/edit'), 'Save clutch', (page) =>
+    page.getByRole('radio', { name: 'Live birth' }).tap(),
+  ),
+  openScreen('clutch-not-found', `/clutches/${randomUUID()}`, 'Nothing here'),
+  openScreen('hatch-no-eggs', findClutch(1, '/hatch'), 'No egg left to hatch'),
+  openScreen('clutch-dam-empty', '/clutches/new', 'No female to choose'),
+  { name: 'litter', account: 'empty', open: recordLitter },
   {
-    name: 'litter',
+    name: 'litter-edit',
     account: 'empty',
     async open(page, account) {
-      await page.goto(`/clutches/new?damId=${await account.addAnimal({ name: 'Luna' })}`);
-      await page.getByRole('radio', { name: 'Live birth' }).tap();
-      await page.getByRole('textbox', { name: 'Live young' }).fill('2');
-      await page.getByRole('textbox', { name: 'Stillborn' }).fill('1');
-      await page.getByRole('button', { name: 'Save litter' }).tap();
-      await page.getByText('Born alive').waitFor();
+      await recordLitter(page, account);
+      await chooseMenuItem(page, 'More', 'Edit litter');
+      await page.getByRole('radio', { name: 'Eggs' }).tap();
+      await page.getByText('The eggs haven’t hatched yet').waitFor();
     },
   },
 ];

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { TestAccount } from '../support/account';
+import { findAnimalIds } from '../support/animals';
 import type { ScreenState } from '../support/screen-states';
 
 async function findAnimalId(account: TestAccount, name: string) {
-  return (await account.loadRecords('animal')).find((animal) => animal.name === name)?.id;
+  return (await findAnimalIds(account, name))[0];
 }
 
 function scrollToHeading(page: Page, name: string) {
@@ -58,6 +59,15 @@ export const screens: ScreenState[] = [
   openAnimalRoute('genes', 'Saffron', 'genes', 'Chance'),
   openAnimalRoute('parents', 'Saffron', 'parents', 'half siblings'),
   openAnimalRoute('offspring', 'Juniper', 'offspring', 'Saffron'),
+  openAnimalRoute('offspring-empty', 'Saffron', 'offspring', 'No offspring yet'),
+  {
+    name: 'genes-empty',
+    account: 'empty',
+    async open(page, account) {
+      await page.goto(`/animals/${await account.addAnimal()}/genes`);
+      await page.getByText('counts as a normal').waitFor();
+    },
+  },
   { name: 'gene-picker', account: 'demo', open: openGenePicker },
   {
     name: 'custom-gene',

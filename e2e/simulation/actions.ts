@@ -6,7 +6,7 @@ import { deleteAnimal } from '@/domain/animals/animal-deletion';
 import { deleteClutch, recordClutch } from '@/domain/breeding/clutch-actions';
 import { deleteEggs, setEggStates } from '@/domain/breeding/egg-actions';
 import { hatchEggs } from '@/domain/breeding/hatching';
-import { createPlan, deletePlan, saveEvent } from '@/domain/breeding/plan-actions';
+import { createEvent, createPlan, deletePlan } from '@/domain/breeding/plan-actions';
 import { createCareRecords } from '@/domain/care/care-records';
 import { deleteFeeding, logFeedings, updateFeeding } from '@/domain/care/feeding-actions';
 import { logHealthEvents } from '@/domain/care/health-actions';
@@ -140,7 +140,7 @@ export const ALL_ACTIONS: Record<string, RandomAction> = {
     inventory.deleteItem(writer, await drawId('inventoryItem')),
 
   logPairing: async (writer, { text, today, drawId }) =>
-    saveEvent(writer, {
+    createEvent(writer, {
       planId: await drawId('breedingPlan'),
       date: today,
       kind: 'lock',

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { describeAnimal } from '@/domain/animals/animal-caption';
 import {
@@ -21,13 +22,30 @@ export type AnimalPredicate = (animal: AnimalSummary) => boolean;
 
 const isActive: AnimalPredicate = (animal) => animal.status === 'active';
 
-/** The animals to choose from, by name. Only active ones, unless `isEligible` says otherwise. */
-export function useAnimalOptions(isEligible = isActive): PickerOption<string>[] | undefined {
-  const { data: animals } = useRecordQuery(loadAnimalSummaries);
-  return animals?.filter(isEligible).map((animal) => ({
+/**
+ * The animals to choose from, by name. Only active ones, unless `isEligible` says otherwise.
+ * With `expectedSex`, those of the opposite sex come last, and their captions say so.
+ */
+export function useAnimalOptions(
+  isEligible = isActive,
+  expectedSex?: 'male' | 'female',
+): PickerOption<string>[] | undefined {
+  const { t } = useTranslation();
+  const animals = useRecordQuery(loadAnimalSummaries).data?.filter(isEligible);
+  if (!animals) return undefined;
+
+  const isOppositeSex: AnimalPredicate = ({ sex }) =>
+    expectedSex !== undefined && sex !== expectedSex && sex !== 'unknown';
+  return [
+    ...animals.filter((animal) => !isOppositeSex(animal)),
+    ...animals.filter(isOppositeSex),
+  ].map((animal) => ({
     value: animal.id,
     label: animal.name,
-    caption: describeAnimal(animal),
+    caption: joinCaption(
+      isOppositeSex(animal) && t(`animals.sex.${animal.sex}`),
+      describeAnimal(animal),
+    ),
     keywords: joinCaption(animal.referenceCode, animal.speciesName),
     leading: <AnimalAvatar animal={animal} />,
   }));
@@ -37,6 +55,7 @@ interface AnimalPickerProps {
   title: string;
   selectedId?: string | null;
   isEligible?: AnimalPredicate;
+  expectedSex?: 'male' | 'female';
   /** Adds a first option with this text, which selects `null`. */
   noneLabel?: string;
   onSelect(animalId: string | null): void;
@@ -44,8 +63,8 @@ interface AnimalPickerProps {
 }
 
 export function AnimalPicker(props: AnimalPickerProps): ReactNode {
-  const { title, selectedId = null, isEligible, noneLabel, onSelect, onClose } = props;
-  const options = useAnimalOptions(isEligible);
+  const { title, selectedId = null, isEligible, expectedSex, noneLabel, onSelect, onClose } = props;
+  const options = useAnimalOptions(isEligible, expectedSex);
 
   return (
     <PickerSheet<string | null>
@@ -63,7 +82,7 @@ export function AnimalPicker(props: AnimalPickerProps): ReactNode {
 }
 
 type AnimalFieldProps<Values extends FieldValues> = FieldProps<Values, string | null> &
-  Pick<AnimalPickerProps, 'isEligible' | 'noneLabel'>;
+  Pick<AnimalPickerProps, 'isEligible' | 'expectedSex' | 'noneLabel'>;
 
 export function AnimalField<Values extends FieldValues>(
   props: AnimalFieldProps<Values>,

@@ -1,21 +1,14 @@
+import { getIds } from '@/database/bulk-rows';
 import type { RecordData } from '@/database/record-types';
 import type { RecordWriter } from '@/database/record-writer';
 import { requireRow } from '@/database/require-row';
-import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
 import { createId } from '@/utils/id';
 
 import { RuleError } from '../rule-error';
-import { DEFAULT_TASK_TITLES } from '../tasks/open-task';
-import { getLaterDay } from '../tasks/recurrence';
-import { createTasks } from '../tasks/task-actions';
+import { createKindRecords, getLostState } from './clutch-kind';
 import { addEggs, assertEggCount, type SettableEggState } from './egg-actions';
-import { isViable } from './egg-states';
-import { hatchEggs } from './hatching';
-import { isLitter } from './incubation';
 import { assertDistinctMates, assertNotFuture } from './pairing';
 import { changePlanRecords } from './plan-state';
-
-const EGG_CHECK_INTERVAL_DAYS = 7;
 
 /** A `sireId` of `null` means the male of the plan, or else an unknown sire. */
 export type ClutchInput = RecordData<'clutch'>;
@@ -38,29 +31,15 @@ export async function recordClutch(
   if (eggCount === 0) throw new RuleError('breeding.errors.noEggs', {}, 'goodCount');
   assertEggCount(eggCount);
   const clutch = { ...(await resolveClutchInput(writer, input)), id: createId() };
-  const { id: clutchId, layDate } = clutch;
 
   await changePlanRecords(writer, clutch.planId, () => writer.save('clutch', [clutch]));
-  const eggs = await addEggs(writer, clutchId, [
+  await addEggs(writer, clutch.id, [
     ...Array<SettableEggState>(goodCount).fill('incubating'),
-    ...Array<SettableEggState>(lostCount).fill(isLitter(clutch) ? 'died' : 'infertile'),
+    ...Array<SettableEggState>(lostCount).fill(getLostState(clutch)),
     ...Array<SettableEggState>(slugCount).fill('slug'),
   ]);
-
-  if (isLitter(clutch)) {
-    const births = eggs.filter(isViable).map(({ id }) => ({ eggId: id, hatchDate: layDate }));
-    if (births.length > 0) await hatchEggs(writer, clutchId, births);
-  } else {
-    const firstCheck = addCalendarDays(layDate, EGG_CHECK_INTERVAL_DAYS);
-    const eggCheck = {
-      type: 'egg_check' as const,
-      title: DEFAULT_TASK_TITLES.egg_check,
-      dueOn: getLaterDay(firstCheck, toCalendarDate(writer.now)),
-      repeatDays: EGG_CHECK_INTERVAL_DAYS,
-    };
-    await createTasks(writer, eggCheck, [{ clutchId }]);
-  }
-  return clutchId;
+  await createKindRecords(writer, clutch);
+  return clutch.id;
 }
 
 /** Deletes the clutch with its eggs and tasks. Hatchlings stay, with both parents. */
@@ -72,10 +51,7 @@ export async function deleteClutch(writer: RecordWriter, clutchId: string): Prom
       .select('id')
       .where('clutchId', '=', clutchId)
       .execute();
-    await writer.remove(
-      type,
-      rows.map(({ id }) => id),
-    );
+    await writer.remove(type, getIds(rows));
   }
   await changePlanRecords(writer, planId, () => writer.remove('clutch', [clutchId]));
 }

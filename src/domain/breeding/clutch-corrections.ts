@@ -1,4 +1,4 @@
-import { loadRow, loadRows } from '@/database/bulk-rows';
+import { getIds, loadRow, loadRows } from '@/database/bulk-rows';
 import type { Row } from '@/database/record-types';
 import { MissingRecordError, type RecordWriter } from '@/database/record-writer';
 import { requireRow } from '@/database/require-row';
@@ -7,7 +7,9 @@ import type { Database } from '@/database/tables';
 import { createsAncestorLoop, loadAncestry } from '../lineage/ancestry';
 import { RuleError } from '../rule-error';
 import { resolveClutchInput, type ClutchInput } from './clutch-actions';
+import { convertKindRecords } from './clutch-kind';
 import { loadClutchDetail, type ClutchDetail } from './clutch-queries';
+import { getHatchlings } from './egg-queries';
 import { getInheritedSpecies } from './hatching';
 import { isLitter } from './incubation';
 import { changePlanRecords } from './plan-state';
@@ -20,15 +22,21 @@ interface Correction {
   hatchlings: Row<'animal'>[];
 }
 
-/** Also corrects the hatchlings, except in a field that the keeper has set to another value. */
+/**
+ * Also corrects the hatchlings, except in a field that the keeper has set to another value.
+ * Changing `incubationDays` to or from 0 turns a clutch into a litter, or back.
+ */
 export async function updateClutch(
   writer: RecordWriter,
   clutchId: string,
   changes: Partial<ClutchInput>,
 ): Promise<void> {
   const previous = await requireClutch(writer.database, clutchId);
-  const clutch = await resolveClutchInput(writer, { ...previous, ...changes });
-  const hatchlingIds = previous.eggs.flatMap(({ hatchling }) => hatchling?.id ?? []);
+  const clutch = {
+    ...(await resolveClutchInput(writer, { ...previous, ...changes })),
+    id: clutchId,
+  };
+  const hatchlingIds = getIds(getHatchlings(previous.eggs));
   const hatchlings = await loadRows(writer.database, 'animal', hatchlingIds);
   const correction = { previous, clutch, hatchlings };
   const hasNewDam = clutch.damId !== previous.damId;
@@ -43,10 +51,9 @@ export async function updateClutch(
   if (clutch.layDate !== previous.layDate) await correctHatchDates(writer, correction);
 
   const saveClutch = (): Promise<void> =>
-    changePlanRecords(writer, clutch.planId, () =>
-      writer.save('clutch', [{ ...clutch, id: clutchId }]),
-    );
+    changePlanRecords(writer, clutch.planId, () => writer.save('clutch', [clutch]));
   await changePlanRecords(writer, hasNewPlan ? previous.planId : null, saveClutch);
+  if (isLitter(clutch) !== isLitter(previous)) await convertKindRecords(writer, previous, clutch);
 }
 
 /** Gives every hatchling the clutch's sire. One hatched offline can miss a correction. */
@@ -121,8 +128,4 @@ async function requireClutch(database: Database, clutchId: string): Promise<Clut
   const clutch = await loadClutchDetail(database, clutchId);
   if (!clutch) throw new MissingRecordError('clutch', clutchId);
   return clutch;
-}
-
-function getIds(hatchlings: readonly Row<'animal'>[]): string[] {
-  return hatchlings.map(({ id }) => id);
 }

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 
-import { loadRow, loadRows } from '@/database/bulk-rows';
+import { getIds, loadRow, loadRows } from '@/database/bulk-rows';
 import type { Row } from '@/database/record-types';
 import { toSqlList } from '@/database/sql-list';
 import type { Database } from '@/database/tables';
 
 import { getEnclosureLabel } from '../enclosures/enclosure-label';
-import { loadEggs, type Egg } from './egg-queries';
+import { getHatchlings, loadEggs, type Egg } from './egg-queries';
 import {
   countEggStates,
   countViableEggs,
@@ -30,7 +30,7 @@ export interface ClutchDetail extends ClutchSummary {
   otherSireHatchlingIds: string[];
 }
 
-export interface ClutchFilter {
+interface ClutchFilter {
   ids?: readonly string[];
   planId?: string;
   damId?: string;
@@ -93,16 +93,13 @@ export async function loadClutchDetail(
   const [clutch] = await loadClutches(database, { ids: [id] });
   if (!clutch) return null;
   const eggs = await loadEggs(database, id);
-  const hatchlingIds = eggs.flatMap(({ hatchling }) => hatchling?.id ?? []);
-  const hatchlings = await loadRows(database, 'animal', hatchlingIds);
+  const hatchlings = await loadRows(database, 'animal', getIds(getHatchlings(eggs)));
   const enclosure = await loadRow(database, 'enclosure', clutch.enclosureId ?? '');
   return {
     ...clutch,
     eggs,
     eggCounts: countEggStates(eggs.map(({ state }) => state)),
     enclosureLabel: enclosure && getEnclosureLabel(enclosure),
-    otherSireHatchlingIds: hatchlings
-      .filter(({ sireId }) => sireId !== clutch.sireId)
-      .map((hatchling) => hatchling.id),
+    otherSireHatchlingIds: getIds(hatchlings.filter(({ sireId }) => sireId !== clutch.sireId)),
   };
 }

@@ -1,5 +1,4 @@
 import { loadRows } from '@/database/bulk-rows';
-import type { RecordInput } from '@/database/record-types';
 import type { RecordWriter } from '@/database/record-writer';
 import { requireRow } from '@/database/require-row';
 import { createId } from '@/utils/id';
@@ -16,7 +15,7 @@ export async function addEggs(
   writer: RecordWriter,
   clutchId: string,
   states: readonly SettableEggState[],
-): Promise<RecordInput<'egg'>[]> {
+): Promise<void> {
   await requireRow(writer.database, 'clutch', clutchId);
   const storedEggs = await loadEggs(writer.database, clutchId);
   assertEggCount(storedEggs.length + states.length);
@@ -30,7 +29,6 @@ export async function addEggs(
     state,
   }));
   await writer.save('egg', eggs);
-  return eggs;
 }
 
 export function assertEggCount(eggCount: number): void {
@@ -63,6 +61,7 @@ async function assertUnhatched(
 ): Promise<void> {
   const eggs = await attachHatchlings(database, await loadRows(database, 'egg', eggIds));
   const hatchedEgg = eggs.find(({ hatchling }) => hatchling !== null);
-  if (hatchedEgg)
+  if (hatchedEgg) {
     throw new RuleError('breeding.errors.alreadyHatched', { label: hatchedEgg.label });
+  }
 }

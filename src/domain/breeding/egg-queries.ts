@@ -14,6 +14,10 @@ export function getHatchlingId(eggId: string): string {
   return deriveId('hatchling', eggId);
 }
 
+export function getHatchlings(eggs: readonly Egg[]): AnimalSummary[] {
+  return eggs.flatMap(({ hatchling }) => hatchling ?? []);
+}
+
 /** By label. */
 export async function loadEggs(database: Database, clutchId: string): Promise<Egg[]> {
   const rows = await database

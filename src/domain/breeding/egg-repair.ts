@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { getIds } from '@/database/bulk-rows';
 import type { Row } from '@/database/record-types';
 import type { RecordWriter } from '@/database/record-writer';
 
@@ -38,9 +39,5 @@ async function releaseEggs(writer: RecordWriter): Promise<void> {
     .innerJoin('tombstone', 'tombstone.id', 'egg.hatchedAnimalId')
     .select('egg.id')
     .execute();
-  await writer.update(
-    'egg',
-    eggs.map(({ id }) => id),
-    { state: 'fertile', hatchedAnimalId: null },
-  );
+  await writer.update('egg', getIds(eggs), { state: 'fertile', hatchedAnimalId: null });
 }

@@ -24,18 +24,17 @@ export async function suggestHatchlingCodes(
     .join('');
   const prefix = `${year.slice(2)}-${initials}-`;
   const usedCodes = await loadUsedCodes(database, prefix);
-  const earlierEggCount = await countEarlierEggs(database, clutch, year);
-  const formatCode = (number: number): string => prefix + String(number).padStart(2, '0');
+  const getCode = (index: number, offset: number): string =>
+    prefix + String(offset + index + 1).padStart(2, '0');
+  const hasUsedCode = (offset: number): boolean =>
+    clutch.eggs.some((egg, index) => !egg.hatchling && usedCodes.has(getCode(index, offset)));
 
-  const codesByEggId: Record<string, string> = {};
-  for (const [index, egg] of clutch.eggs.entries()) {
-    if (egg.hatchling) continue;
-    let number = earlierEggCount + index + 1;
-    // The step is the clutch's size, so that an egg never takes the number of a sibling.
-    while (usedCodes.has(formatCode(number))) number += clutch.eggs.length;
-    codesByEggId[egg.id] = formatCode(number);
-  }
-  return codesByEggId;
+  // Another pair can have the same initials. One offset for the clutch keeps its codes consecutive.
+  let offset = await countEarlierEggs(database, clutch, year);
+  while (hasUsedCode(offset)) offset += 1;
+  return Object.fromEntries(
+    clutch.eggs.flatMap((egg, index) => (egg.hatchling ? [] : [[egg.id, getCode(index, offset)]])),
+  );
 }
 
 async function loadUsedCodes(database: Database, prefix: string): Promise<Set<string | null>> {

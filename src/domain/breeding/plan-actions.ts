@@ -1,3 +1,4 @@
+import { getIds } from '@/database/bulk-rows';
 import type { RecordData, Row } from '@/database/record-types';
 import type { RecordWriter } from '@/database/record-writer';
 import { requireRow } from '@/database/require-row';
@@ -9,7 +10,7 @@ import { loadPlanEvents } from './plan-queries';
 import { changePlanRecords, loadImpliedState, type PlanState } from './plan-state';
 
 export type PlanInput = Omit<RecordData<'breedingPlan'>, 'state'>;
-export type EventInput = RecordData<'breedingEvent'>;
+type EventInput = RecordData<'breedingEvent'>;
 
 export async function createPlan(writer: RecordWriter, input: PlanInput): Promise<string> {
   assertDistinctMates(input.femaleId, input.maleId, 'maleId');
@@ -56,10 +57,7 @@ export async function deletePlan(writer: RecordWriter, planId: string): Promise<
     'clutch',
     clutches.map((clutch) => ({ ...clutch, planId: null })),
   );
-  await writer.remove(
-    'breedingEvent',
-    events.map(({ id }) => id),
-  );
+  await writer.remove('breedingEvent', getIds(events));
   await writer.remove('breedingPlan', [planId]);
 }
 
@@ -76,18 +74,24 @@ async function loadClutchesWithSire(
   return clutches.map((clutch) => ({ ...clutch, sireId: clutch.sireId ?? plan.maleId }));
 }
 
-/** Adds an entry to a pairing log, or replaces the entry `eventId`. */
-export async function saveEvent(
-  writer: RecordWriter,
-  input: EventInput,
-  eventId = createId(),
-): Promise<string> {
+export async function createEvent(writer: RecordWriter, input: EventInput): Promise<string> {
   assertNotFuture(writer, input.date, 'date');
   await requireRow(writer.database, 'breedingPlan', input.planId);
+  const id = createId();
   await changePlanRecords(writer, input.planId, () =>
-    writer.save('breedingEvent', [{ ...input, id: eventId }]),
+    writer.save('breedingEvent', [{ ...input, id }]),
   );
-  return eventId;
+  return id;
+}
+
+export async function updateEvent(
+  writer: RecordWriter,
+  eventId: string,
+  changes: Partial<Omit<EventInput, 'planId'>>,
+): Promise<void> {
+  if (changes.date) assertNotFuture(writer, changes.date, 'date');
+  const { planId } = await requireRow(writer.database, 'breedingEvent', eventId);
+  await changePlanRecords(writer, planId, () => writer.update('breedingEvent', [eventId], changes));
 }
 
 export async function deleteEvent(writer: RecordWriter, eventId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { createsAncestorLoop, type Parents } from '../lineage/ancestry';
+import { createsAncestorLoop, type ParentIds } from '../lineage/ancestry';
 import { AnimalIndex, type IndexedAnimal } from './animal-index';
 import type { AnimalDraft } from './read-animal';
 import type { RowReader } from './row-reader';
@@ -16,15 +16,15 @@ const PARENT_CODE = /\(#([^()]+)\)/g;
 /** Sets the parents of `drafts`, from the file or the collection, and reports those it cannot. */
 export function linkParents(
   drafts: readonly AnimalDraft[],
-  stored: readonly (IndexedAnimal & Parents)[],
+  stored: readonly (IndexedAnimal & ParentIds)[],
 ): void {
   const index = new AnimalIndex<IndexedAnimal>([...stored, ...drafts.map(({ animal }) => animal)]);
-  const ancestry = new Map<string, Parents>(stored.map((animal) => [animal.id, animal]));
+  const ancestry = new Map<string, ParentIds>(stored.map((animal) => [animal.id, animal]));
   // Only an animal with offspring can close a loop, which spares most rows the search.
   const parentIds = new Set(stored.flatMap(({ sireId, damId }) => [sireId, damId]));
 
   for (const { animal, reader } of drafts) {
-    const parents: Parents = { sireId: null, damId: null };
+    const parents: ParentIds = { sireId: null, damId: null };
     for (const role of ROLES) {
       const parent = findParent(index, reader, role, animal.id);
       if (!parent) continue;

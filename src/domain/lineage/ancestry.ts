@@ -4,10 +4,10 @@ import type { Row } from '@/database/record-types';
 import { toSqlList } from '@/database/sql-list';
 import type { Database } from '@/database/tables';
 
-export type Parents = Pick<Row<'animal'>, 'sireId' | 'damId'>;
+export type ParentIds = Pick<Row<'animal'>, 'sireId' | 'damId'>;
 
 /** Parents by animal id. It may contain a loop, which two offline devices can create together. */
-export type Ancestry = ReadonlyMap<string, Parents>;
+export type Ancestry = ReadonlyMap<string, ParentIds>;
 
 /** The animals in `animalIds` and all their ancestors. */
 export async function loadAncestry(
@@ -15,7 +15,7 @@ export async function loadAncestry(
   animalIds: readonly string[],
 ): Promise<Ancestry> {
   // `union` drops a row that was already seen, which ends the recursion in a loop.
-  const { rows } = await sql<Parents & { id: string }>`
+  const { rows } = await sql<ParentIds & { id: string }>`
     with recursive ancestor (id, sireId, damId) as (
       select id, sireId, damId from animal where id in ${toSqlList(animalIds)}
       union

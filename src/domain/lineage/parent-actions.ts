@@ -2,13 +2,13 @@ import type { RecordWriter } from '@/database/record-writer';
 import { requireRow } from '@/database/require-row';
 
 import { RuleError } from '../rule-error';
-import { createsAncestorLoop, loadAncestry, type Parents } from './ancestry';
+import { createsAncestorLoop, loadAncestry, type ParentIds } from './ancestry';
 
 /** Checks only a changed parent for a loop, so that one that arrived by sync blocks no edit. */
 export async function setParents(
   writer: RecordWriter,
   animalId: string,
-  changes: Partial<Parents>,
+  changes: Partial<ParentIds>,
 ): Promise<void> {
   const animal = await requireRow(writer.database, 'animal', animalId);
   const { sireId, damId } = { ...animal, ...changes };

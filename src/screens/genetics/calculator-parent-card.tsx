@@ -89,6 +89,7 @@ export function CalculatorParentCard({
       {openSheet === 'animal' && (
         <AnimalPicker
           title={label}
+
           selectedId={animal?.id}
           noneLabel={t('genetics.calculator.noAnimal')}
           isEligible={(candidate) =>

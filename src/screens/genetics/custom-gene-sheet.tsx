@@ -39,8 +39,9 @@ export function CustomGeneSheet({
 
   async function saveGene(gene: GeneDefinition): Promise<void> {
     const duplicate = knownGenes.find((known) => isGeneName(known, gene.name));
-    if (duplicate)
+    if (duplicate) {
       throw new RuleError('genetics.errors.duplicate', { name: duplicate.name }, 'name');
+    }
     onCreate(gene);
   }
 

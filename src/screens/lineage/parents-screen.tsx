@@ -57,6 +57,7 @@ function ParentsSheet({ animal }: { animal: Row<'animal'> }): ReactNode {
         <AnimalField
           control={control}
           name="sireId"
+
           label={t('lineage.sire')}
           noneLabel={t('lineage.unknown')}
           isEligible={({ id, sex }) => id !== animal.id && sex !== 'female'}
@@ -64,6 +65,7 @@ function ParentsSheet({ animal }: { animal: Row<'animal'> }): ReactNode {
         <AnimalField
           control={control}
           name="damId"
+
           label={t('lineage.dam')}
           noneLabel={t('lineage.unknown')}
           isEligible={({ id, sex }) => id !== animal.id && sex !== 'male'}

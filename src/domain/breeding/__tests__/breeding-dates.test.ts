@@ -9,7 +9,7 @@ import { loadDueTasks, loadTaskSeries } from '../../tasks/task-queries';
 import { loadTimeline } from '../../timeline/timeline';
 import { deleteClutch } from '../clutch-actions';
 import { setEggStates } from '../egg-actions';
-import { saveEvent } from '../plan-actions';
+import { createEvent } from '../plan-actions';
 import { hatch, openBreedingStore, TODAY } from './breeding-fixture';
 
 async function openSeason() {
@@ -19,7 +19,7 @@ async function openSeason() {
     ['lock', '2026-12-01'],
     ['ovulation', '2027-01-10'],
   ] as const) {
-    await store.run((writer) => saveEvent(writer, { planId, kind, date, note: null }));
+    await store.run((writer) => createEvent(writer, { planId, kind, date, note: null }));
   }
   return { ...fixture, ...(await fixture.addClutch()) };
 }

@@ -7,7 +7,8 @@ import { deleteClutch } from '../clutch-actions';
 import { applyClutchSire, updateClutch } from '../clutch-corrections';
 import { renameEgg, setEggStates } from '../egg-actions';
 import { repairEggs } from '../egg-repair';
-import { hatch, loadEggRows, loadHatchlings, openBreedingStore } from './breeding-fixture';
+import { hatchEggs } from '../hatching';
+import { hatch, loadEggRows, loadHatchlings, openBreedingStore, TODAY } from './breeding-fixture';
 
 /** Two synced devices with one egg. The clock of `tablet` is later, so its writes win. */
 async function openDevices() {
@@ -51,6 +52,43 @@ test.each(['phone', 'tablet'] as const)(
     expect(await loadHatchlings(tablet)).toMatchObject([{ name: 'Ash', status: 'sold' }]);
   },
 );
+
+describe('Undo of a hatch', () => {
+  async function hatchOnTablet({ tablet, clutchId, eggIds }) {
+    const inputs = eggIds.map((eggId) => ({ eggId, hatchDate: TODAY }));
+    return (await tablet.write((writer) => hatchEggs(writer, clutchId, inputs))).undo;
+  }
+
+  test('returns the synced egg to incubating, without an animal', async () => {
+    const devices = await openDevices();
+    const undo = await hatchOnTablet(devices);
+    await devices.syncAndRepair();
+
+    await undo();
+    await devices.syncAndRepair();
+
+    expect(await loadHatchlings(devices.phone)).toEqual([]);
+    expect(await loadEggRows(devices.phone)).toMatchObject([{ state: 'incubating' }]);
+  });
+
+  test.each([
+    ['before', false],
+    ['after', true],
+  ])('%s a sync keeps the animal of a device that hatched first', async (_, isSynced) => {
+    const devices = await openDevices();
+    const [hatchedAnimalId] = await hatch(devices.phone, devices.clutchId, devices.eggIds);
+    const undo = await hatchOnTablet(devices);
+    if (isSynced) await devices.syncAndRepair();
+
+    await undo();
+    await devices.syncAndRepair();
+
+    expect(await loadHatchlings(devices.tablet)).toMatchObject([{ id: hatchedAnimalId }]);
+    expect(await loadEggRows(devices.tablet)).toMatchObject([
+      { state: 'hatched', hatchedAnimalId },
+    ]);
+  });
+});
 
 describe('an egg edited on one device after it hatched on another', () => {
   async function openConflict() {

@@ -62,6 +62,17 @@ test('a code that another animal has is not suggested', async () => {
   expect(await loadHatchlings(store)).toMatchObject([{ name: '27-JA-02' }, { name: '27-JA-03' }]);
 });
 
+test('codes stay consecutive when eggs hatch one by one after a used code', async () => {
+  const { store, clutchId, eggId, secondEggId } = await openClutch();
+  await store.addAnimal({ referenceCode: '27-JA-01' });
+  const [firstId] = await hatch(store, clutchId, [eggId]);
+  const [secondId] = await hatch(store, clutchId, [secondEggId]);
+  expect(await loadHatchlings(store)).toMatchObject([
+    { id: firstId, name: '27-JA-02' },
+    { id: secondId, name: '27-JA-03' },
+  ]);
+});
+
 test.each(['infertile', 'slug', 'died'] as const)(
   'an egg in the state %s stops the whole hatch',
   async (state) => {

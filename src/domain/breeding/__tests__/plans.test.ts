@@ -2,12 +2,13 @@ import { deleteClutch } from '../clutch-actions';
 import { loadClutchDetail } from '../clutch-queries';
 import { loadPairingWarnings } from '../pairing';
 import {
+  createEvent,
   createPlan,
   deleteEvent,
   deletePlan,
   reopenPlan,
-  saveEvent,
   setPlanState,
+  updateEvent,
   updatePlan,
 } from '../plan-actions';
 import { loadPlan, loadPlanEvents } from '../plan-queries';
@@ -20,7 +21,7 @@ async function openPlan() {
   return {
     ...fixture,
     logEvent: (kind: EventKind, date = '2027-02-01') =>
-      store.run((writer) => saveEvent(writer, { planId, kind, date, note: null })),
+      store.run((writer) => createEvent(writer, { planId, kind, date, note: null })),
     loadState: async () => (await loadPlan(store.database, planId))?.state,
   };
 }
@@ -63,6 +64,13 @@ describe('the state of a plan', () => {
     await logEvent('introduced');
     const eventId = await logEvent('ovulation');
     await store.run((writer) => deleteEvent(writer, eventId));
+    expect(await loadState()).toBe('paired');
+  });
+
+  test('correcting the entry that moved it moves it back', async () => {
+    const { store, logEvent, loadState } = await openPlan();
+    const eventId = await logEvent('ovulation');
+    await store.run((writer) => updateEvent(writer, eventId, { kind: 'lock' }));
     expect(await loadState()).toBe('paired');
   });
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { renderScreen } from '@dev/testing/render-screen';
 
@@ -28,9 +28,8 @@ test('the hatch form hatches only the eggs that it was opened with', async () =>
 
   await userEvent.press(await screen.findByRole('button', { name: 'Hatch 1 egg' }));
 
-  await waitFor(async () => {
-    expect(await loadHatchlings(store)).toMatchObject([{ name: '27-JA-02' }]);
-  });
+  await screen.findByText('1 hatchling added');
+  expect(await loadHatchlings(store)).toMatchObject([{ name: '27-JA-02' }]);
 });
 
 test('a clutch moved to another plan takes the male of that plan as its sire', async () => {
@@ -44,11 +43,10 @@ test('a clutch moved to another plan takes the male of that plan as its sire', a
   await userEvent.press(screen.getByRole('menuitem', { name: 'Onyx, 2027' }));
   await userEvent.press(screen.getByRole('button', { name: 'Save clutch' }));
 
-  await waitFor(async () => {
-    expect(await loadClutchDetail(store.database, clutchId)).toMatchObject({
-      planId,
-      sireId: maleId,
-    });
+  await screen.findByText('Clutch saved');
+  expect(await loadClutchDetail(store.database, clutchId)).toMatchObject({
+    planId,
+    sireId: maleId,
   });
 });
 
@@ -59,14 +57,31 @@ test('saving a clutch keeps a field that sync changed while the form was open', 
   await userEvent.clear(await screen.findByLabelText('Incubation'));
   await userEvent.type(screen.getByLabelText('Incubation'), '55');
 
-  await store.run((writer) => writer.update('clutch', [clutchId], { layDate: '2027-03-02' }));
+  await act(() =>
+    store.run((writer) => writer.update('clutch', [clutchId], { layDate: '2027-03-02' })),
+  );
   await userEvent.press(screen.getByRole('button', { name: 'Save clutch' }));
 
-  await waitFor(async () => {
-    expect(await loadClutchDetail(store.database, clutchId)).toMatchObject({
-      incubationDays: 55,
-      layDate: '2027-03-02',
-    });
+  await screen.findByText('Clutch saved');
+  expect(await loadClutchDetail(store.database, clutchId)).toMatchObject({
+    incubationDays: 55,
+    layDate: '2027-03-02',
+  });
+});
+
+test('a litter corrected to eggs that have not hatched incubates them for 60 days', async () => {
+  const { store, addClutch } = await openBreedingStore();
+  const { clutchId } = await addClutch({ incubationDays: 0 });
+  await renderScreen(EditClutchScreen, { store, params: { id: clutchId } });
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Eggs' }));
+  await fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  await userEvent.press(screen.getByRole('button', { name: 'Save clutch' }));
+
+  await screen.findByText('Clutch saved');
+  expect(await loadClutchDetail(store.database, clutchId)).toMatchObject({
+    incubationDays: 60,
+    eggCounts: { incubating: 2, hatched: 0 },
   });
 });
 

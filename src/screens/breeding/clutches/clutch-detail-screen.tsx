@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { QueryView } from '@/components/query-view';
-import { RowGroup } from '@/components/row-group';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 import { Section } from '@/components/section';
@@ -18,12 +17,11 @@ import { isViable } from '@/domain/breeding/egg-states';
 import { useRecordQuery } from '@/hooks/use-record-query';
 import { describeEggCounts, getClutchWording } from '@/i18n/describe-clutch';
 
-import { OffspringRow } from '../../lineage/offspring-row';
 import { ClutchMenu } from './clutch-menu';
 import { ClutchHeading, IncubationCard, OutcomeCard } from './clutch-summary';
 import { EggGrid } from './egg-grid';
 import { EggSelectionBar } from './egg-selection-bar';
-import { SireNotice } from './sire-notice';
+import { HatchlingSection } from './hatchling-section';
 import { useEggSelection } from './use-egg-selection';
 
 export function ClutchDetailScreen(): ReactNode {
@@ -72,25 +70,5 @@ function ClutchView({ clutch }: { clutch: ClutchDetail }): ReactNode {
       <HatchlingSection clutch={clutch} />
       {isIncubating(clutch) && <TaskSection owner={{ clutchId: clutch.id }} />}
     </ScrollScreen>
-  );
-}
-
-function HatchlingSection({ clutch }: { clutch: ClutchDetail }): ReactNode {
-  const { t } = useTranslation();
-  const hatchlings = clutch.eggs.flatMap(({ hatchling }) => hatchling ?? []);
-  if (hatchlings.length === 0) return null;
-
-  return (
-    <Section
-      title={t(`breeding.${getClutchWording(clutch)}.hatchlings`)}
-      detail={hatchlings.length}
-    >
-      <SireNotice clutch={clutch} />
-      <RowGroup>
-        {hatchlings.map((animal) => (
-          <OffspringRow key={animal.id} animal={animal} />
-        ))}
-      </RowGroup>
-    </Section>
   );
 }

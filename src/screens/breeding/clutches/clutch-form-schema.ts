@@ -12,6 +12,7 @@ import {
 import { recordSchemas } from '@/database/record-types';
 import type { ClutchInput, LayCounts } from '@/domain/breeding/clutch-actions';
 import { MAX_EGG_COUNT } from '@/domain/breeding/egg-states';
+import { DEFAULT_INCUBATION_DAYS } from '@/domain/breeding/incubation';
 import type { ClutchWording } from '@/i18n/describe-clutch';
 import type { Formatters } from '@/i18n/formatters';
 
@@ -26,7 +27,10 @@ export interface ClutchValues
   incubationTempC: string;
 }
 
-export type ClutchOutput = ClutchInput & LayCounts;
+export interface ClutchOutput {
+  clutch: ClutchInput;
+  counts: LayCounts;
+}
 
 export function toClutchValues(
   clutch: ClutchInput,
@@ -41,7 +45,7 @@ export function toClutchValues(
     sireId,
     layDate,
     enclosureId,
-    incubationDays: formatters.formatNumberInput(clutch.incubationDays),
+    incubationDays: formatters.formatNumberInput(clutch.incubationDays || DEFAULT_INCUBATION_DAYS),
     incubationTempC: toTemperatureText(clutch.incubationTempC, formatters),
     goodCount: '',
     lostCount: '',
@@ -71,21 +75,26 @@ export function createClutchSchema(
     slugCount: countSchema,
   };
 
-  return z.discriminatedUnion('kind', [
-    z.object({
-      ...layFields,
-      kind: z.literal('clutch'),
-      incubationDays: createIncubationDaysSchema(formatters),
-      incubationTempC: createTemperatureSchema(storedCelsius, formatters),
-      enclosureId: fields.enclosureId.unwrap(),
-    }),
-    // A litter hides the incubation fields, whatever they hold.
-    z.object({
-      ...layFields,
-      kind: z.literal('litter'),
-      incubationDays: z.string().transform(() => 0),
-      incubationTempC: z.string().transform(() => null),
-      enclosureId: fields.enclosureId.unwrap().transform(() => null),
-    }),
-  ]);
+  return z
+    .discriminatedUnion('kind', [
+      z.object({
+        ...layFields,
+        kind: z.literal('clutch'),
+        incubationDays: createIncubationDaysSchema(formatters),
+        incubationTempC: createTemperatureSchema(storedCelsius, formatters),
+        enclosureId: fields.enclosureId.unwrap(),
+      }),
+      // A litter hides the incubation fields, whatever they hold.
+      z.object({
+        ...layFields,
+        kind: z.literal('litter'),
+        incubationDays: z.string().transform(() => 0),
+        incubationTempC: z.string().transform(() => null),
+        enclosureId: fields.enclosureId.unwrap().transform(() => null),
+      }),
+    ])
+    .transform(({ kind, goodCount, lostCount, slugCount, ...clutch }) => ({
+      clutch,
+      counts: { goodCount, lostCount, slugCount },
+    }));
 }

@@ -25,7 +25,7 @@ export function ClutchMenu({ clutch }: { clutch: ClutchDetail }): ReactNode {
   }
 
   function requestDeletion(): void {
-    const hatchlingCount = eggs.filter(({ hatchling }) => hatchling).length;
+    const hatchlingCount = clutch.eggCounts.hatched;
     confirmDeletion({
       title: t(`breeding.${wording}.deleteTitle`, { pair: describePair(clutch) }),
       sentences: [

@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AnimalAvatar } from '@/components/animal/animal-photo';
-import { ChoiceField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
 import { FormSheet } from '@/components/form/form-sheet';
 import { NumberField } from '@/components/form/text-field';
@@ -21,9 +20,8 @@ import { useLimitedWrite } from '@/screens/subscription/use-limited-write';
 import { createClutchSchema, toClutchValues, type ClutchOutput } from './clutch-form-schema';
 import { DamChooser } from './dam-chooser';
 import { IncubationFields } from './incubation-fields';
+import { KindField } from './kind-field';
 import { ParentFields } from './parent-fields';
-
-const KINDS = ['clutch', 'litter'] as const;
 
 /** Params: `planId` or `damId`. With neither, the keeper chooses the dam first. */
 export function NewClutchScreen(): ReactNode {
@@ -47,8 +45,8 @@ function LayForm({ dam, plans, isLiveBirth, defaults }: LaySubject): ReactNode {
   const { write, paywall } = useLimitedWrite();
   const [clutchId, setClutchId] = useState('');
 
-  async function saveClutch(values: ClutchOutput): Promise<boolean> {
-    const id = await write((writer) => recordClutch(writer, values, values));
+  async function saveClutch({ clutch, counts }: ClutchOutput): Promise<boolean> {
+    const id = await write((writer) => recordClutch(writer, clutch, counts));
     if (id !== false) setClutchId(id);
     return id !== false;
   }
@@ -76,12 +74,7 @@ function LayForm({ dam, plans, isLiveBirth, defaults }: LaySubject): ReactNode {
       onSaved={() => router.replace(`/clutches/${clutchId}`)}
     >
       <RowGroup>
-        <ChoiceField
-          control={control}
-          name="kind"
-          label={t('breeding.clutches.kind')}
-          options={KINDS.map((value) => ({ value, label: t(`breeding.${value}.kind`) }))}
-        />
+        <KindField control={control} />
         <DateField control={control} name="layDate" label={t(`breeding.${kind}.date`)} />
         <NumberField
           {...countProps}

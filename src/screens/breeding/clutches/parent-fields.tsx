@@ -42,6 +42,7 @@ export function ParentFields({ form, plans, hasDamField, hint }: ParentFieldsPro
           <AnimalField
             control={control}
             name="damId"
+
             label={t('breeding.dam')}
             isEligible={({ sex }) => sex !== 'male'}
           />
@@ -58,6 +59,7 @@ export function ParentFields({ form, plans, hasDamField, hint }: ParentFieldsPro
         <AnimalField
           control={control}
           name="sireId"
+          expectedSex="male"
           label={t('breeding.sire')}
           hint={hint}
           isEligible={({ id }) => id !== damId}

@@ -14,7 +14,6 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
 import { getClutchWording } from '@/i18n/describe-clutch';
 import { useLimitedWrite, type LimitedWrite } from '@/screens/subscription/use-limited-write';
-import { showToast } from '@/state/toast';
 import type { CalendarDate } from '@/utils/calendar-date';
 
 const animalFields = recordSchemas.animal.shape;
@@ -28,7 +27,7 @@ const animalSchema = z.object({
   genes: animalFields.genes.unwrap(),
 });
 
-export interface HatchlingValues {
+interface HatchlingValues {
   eggId: string;
   isSelected: boolean;
   /** `null` for the form's own date. */
@@ -36,7 +35,7 @@ export interface HatchlingValues {
   animal: z.input<typeof animalSchema>;
 }
 
-export interface HatchValues {
+interface HatchValues {
   hatchDate: CalendarDate;
   enclosureId: string | null;
   hatchlings: HatchlingValues[];
@@ -83,15 +82,6 @@ export function useHatchForm({ clutch, codesByEggId }: HatchSubject, eggIds?: st
   const { today } = useFormatters();
   const { write, paywall } = useLimitedWrite();
 
-  // There is no Undo: its tombstone would delete the animal of a device that hatched the egg first.
-  async function saveHatch(inputs: HatchInput[]): Promise<boolean> {
-    const animalIds = await write((writer) => hatchEggs(writer, clutch.id, inputs));
-    if (animalIds === false) return false;
-    const wording = getClutchWording(clutch);
-    showToast({ message: t(`breeding.${wording}.hatched`, { count: animalIds.length }) });
-    return true;
-  }
-
   const form = useValidatedForm({
     schema: createHatchSchema(clutch.layDate),
     defaultValues: {
@@ -107,7 +97,10 @@ export function useHatchForm({ clutch, codesByEggId }: HatchSubject, eggIds?: st
         };
       }),
     },
-    save: saveHatch,
+    save: (inputs) =>
+      write((writer) => hatchEggs(writer, clutch.id, inputs), {
+        undoMessage: t(`breeding.${getClutchWording(clutch)}.hatched`, { count: inputs.length }),
+      }),
   });
   return { ...form, paywall };
 }

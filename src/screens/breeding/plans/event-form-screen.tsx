@@ -13,7 +13,7 @@ import { QueryView } from '@/components/query-view';
 import { RowGroup } from '@/components/row-group';
 import { StateSheet } from '@/components/sheet';
 import { recordSchemas } from '@/database/record-types';
-import { deleteEvent, saveEvent } from '@/domain/breeding/plan-actions';
+import { createEvent, deleteEvent, updateEvent } from '@/domain/breeding/plan-actions';
 import { loadEventSubject, type EventSubject } from '@/domain/breeding/plan-queries';
 import { EVENT_KINDS, type EventKind } from '@/domain/breeding/plan-state';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -21,6 +21,7 @@ import { useSnapshotQuery } from '@/hooks/use-record-query';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
 import { describePair } from '@/i18n/describe-clutch';
+import { pickChangedFields } from '@/utils/changed-fields';
 
 const eventFormSchema = z.object({
   kind: recordSchemas.breedingEvent.shape.kind,
@@ -51,6 +52,17 @@ function EventForm({ plan, event }: EventSubject): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
   const { today } = useFormatters();
+
+  async function saveEvent(values: z.output<typeof eventFormSchema>): Promise<void> {
+    await write<unknown>(
+      (writer) =>
+        event
+          ? updateEvent(writer, event.id, pickChangedFields(event, values))
+          : createEvent(writer, { ...values, planId: plan.id }),
+      { undoMessage: t('breeding.events.saved') },
+    );
+  }
+
   const form = useValidatedForm({
     schema: eventFormSchema,
     defaultValues: {
@@ -58,10 +70,7 @@ function EventForm({ plan, event }: EventSubject): ReactNode {
       date: event?.date ?? today,
       note: event?.note ?? '',
     },
-    save: (values) =>
-      write((writer) => saveEvent(writer, { ...values, planId: plan.id }, event?.id), {
-        undoMessage: t('breeding.events.saved'),
-      }),
+    save: saveEvent,
   });
   const { control } = form;
   const deletion = event && {

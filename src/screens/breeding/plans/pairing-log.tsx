@@ -11,6 +11,7 @@ import type { IconName } from '@/constants/icons';
 import type { Row } from '@/database/record-types';
 import type { EventKind } from '@/domain/breeding/plan-state';
 import { useFormatters } from '@/hooks/use-formatters';
+import type { CalendarDate } from '@/utils/calendar-date';
 
 const EVENT_ICONS: Record<EventKind, IconName> = {
   introduced: 'move',
@@ -22,10 +23,13 @@ const EVENT_ICONS: Record<EventKind, IconName> = {
 
 export function PairingLog({ events }: { events: Row<'breedingEvent'>[] }): ReactNode {
   const { t } = useTranslation();
-  const { formatDay } = useFormatters();
+  const lockCount = events.filter(({ kind }) => kind === 'lock').length;
 
   return (
-    <Section title={t('breeding.events.title')} detail={events.length || undefined}>
+    <Section
+      title={t('breeding.events.title')}
+      detail={lockCount > 0 ? t('breeding.events.lockCount', { count: lockCount }) : undefined}
+    >
       <RowGroup>
         {events.map(({ id, kind, date, note }) => (
           <ListRow
@@ -33,7 +37,7 @@ export function PairingLog({ events }: { events: Row<'breedingEvent'>[] }): Reac
             leading={<CategoryIcon category="breeding" icon={EVENT_ICONS[kind]} />}
             title={t(`breeding.events.kinds.${kind}`)}
             subtitle={note}
-            detail={<Text variant="figureSmall">{formatDay(date)}</Text>}
+            detail={<EventDate date={date} />}
             indicator={null}
             onPress={() => router.push({ pathname: '/log/pairing', params: { id } })}
           />
@@ -46,5 +50,18 @@ export function PairingLog({ events }: { events: Row<'breedingEvent'>[] }): Reac
         )}
       </RowGroup>
     </Section>
+  );
+}
+
+/** Breeders time a lay by the days since ovulation or the pre-lay shed. */
+function EventDate({ date }: { date: CalendarDate }): ReactNode {
+  const { formatDate, formatRelativeDay } = useFormatters();
+  return (
+    <>
+      <Text variant="figureSmall">{formatDate(date)}</Text>
+      <Text variant="caption" color="textSecondary">
+        {formatRelativeDay(date)}
+      </Text>
+    </>
   );
 }

@@ -85,10 +85,16 @@ function PlanForm({ plan, mateIds }: { plan: PlanSummary | null; mateIds: MateId
       onSaved={createdId ? () => router.replace(`/breeding/plans/${createdId}`) : undefined}
     >
       <RowGroup>
-        <AnimalField control={control} name="femaleId" label={t('breeding.plans.female')} />
+        <AnimalField
+          control={control}
+          name="femaleId"
+          expectedSex="female"
+          label={t('breeding.plans.female')}
+        />
         <AnimalField
           control={control}
           name="maleId"
+          expectedSex="male"
           label={t('breeding.plans.male')}
           hint={plan?.clutchCount ? t('breeding.plans.maleHint') : undefined}
         />

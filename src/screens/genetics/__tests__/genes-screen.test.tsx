@@ -36,9 +36,8 @@ test('a possible het that proves out is saved as certain', async () => {
   await userEvent.press(screen.getByRole('radio', { name: 'Het' }));
   await pressSave();
 
-  await waitFor(async () =>
-    expect(await loadGenes()).toMatchObject([{ copyCount: 1, probabilityPercent: 100 }]),
-  );
+  await screen.findByText('Genes saved for Juniper');
+  expect(await loadGenes()).toMatchObject([{ copyCount: 1, probabilityPercent: 100 }]);
 });
 
 test('the message about a full locus goes when another of its genes changes', async () => {
