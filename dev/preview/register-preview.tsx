@@ -53,6 +53,8 @@ const previewServices: Services = {
     document.documentElement.style.colorScheme =
       colorScheme === 'auto' ? 'light dark' : colorScheme;
   },
+  // Intl counts from 1 for Monday to 7 for Sunday.
+  useFirstWeekday: () => new Intl.Locale(navigator.language).getWeekInfo().firstDay % 7,
   useFontScale: () => previewFontScale,
   useIsScreenReaderOn: () => false,
 };

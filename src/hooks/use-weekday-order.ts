@@ -1,13 +1,10 @@
-import { useCalendars } from 'expo-localization';
-
 import { WEEKDAY_COUNT } from '@/domain/tasks/recurrence';
 
-const MONDAY = 1;
+import { useServices } from './use-services';
 
-/** The weekdays in the order of the device's locale. 0 is Sunday. */
+/** The weekdays in the order of the device's calendar. 0 is Sunday. */
 export function useWeekdayOrder(): number[] {
-  const [{ firstWeekday }] = useCalendars();
-  // expo-localization counts from 1 for Sunday.
-  const first = firstWeekday ? firstWeekday - 1 : MONDAY;
+  'use no memo'; // React Compiler cannot verify that a hook from a context never changes.
+  const first = useServices().useFirstWeekday();
   return Array.from({ length: WEEKDAY_COUNT }, (_, index) => (first + index) % WEEKDAY_COUNT);
 }

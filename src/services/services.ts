@@ -37,6 +37,8 @@ export interface Services {
   openMediaDirectory(accountId: string): Promise<MediaDirectory>;
   /** Makes native controls follow the keeper's theme. `auto` follows the system. */
   setColorScheme(colorScheme: 'auto' | 'light' | 'dark'): void;
+  /** A hook that returns the day on which the device's calendar starts a week. 0 is Sunday. */
+  useFirstWeekday(): number;
   /** A hook that returns the system's text size factor. */
   useFontScale(): number;
   useIsScreenReaderOn(): boolean;

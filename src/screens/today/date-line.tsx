@@ -5,15 +5,18 @@ import { SyncIndicator } from '@/components/sync/sync-indicator';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useHomeLayout } from '@/hooks/use-home-layout';
 
 export function DateLine(): ReactNode {
   const { today, formatWeekdayDate } = useFormatters();
+  // The sidebar has its own indicator.
+  const hasSidebar = useHomeLayout() === 'split';
   return (
     <View style={styles.line}>
       <Text variant="label" color="textSecondary" style={styles.date}>
         {formatWeekdayDate(today)}
       </Text>
-      <SyncIndicator />
+      {!hasSidebar && <SyncIndicator />}
     </View>
   );
 }

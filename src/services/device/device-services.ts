@@ -1,6 +1,7 @@
 import './random-values';
 
 import Constants from 'expo-constants';
+import { useCalendars, Weekday } from 'expo-localization';
 import { Appearance, useWindowDimensions } from 'react-native';
 
 import { createSessionManager } from '@/state/session';
@@ -21,6 +22,11 @@ import { openMediaDirectory } from './media-directory';
 import { useIsScreenReaderOn } from './screen-reader';
 import { deviceSecureStorage } from './secure-storage';
 import { createServerBilling } from './server-billing';
+
+function useFirstWeekday(): number {
+  const [{ firstWeekday }] = useCalendars();
+  return (firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY;
+}
 
 function useFontScale(): number {
   return useWindowDimensions().fontScale;
@@ -43,6 +49,7 @@ export const deviceServices: Services = {
   deleteDatabase: deleteExpoDatabase,
   openMediaDirectory,
   setColorScheme: Appearance.setColorScheme,
+  useFirstWeekday,
   useFontScale,
   useIsScreenReaderOn,
 };
