@@ -119,7 +119,7 @@ test('a renamed rack stays open and offers its feeding round', async ({ page, ac
   await account.addAnimal({ name: 'Mango' });
   await page.goto('/enclosures');
   await page.getByRole('button', { name: /^Rack A/ }).tap();
-  await chooseMenuItem(page, 'More', 'Rename rack');
+  await chooseMenuItem(page, 'More', 'Edit rack');
   await getField(page, 'Rack name').fill('Adults & 50% hets');
   await tapButton(page, 'Save rack');
   await tapButton(page, 'Feed this rack');

@@ -49,6 +49,16 @@ export const screens: ScreenState[] = [
     },
   },
   {
+    name: 'rack-edit',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/rack?rackName=Rack A');
+      await page.getByRole('button', { name: 'More' }).click();
+      await page.getByText('Edit rack').click();
+      await page.getByRole('button', { name: 'Save rack' }).waitFor();
+    },
+  },
+  {
     name: 'rack-form',
     account: 'empty',
     async open(page) {

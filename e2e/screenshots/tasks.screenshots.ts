@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { toDueAt } from '@/domain/tasks/open-task';
 import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
 
+import { goOffline } from '../support/device';
 import type { ScreenState } from '../support/screen-states';
 
 async function openToday(page: Page): Promise<void> {
@@ -28,6 +29,18 @@ function createRouteState(
 
 export const screens: ScreenState[] = [
   createRouteState('today', 'demo', '/', 'Feed Biscuit'),
+  {
+    name: 'today-offline',
+    account: 'demo',
+    async open(page) {
+      await openToday(page);
+      await goOffline(page);
+      await page.getByRole('checkbox', { name: /Mist Mango/ }).click();
+      await page.getByText('Waiting to sync').waitFor();
+      await page.getByText('Show each feeding').click();
+      await page.getByText('Hide feedings').waitFor();
+    },
+  },
   createRouteState('today-empty', 'empty', '/', 'Add your first animal'),
   {
     name: 'today-done',
@@ -66,7 +79,18 @@ export const screens: ScreenState[] = [
   },
   createRouteState('schedule-empty', 'empty', '/schedule', 'Nothing planned'),
   createRouteState('task-list', 'demo', '/tasks', 'Mist Rosa'),
-  createRouteState('task-new', 'demo', '/tasks/new', 'New task'),
+  createRouteState('task-list-empty', 'empty', '/tasks', 'No tasks yet'),
+  createRouteState('task-new', 'empty', '/tasks/new', 'New task'),
+  {
+    name: 'task-errors',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/tasks/new');
+      await page.getByRole('radio', { name: 'Weekdays' }).click();
+      await page.getByRole('button', { name: 'Save task' }).click();
+      await page.getByText('Choose at least one.').first().waitFor();
+    },
+  },
   {
     name: 'task-edit',
     account: 'demo',

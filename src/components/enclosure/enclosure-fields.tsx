@@ -48,7 +48,7 @@ export function EnclosureFields({ control, isNew }: EnclosureFieldsProps): React
 }
 
 // TypeScript cannot resolve the paths of a generic type. `SetupValues` guarantees those below.
-interface SetupFieldProps<Values extends SetupValues> {
+interface SetupFieldProps<Values extends Partial<SetupValues>> {
   control: Control<Values, unknown, unknown>;
 }
 
@@ -67,9 +67,10 @@ export function KindField<Values extends SetupValues>(props: SetupFieldProps<Val
   );
 }
 
-export function TargetFields<Values extends SetupValues>({
+export function TargetFields<Values extends Pick<SetupValues, 'targets'>>({
   control,
-}: SetupFieldProps<Values>): ReactNode {
+  hint,
+}: SetupFieldProps<Values> & { hint?: string }): ReactNode {
   const { t } = useTranslation();
   const percentSymbol = t('enclosures.climate.percentSymbol');
 
@@ -83,7 +84,7 @@ export function TargetFields<Values extends SetupValues>({
   }
 
   return (
-    <Section title={t('enclosures.form.targets')} footer={t('enclosures.form.targetsHint')}>
+    <Section title={t('enclosures.form.targets')} footer={hint ?? t('enclosures.form.targetsHint')}>
       <RowGroup>
         <TemperatureField {...getProps('targetTempMinC')} />
         <TemperatureField {...getProps('targetTempMaxC')} />

@@ -15,7 +15,7 @@ interface NewEnclosureSheetProps {
 export function NewEnclosureSheet({ onCreate, onClose }: NewEnclosureSheetProps): ReactNode {
   const { t } = useTranslation();
   const [createdId, setCreatedId] = useState<string | null>(null);
-  const form = useEnclosureForm(null, (enclosureId) => setCreatedId(enclosureId));
+  const form = useEnclosureForm(null, setCreatedId);
 
   return (
     <ModalFormSheet

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { recordSchemas, type RecordData, type Row } from '@/database/record-types';
@@ -19,21 +20,27 @@ export interface EnclosureValues extends SetupValues {
 
 export type EnclosureForm = ValidatedForm<EnclosureValues, RecordData<'enclosure'>>;
 
-/** Edits `enclosure`, or creates one. */
+/** Edits `enclosure`, or creates one. `onSaved` takes the place of the toast that offers Undo. */
 export function useEnclosureForm(
   enclosure: Row<'enclosure'> | null,
-  onSaved: (enclosureId: string, name: string) => void,
+  onSaved?: (enclosureId: string) => void,
 ): EnclosureForm {
+  const { t } = useTranslation();
   const write = useWrite();
   const formatters = useFormatters();
 
   async function saveEnclosure(values: RecordData<'enclosure'>): Promise<void> {
-    const enclosureId = await write(async (writer) => {
-      if (!enclosure) return createEnclosure(writer, values);
-      await updateEnclosure(writer, enclosure.id, pickChangedFields(enclosure, values));
-      return enclosure.id;
-    });
-    onSaved(enclosureId, values.name);
+    const { name } = values;
+    const message = t(enclosure ? 'enclosures.form.saved' : 'enclosures.form.added', { name });
+    const enclosureId = await write(
+      async (writer) => {
+        if (!enclosure) return createEnclosure(writer, values);
+        await updateEnclosure(writer, enclosure.id, pickChangedFields(enclosure, values));
+        return enclosure.id;
+      },
+      { undoMessage: onSaved ? undefined : message },
+    );
+    onSaved?.(enclosureId);
   }
 
   return useValidatedForm({

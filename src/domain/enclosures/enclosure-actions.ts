@@ -3,6 +3,7 @@ import type { RecordWriter } from '@/database/record-writer';
 import { createId } from '@/utils/id';
 
 import { RuleError } from '../rule-error';
+import type { Targets } from './climate';
 import { findRackName } from './enclosure-queries';
 
 /** "rack a" joins an existing "Rack A", so that a typing slip does not split a rack. */
@@ -86,15 +87,16 @@ export async function addRackSlots(writer: RecordWriter, input: RackInput): Prom
   return rackName;
 }
 
-export async function renameRack(
+/** Sets the name, and the targets if `changes` has them, on every slot of a rack. */
+export async function updateRack(
   writer: RecordWriter,
   currentName: string,
-  rackName: string,
+  changes: { rackName: string } & Partial<Targets>,
 ): Promise<void> {
-  const existingName = await findRackName(writer.database, rackName);
+  const existingName = await findRackName(writer.database, changes.rackName);
   if (existingName !== null && existingName !== currentName) {
     throw new RuleError('enclosures.errors.rackExists', { rackName: existingName }, 'rackName');
   }
   const slotIds = (await loadSlots(writer, currentName)).map(({ id }) => id);
-  await writer.update('enclosure', slotIds, { rackName });
+  await writer.update('enclosure', slotIds, changes);
 }

@@ -10,18 +10,30 @@ import { loadEnclosure } from './enclosure-queries';
 
 export type ReadingInput = Omit<RecordData<'envReading'>, 'source'>;
 
-/** Adds a reading, or replaces the one with `readingId`. Returns its id. */
-export async function saveReading(
-  writer: RecordWriter,
-  input: ReadingInput,
-  readingId = createId(),
-): Promise<string> {
-  if (input.tempC === null && input.humidity === null) {
+async function assertValidReading(database: Database, reading: ReadingInput): Promise<void> {
+  if (reading.tempC === null && reading.humidity === null) {
     throw new RuleError('enclosures.errors.emptyReading', {}, 'tempC');
   }
-  await requireRow(writer.database, 'enclosure', input.enclosureId);
-  await writer.save('envReading', [{ ...input, id: readingId, source: 'manual' }]);
-  return readingId;
+  await requireRow(database, 'enclosure', reading.enclosureId);
+}
+
+/** Adds a reading and returns its id. */
+export async function saveReading(writer: RecordWriter, input: ReadingInput): Promise<string> {
+  await assertValidReading(writer.database, input);
+  const id = createId();
+  await writer.save('envReading', [{ ...input, id, source: 'manual' }]);
+  return id;
+}
+
+/** Sets only `changes`, so an edit keeps what sync changed meanwhile. */
+export async function updateReading(
+  writer: RecordWriter,
+  readingId: string,
+  changes: Partial<ReadingInput>,
+): Promise<void> {
+  const reading = await requireRow(writer.database, 'envReading', readingId);
+  await assertValidReading(writer.database, { ...reading, ...changes });
+  await writer.update('envReading', [readingId], changes);
 }
 
 export async function deleteReading(writer: RecordWriter, readingId: string): Promise<void> {

@@ -35,23 +35,46 @@ async function getNextAdjustmentTime(writer: RecordWriter, itemId: string): Prom
   return new Date(Math.max(writer.now.getTime(), earliestMs)).toISOString();
 }
 
-/** Adds an adjustment, or replaces the one with `adjustmentId`. Returns its id. */
+function toQuantityFields(
+  kind: AdjustmentKind,
+  quantity: number,
+): Pick<Row<'stockAdjustment'>, 'countedQuantity' | 'quantityDelta'> {
+  return {
+    countedQuantity: kind === 'count' ? quantity : null,
+    quantityDelta: { restock: quantity, use: -quantity, count: null }[kind],
+  };
+}
+
+/** Adds an adjustment and returns its id. */
 export async function adjustStock(
   writer: RecordWriter,
   { inventoryItemId, kind, quantity, adjustedAt }: AdjustmentInput,
-  adjustmentId = createId(),
 ): Promise<string> {
   await requireRow(writer.database, 'inventoryItem', inventoryItemId);
+  const id = createId();
   await writer.save('stockAdjustment', [
     {
-      id: adjustmentId,
+      id,
       inventoryItemId,
       adjustedAt: adjustedAt ?? (await getNextAdjustmentTime(writer, inventoryItemId)),
-      countedQuantity: kind === 'count' ? quantity : null,
-      quantityDelta: { restock: quantity, use: -quantity, count: null }[kind],
+      ...toQuantityFields(kind, quantity),
     },
   ]);
-  return adjustmentId;
+  return id;
+}
+
+/** Sets only `changes`, so an edit keeps what sync changed meanwhile. */
+export async function updateAdjustment(
+  writer: RecordWriter,
+  adjustmentId: string,
+  changes: Partial<Pick<AdjustmentInput, 'quantity' | 'adjustedAt'>>,
+): Promise<void> {
+  const adjustment = await requireRow(writer.database, 'stockAdjustment', adjustmentId);
+  const { kind, quantity } = readAdjustment(adjustment);
+  await writer.update('stockAdjustment', [adjustmentId], {
+    adjustedAt: changes.adjustedAt ?? adjustment.adjustedAt,
+    ...toQuantityFields(kind, changes.quantity ?? quantity),
+  });
 }
 
 export async function deleteAdjustment(writer: RecordWriter, adjustmentId: string): Promise<void> {

@@ -1,58 +1,79 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { CategoryIcon } from '@/components/category-icon';
+import { TargetFields } from '@/components/enclosure/enclosure-fields';
+import { createTargetsSchema, toSetupValues } from '@/components/enclosure/enclosure-form-values';
 import { ModalFormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-field';
 import { RowGroup } from '@/components/row-group';
-import { renameRack } from '@/domain/enclosures/enclosure-actions';
+import type { Row } from '@/database/record-types';
+import type { Targets } from '@/domain/enclosures/climate';
+import { updateRack } from '@/domain/enclosures/enclosure-actions';
+import { useFormatters } from '@/hooks/use-formatters';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
 import { showToast } from '@/state/toast';
+import { pickChangedFields } from '@/utils/changed-fields';
 
 import { rackNameSchema } from './use-rack-form';
 
-const schema = z.object({ rackName: rackNameSchema });
-
-interface RenameRackSheetProps {
+interface EditRackSheetProps {
   currentName: string;
+  /** The form starts from its targets. */
+  firstSlot: Row<'enclosure'>;
   onClose(): void;
 }
 
 /** For the rack screen, whose `rackName` param it updates. */
-export function RenameRackSheet({ currentName, onClose }: RenameRackSheetProps): ReactNode {
+export function EditRackSheet({ currentName, firstSlot, onClose }: EditRackSheetProps): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
+  const formatters = useFormatters();
+  const [initialSlot] = useState(firstSlot);
 
-  async function saveName({ rackName }: { rackName: string }): Promise<void> {
-    await write((writer) => renameRack(writer, currentName, rackName));
+  async function saveRack(values: { rackName: string; targets: Targets }): Promise<void> {
+    const { rackName, targets } = values;
+    // Untouched targets leave each slot its own. A single bound could invert a slot's range.
+    const hasNewTargets = Object.keys(pickChangedFields(initialSlot, targets)).length > 0;
+    const changes = { rackName, ...(hasNewTargets && targets) };
+    const isRenamed = rackName !== currentName;
+
+    // The Undo of a rename would leave the screen on a name that no longer exists.
+    await write((writer) => updateRack(writer, currentName, changes), {
+      undoMessage: isRenamed ? undefined : t('enclosures.form.saved', { name: rackName }),
+    });
+    if (!isRenamed) return;
     router.setParams({ rackName });
     showToast({ message: t('enclosures.rack.renamed', { rackName }) });
   }
+
   const form = useValidatedForm({
-    schema,
-    defaultValues: { rackName: currentName },
-    save: saveName,
+    schema: z.object({
+      rackName: rackNameSchema,
+      targets: createTargetsSchema(initialSlot, formatters),
+    }),
+    defaultValues: {
+      rackName: currentName,
+      targets: toSetupValues(initialSlot, formatters).targets,
+    },
+    save: saveRack,
   });
 
   return (
     <ModalFormSheet
       form={form}
-      title={t('enclosures.rack.rename')}
+      title={t('enclosures.rack.edit')}
       leading={<CategoryIcon category="environment" icon="rack" />}
       submitLabel={t('enclosures.rack.save')}
       onClose={onClose}
     >
       <RowGroup>
-        <TextField
-          control={form.control}
-          name="rackName"
-          label={t('enclosures.rack.name')}
-          autoFocus
-        />
+        <TextField control={form.control} name="rackName" label={t('enclosures.rack.name')} />
       </RowGroup>
+      <TargetFields control={form.control} hint={t('enclosures.rack.targetsHint')} />
     </ModalFormSheet>
   );
 }

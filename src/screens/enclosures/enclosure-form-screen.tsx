@@ -11,7 +11,6 @@ import { StateSheet } from '@/components/sheet';
 import type { Row } from '@/database/record-types';
 import { loadEnclosure } from '@/domain/enclosures/enclosure-queries';
 import { useSnapshotQuery } from '@/hooks/use-record-query';
-import { showToast } from '@/state/toast';
 
 export function NewEnclosureScreen(): ReactNode {
   return <EnclosureForm enclosure={null} />;
@@ -28,11 +27,7 @@ export function EditEnclosureScreen(): ReactNode {
 
 function EnclosureForm({ enclosure }: { enclosure: Row<'enclosure'> | null }): ReactNode {
   const { t } = useTranslation();
-  const form = useEnclosureForm(enclosure, (_, name) =>
-    showToast({
-      message: t(enclosure ? 'enclosures.form.saved' : 'enclosures.form.added', { name }),
-    }),
-  );
+  const form = useEnclosureForm(enclosure);
 
   return (
     <FormSheet

@@ -17,7 +17,7 @@ import { useRecordQuery } from '@/hooks/use-record-query';
 import { useSettings } from '@/hooks/use-settings';
 import type { MenuItem } from '@/services/controls';
 
-import { RenameRackSheet } from './rename-rack-sheet';
+import { EditRackSheet } from './edit-rack-sheet';
 import { useEnclosureDeletion } from './use-enclosure-deletion';
 
 export function RackScreen(): ReactNode {
@@ -25,10 +25,11 @@ export function RackScreen(): ReactNode {
   const { rackName = '' } = useLocalSearchParams<{ rackName?: string }>();
   const query = useRecordQuery(loadRack, useSettings().tempUnit, rackName);
   const requestDeletion = useEnclosureDeletion();
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
+  const firstSlot = query.data?.[0];
 
   const menuItems: MenuItem[] = [
-    { label: t('enclosures.rack.rename'), icon: 'edit', onPress: () => setIsRenaming(true) },
+    { label: t('enclosures.rack.edit'), icon: 'edit', onPress: () => setIsEditing(true) },
     {
       label: t('enclosures.rack.extend'),
       icon: 'add',
@@ -56,8 +57,12 @@ export function RackScreen(): ReactNode {
       <QueryView query={query}>
         {(slots) => <RackSlots rackName={rackName} slots={slots} />}
       </QueryView>
-      {isRenaming && (
-        <RenameRackSheet currentName={rackName} onClose={() => setIsRenaming(false)} />
+      {isEditing && firstSlot && (
+        <EditRackSheet
+          currentName={rackName}
+          firstSlot={firstSlot}
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </>
   );

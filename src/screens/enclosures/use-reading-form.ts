@@ -11,10 +11,17 @@ import {
   requiredIdSchema,
 } from '@/components/form/field-schemas';
 import { recordSchemas } from '@/database/record-types';
-import { saveReading, type ReadingInput, type ReadingSubject } from '@/domain/enclosures/readings';
+import type { RecordWriter } from '@/database/record-writer';
+import {
+  saveReading,
+  updateReading,
+  type ReadingInput,
+  type ReadingSubject,
+} from '@/domain/enclosures/readings';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
+import { pickChangedFields } from '@/utils/changed-fields';
 
 interface ReadingValues {
   enclosureId: string | null;
@@ -32,6 +39,11 @@ export function useReadingForm({
   const formatters = useFormatters();
   const storedCelsius = reading?.tempC ?? null;
 
+  async function saveInput(writer: RecordWriter, input: ReadingInput): Promise<void> {
+    if (reading) await updateReading(writer, reading.id, pickChangedFields(reading, input));
+    else await saveReading(writer, input);
+  }
+
   return useValidatedForm({
     schema: z.object({
       enclosureId: requiredIdSchema,
@@ -46,8 +58,6 @@ export function useReadingForm({
       at: reading?.at ?? new Date().toISOString(),
     },
     save: (input) =>
-      write((writer) => saveReading(writer, input, reading?.id), {
-        undoMessage: t('enclosures.reading.saved'),
-      }),
+      write((writer) => saveInput(writer, input), { undoMessage: t('enclosures.reading.saved') }),
   });
 }

@@ -9,6 +9,7 @@ import type { RecordWriter } from '@/database/record-writer';
 import {
   adjustStock,
   readAdjustment,
+  updateAdjustment,
   updateItem,
   type AdjustmentKind,
 } from '@/domain/inventory/inventory-actions';
@@ -18,6 +19,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
 import type { CalendarDate } from '@/utils/calendar-date';
+import { pickChangedFields } from '@/utils/changed-fields';
 
 import { quantitySchema } from './use-item-form';
 
@@ -41,11 +43,21 @@ export function useAdjustmentForm(
 
   /** Returns the item's new quantity. */
   async function saveAdjustment(writer: RecordWriter, fields: AdjustmentFields): Promise<number> {
-    const { quantity, expiresOn } = fields;
-    // An untouched time means the moment of saving, after anything that synced meanwhile.
-    const adjustedAt = fields.adjustedAt === openedAt ? undefined : fields.adjustedAt;
-    const input = { inventoryItemId: item.id, kind, quantity, adjustedAt };
-    await adjustStock(writer, input, adjustment?.id);
+    const { quantity, adjustedAt, expiresOn } = fields;
+    if (adjustment) {
+      const previous = { ...adjustment, ...readAdjustment(adjustment) };
+      const changes = pickChangedFields(previous, { quantity, adjustedAt });
+      await updateAdjustment(writer, adjustment.id, changes);
+    } else {
+      // An untouched time means the moment of saving, after anything that synced meanwhile.
+      const chosenTime = adjustedAt === openedAt ? undefined : adjustedAt;
+      await adjustStock(writer, {
+        inventoryItemId: item.id,
+        kind,
+        quantity,
+        adjustedAt: chosenTime,
+      });
+    }
     if (expiresOn !== item.expiresOn) await updateItem(writer, item.id, { expiresOn });
     return (await loadStockItem(writer.database, item.id))?.quantity ?? 0;
   }

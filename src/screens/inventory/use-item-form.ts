@@ -12,7 +12,6 @@ import type { StockItem } from '@/domain/inventory/inventory-queries';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
-import { showToast } from '@/state/toast';
 import { pickChangedFields } from '@/utils/changed-fields';
 
 const fields = recordSchemas.inventoryItem.shape;
@@ -34,13 +33,14 @@ export function useItemForm(
   const formatters = useFormatters();
 
   async function saveItem({ quantity, ...values }: ItemFields): Promise<void> {
-    await write(async (writer) => {
-      if (item) await updateItem(writer, item.id, pickChangedFields(item, values));
-      else await createItem(writer, { ...values, quantity });
-    });
-    showToast({
-      message: t(item ? 'inventory.form.saved' : 'inventory.form.added', { name: values.name }),
-    });
+    const { name } = values;
+    await write(
+      async (writer) => {
+        if (item) await updateItem(writer, item.id, pickChangedFields(item, values));
+        else await createItem(writer, { ...values, quantity });
+      },
+      { undoMessage: t(item ? 'inventory.form.saved' : 'inventory.form.added', { name }) },
+    );
   }
 
   return useValidatedForm({

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,11 +28,17 @@ export function PlannedTaskRow({ task, day }: { task: TaskSummary; day: Calendar
   );
 }
 
-/** It opens the animal, whose timeline has the record. */
+/** The screen of what the task was for, which has its record. */
+function getSubjectHref({ animalId, enclosureId, clutchId }: TaskSummary): Href | null {
+  if (animalId) return `/animals/${animalId}`;
+  if (clutchId) return `/clutches/${clutchId}`;
+  return enclosureId ? `/enclosures/${enclosureId}` : null;
+}
+
 export function ClosedTaskRow({ task }: { task: TaskSummary }): ReactNode {
   const { t } = useTranslation();
   const { title, detail } = describeTask(task);
-  const { animalId } = task;
+  const href = getSubjectHref(task);
 
   return (
     <ListRow
@@ -47,7 +53,7 @@ export function ClosedTaskRow({ task }: { task: TaskSummary }): ReactNode {
         )
       }
       indicator={null}
-      onPress={animalId ? () => router.push(`/animals/${animalId}`) : undefined}
+      onPress={href ? () => router.push(href) : undefined}
     />
   );
 }

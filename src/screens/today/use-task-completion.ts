@@ -38,7 +38,11 @@ export function useTaskCompletion(task: TodayTask): TaskCompletion {
         await completeTask(writer, task.id);
         return loadOverdrawnItems(writer.database, task.meal ? [task.meal] : []);
       },
-      { undoMessage: (overdrawnItems) => appendShortages(message, overdrawnItems) },
+      {
+        undoMessage: (overdrawnItems) => appendShortages(message, overdrawnItems),
+        // Today does not refresh while another screen is open, so this row can outlive the Undo.
+        onUndo: () => setIsTicked(false),
+      },
     );
   }
 

@@ -1,7 +1,7 @@
 import { loadRow } from '@/database/bulk-rows';
 import { openTestStore, type TestStore } from '@dev/testing/test-store';
 
-import { addRackSlots, createEnclosure, renameRack } from '../enclosure-actions';
+import { addRackSlots, createEnclosure, updateRack } from '../enclosure-actions';
 import { countEnclosureDependents, deleteEnclosures } from '../enclosure-deletion';
 import { getEnclosureLabel } from '../enclosure-label';
 import { loadEnclosureOverviews, searchEnclosures } from '../enclosure-overview';
@@ -53,15 +53,25 @@ describe('racks', () => {
   it('renames one rack in one step', async () => {
     await addRack('Rack A', 2);
     await addRack('Rack B', 1);
-    await store.run((writer) => renameRack(writer, 'Rack A', 'Adults'));
+    await store.run((writer) => updateRack(writer, 'Rack A', { rackName: 'Adults' }));
     expect(await loadLabels()).toEqual(['Adults, Tub 1', 'Adults, Tub 2', 'Rack B, Tub 1']);
+  });
+
+  it('sets a target on every slot of one rack', async () => {
+    await addRack('Rack A', 2);
+    await addRack('Rack B', 1);
+    await store.run((writer) =>
+      updateRack(writer, 'Rack A', { rackName: 'Rack A', targetHumMin: 70 }),
+    );
+    const enclosures = await loadEnclosures(store.database);
+    expect(enclosures.map(({ targetHumMin }) => targetHumMin)).toEqual([70, 70, 55]);
   });
 
   it('refuses a rename that would merge two racks', async () => {
     await addRack('Rack A', 1);
     await addRack('Rack B', 1);
     await expect(
-      store.run((writer) => renameRack(writer, 'Rack A', 'rack b')),
+      store.run((writer) => updateRack(writer, 'Rack A', { rackName: 'rack b' })),
     ).rejects.toMatchObject({ messageKey: 'enclosures.errors.rackExists' });
   });
 });

@@ -1,10 +1,11 @@
+import { MissingRecordError } from '@/database/record-writer';
 import { createId } from '@/utils/id';
 import { openTestStore, type TestStore } from '@dev/testing/test-store';
 
 import { loadReadingPage } from '../enclosure-log';
 import { loadLatestReadings } from '../enclosure-status';
 import { loadReadingSeries } from '../reading-series';
-import { saveReading } from '../readings';
+import { deleteReading, saveReading, updateReading } from '../readings';
 
 let store: TestStore;
 let enclosureId: string;
@@ -43,6 +44,28 @@ function addHourlyReadings(temperatures: number[]) {
 describe('readings', () => {
   it('refuses a reading without a temperature or a humidity', async () => {
     await expect(addReading(0, null)).rejects.toMatchObject({ fieldName: 'tempC' });
+  });
+
+  it('keeps the fields that an edit does not name', async () => {
+    const readingId = await addReading(0, 30, 60);
+    await store.run((writer) => updateReading(writer, readingId, { tempC: 31 }));
+    const { items } = await loadReadingPage(store.database, null, enclosureId);
+    expect(items).toMatchObject([{ tempC: 31, humidity: 60 }]);
+  });
+
+  it('refuses an edit that clears the last measurement', async () => {
+    const readingId = await addReading(0, 30);
+    await expect(
+      store.run((writer) => updateReading(writer, readingId, { tempC: null })),
+    ).rejects.toMatchObject({ fieldName: 'tempC' });
+  });
+
+  it('refuses an edit of a deleted reading', async () => {
+    const readingId = await addReading(0, 30);
+    await store.run((writer) => deleteReading(writer, readingId));
+    await expect(
+      store.run((writer) => updateReading(writer, readingId, { tempC: 31 })),
+    ).rejects.toThrow(MissingRecordError);
   });
 
   it('pages the log, newest first', async () => {

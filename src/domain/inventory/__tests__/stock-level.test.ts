@@ -3,7 +3,12 @@ import * as fc from 'fast-check';
 import { syncStores } from '@dev/testing/sync-stores';
 import { openTestStore } from '@dev/testing/test-store';
 
-import { ADJUSTMENT_KINDS, deleteAdjustment, deleteItem } from '../inventory-actions';
+import {
+  ADJUSTMENT_KINDS,
+  deleteAdjustment,
+  deleteItem,
+  updateAdjustment,
+} from '../inventory-actions';
 import { loadStockHistoryPage } from '../stock-history';
 import { addAdjustment, addItem, loadQuantity } from './inventory-fixture';
 
@@ -115,5 +120,29 @@ describe('stock on two offline devices', () => {
     await syncStores(tablet, phone);
     await addAdjustment(phone, itemId, 'count', 40);
     expect(await loadSyncedQuantities()).toEqual([40, 40]);
+  });
+});
+
+describe('an edited adjustment', () => {
+  it('keeps its direction when the quantity changes', async () => {
+    const store = await openTestStore();
+    const itemId = await addItem(store, 10);
+    const adjustmentId = await addAdjustment(store, itemId, 'use', 2);
+
+    await store.run((writer) => updateAdjustment(writer, adjustmentId, { quantity: 3 }));
+
+    expect(await loadQuantity(store, itemId)).toBe(7);
+  });
+
+  it('keeps the quantity from another device when only its time changes', async () => {
+    const { phone, tablet, itemId, loadSyncedQuantities } = await openDevices(10);
+    const adjustmentId = await addAdjustment(tablet, itemId, 'restock', 5);
+    await tablet.run((writer) => updateAdjustment(writer, adjustmentId, { quantity: 50 }));
+    await syncStores(phone, tablet);
+    const adjustedAt = phone.getNow().toISOString();
+
+    await phone.run((writer) => updateAdjustment(writer, adjustmentId, { adjustedAt }));
+
+    expect(await loadSyncedQuantities()).toEqual([60, 60]);
   });
 });
