@@ -99,6 +99,7 @@ test.describe('the animal form', () => {
     await page.getByRole('menuitem', { name: '2021' }).tap();
     await page.getByRole('button', { name: 'Save animal' }).tap();
     await page.getByRole('button', { name: /^Juniper/ }).tap();
+    await page.getByRole('radio', { name: 'Profile' }).tap();
 
     await expect(page.getByText(/^Python regius · About \d+ yr$/)).toBeVisible();
     await expect(page.getByText('2021', { exact: true })).toBeVisible();
@@ -189,6 +190,16 @@ test.describe('an animal with weights of 100 g and 120 g', () => {
 
     await expect(page.getByText('Add your first animal').last()).toBeVisible();
     await expect.poll(() => account.loadRecords('weight')).toEqual([]);
+  });
+
+  test('Undo brings back the deleted animal with its records', async ({ page }) => {
+    await chooseMenuItem(page, 'More', 'Delete');
+    await page.getByRole('button', { name: 'Delete' }).tap();
+
+    await page.getByRole('button', { name: 'Undo' }).tap();
+    await page.getByRole('button', { name: /^Juniper/ }).tap();
+
+    await expect(page.getByText('100 g to 120 g')).toBeVisible();
   });
 });
 

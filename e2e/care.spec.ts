@@ -41,13 +41,13 @@ test('one tap logs the usual meal offline, and it syncs later', async ({ page, a
   await expect.poll(() => account.loadRecords('feeding')).toMatchObject([meal, meal]);
 });
 
-test('an animal chosen in the form brings its last meal', async ({ page, account }) => {
+test('the animal chosen first brings its last meal to the form', async ({ page, account }) => {
   await addFedAnimal(account);
+  await account.addAnimal({ name: 'Atlas' });
   await page.goto('/log');
   await tapButton(page, 'Feeding');
 
-  await tapButton(page, 'Animal, Choose');
-  await page.getByRole('radio', { name: 'Juniper' }).tap();
+  await tapButton(page, 'Juniper');
 
   await expect(getField(page, 'Food')).toHaveValue('Small rat');
   await expect(getField(page, 'Quantity')).toHaveValue('2');
@@ -82,6 +82,20 @@ test('an edit changes the record and keeps its date', async ({ page, account }) 
   await expect
     .poll(() => account.loadRecords('feeding'))
     .toMatchObject([{ ...lastMeal, accepted: 'refused' }]);
+});
+
+test('a record moves to the animal that it was meant for', async ({ page, account }) => {
+  const { feedingId } = await addFedAnimal(account);
+  const animalId = await account.addAnimal({ name: 'Atlas' });
+  await page.goto(`/log/feeding?id=${feedingId}`);
+
+  await tapButton(page, 'Animal, Juniper');
+  await page.getByRole('radio', { name: 'Atlas' }).tap();
+  await tapButton(page, 'Save feeding');
+
+  await expect
+    .poll(() => account.loadRecords('feeding'))
+    .toMatchObject([{ ...lastMeal, animalId }]);
 });
 
 test('Undo restores a record after a double tap on Delete', async ({ page, account }) => {

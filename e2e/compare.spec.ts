@@ -36,8 +36,8 @@ test('four selected animals draw four lines, and a fifth is refused', async ({ p
 test('the Compare button is disabled below two animals', async ({ page }) => {
   await page.goto('/records');
   await page.getByRole('button', { name: 'Compare' }).tap();
-  await page.getByRole('button', { name: 'Choose animals' }).tap();
-  const compareButton = page.getByRole('dialog').getByRole('button', { name: 'Compare' });
+  await page.getByText(/^Choose two to four animals/).waitFor();
+  const compareButton = page.getByRole('button', { name: 'Compare' }).last();
 
   await page.getByRole('checkbox', { name: 'Atlas' }).tap();
   await expect(compareButton).toBeDisabled();

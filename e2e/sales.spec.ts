@@ -170,7 +170,7 @@ test.describe('documents', () => {
 
   test('an oversized file does not drop the others', async ({ page, account }) => {
     await page.goto(`/animals/${await account.addAnimal()}`);
-    await page.getByRole('radio', { name: 'Documents' }).tap();
+    await page.getByRole('radio', { name: 'Profile' }).tap();
     await attachFiles(page, createPdf('Scan.pdf', 27_000_000), createPdf('Permit.pdf'));
     await expect(page.getByText(/“Scan” wasn’t added.*25 MB or less/)).toBeVisible();
     await expect.poll(() => account.loadRecords('document')).toMatchObject([{ title: 'Permit' }]);

@@ -32,11 +32,14 @@ function getInitial(name: string): string {
 interface AnimalPhotoProps {
   animal: AnimalCover;
   size?: keyof typeof COVER_STYLES;
+  /** Turn it off where a caption would cover the initial. */
+  hasInitial?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The animal's cover photo, or its initial on a scale pattern until there is one. */
-export function AnimalPhoto({ animal, size = 'large', style }: AnimalPhotoProps): ReactNode {
+export function AnimalPhoto(props: AnimalPhotoProps): ReactNode {
+  const { animal, size = 'large', hasInitial = true, style } = props;
   const uri = useMediaUri(animal.coverAssetId);
   const { scalePath, initialSize, initialBaseline } = COVER_STYLES[size];
   const colorIndex = parseInt(animal.id.slice(-4), 16) % coverColors.length;
@@ -62,7 +65,7 @@ export function AnimalPhoto({ animal, size = 'large', style }: AnimalPhotoProps)
             fontSize={initialSize}
             fill={lightColors.onPhoto}
           >
-            {getInitial(animal.name)}
+            {hasInitial ? getInitial(animal.name) : ''}
           </SvgText>
         </Svg>
       )}

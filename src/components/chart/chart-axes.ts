@@ -1,4 +1,5 @@
 import { scaleLinear, scaleTime } from 'd3-scale';
+import { millisecondsInDay } from 'date-fns/constants';
 import { t } from 'i18next';
 
 import type { Formatters } from '@/i18n/formatters';
@@ -16,7 +17,6 @@ export interface ChartAxis {
   formatValue(value: number): string;
 }
 
-export const DAY_MS = 86_400_000;
 const DAYS_PER_YEAR = 365.25;
 
 /** `x` is an instant in epoch milliseconds. `hasTime` adds the time of day to a touched value. */
@@ -38,7 +38,7 @@ export function createTimeAxis(formatters: Formatters, { hasTime = false } = {})
       const dates = scaleTime().domain([start, end]).ticks(tickCount);
       const [first, second] = dates;
       const stepMs = first && second ? second.getTime() - first.getTime() : end - start;
-      const stepDayCount = Math.round(stepMs / DAY_MS);
+      const stepDayCount = Math.round(stepMs / millisecondsInDay);
       // Without a January, nothing else would say that the chart is of an earlier year.
       const needsYear = dates.every(
         (date) => date.getFullYear() < Number(today.slice(0, 4)) && date.getMonth() > 0,

@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { WeightPoint } from '@/domain/care/weight-change';
 import { parseCalendarDate, type CalendarDate } from '@/utils/calendar-date';
 import { convertFromGrams, type WeightUnit } from '@/utils/weight-unit';
 
-import { DAY_MS } from './chart-axes';
 import type { ChartPoint } from './downsample';
 
 /** Weights for a time axis. */
@@ -23,5 +24,5 @@ export function toPointsByAge(
   const hatchTime = parseCalendarDate(hatchDate).getTime();
   return toPointsByDate(weights, unit)
     .filter(({ x }) => x >= hatchTime)
-    .map(({ x, y }) => ({ x: (x - hatchTime) / DAY_MS, y }));
+    .map(({ x, y }) => ({ x: (x - hatchTime) / millisecondsInDay, y }));
 }

@@ -121,7 +121,7 @@ function describeFeeding(
   return {
     title: t(`care.feeding.results.${accepted}`),
     subtitle: joinCaption(describeMeal(feeding, formatters), note),
-    aside: count > 0 ? t('detail.timeline.afterLastMeal', { count }) : null,
+    aside: accepted === 'eaten' && count > 0 ? t('detail.timeline.afterLastMeal', { count }) : null,
     isNotable: accepted !== 'eaten',
     href: { pathname: '/log/feeding', params: { id } },
   };
@@ -131,15 +131,23 @@ function describeWeight(
   { id, grams, previousGrams, note }: TimelineRecords['weight'],
   formatters: Formatters,
 ): EntryDescription {
-  let change =
-    previousGrams === null ? null : describeWeightChange(previousGrams, grams, formatters);
-  if (previousGrams !== null && previousGrams !== grams) {
-    const percent = formatters.formatNumber(Math.abs(grams / previousGrams - 1) * 100, 1);
-    change = t('detail.weight.changeWithPercent', { change, percent });
-  }
+  const change =
+    previousGrams !== null && describeChangeWithPercent(previousGrams, grams, formatters);
   return {
     title: formatters.formatWeight(grams),
     subtitle: joinCaption(change, note),
     href: { pathname: '/log/weight', params: { id } },
   };
+}
+
+/** "+45 g (2.9%)" or "No change". */
+function describeChangeWithPercent(
+  previousGrams: number,
+  grams: number,
+  formatters: Formatters,
+): string {
+  const change = describeWeightChange(previousGrams, grams, formatters);
+  if (grams === previousGrams) return change;
+  const percent = formatters.formatNumber(Math.abs(grams / previousGrams - 1) * 100, 1);
+  return t('detail.weight.changeWithPercent', { change, percent });
 }

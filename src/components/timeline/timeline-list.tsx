@@ -16,7 +16,6 @@ import { ListScreen, type ListScreenProps } from '../list-screen';
 import { QueryView } from '../query-view';
 import { GroupedRow } from '../row-group';
 import { SectionHeader } from '../section';
-import { Text } from '../text';
 import { DayRangeFilter } from './day-range-filter';
 import { ENTRY_TYPES } from './entry-types';
 import { TimelineRow } from './timeline-row';
@@ -65,25 +64,18 @@ export function TimelineList(props: TimelineListProps): ReactNode {
   }
 
   const filterBar = (
-    <View>
-      <View style={styles.titleRow}>
-        <Text role="heading" variant="heading" style={styles.title}>
-          {t(animalId ? 'detail.timeline.title' : 'detail.history.subtitle')}
-        </Text>
-        <DayRangeFilter range={filter} onChange={(range) => setFilter({ ...filter, ...range })} />
-      </View>
-      <ChipRow>
-        {[null, ...TIMELINE_TYPES].map((type) => (
-          <Chip
-            key={type}
-            role="radio"
-            label={t(type ? ENTRY_TYPES[type].labelKey : 'detail.timeline.allTypes')}
-            isSelected={type === filter.type}
-            onPress={() => setFilter({ ...filter, type })}
-          />
-        ))}
-      </ChipRow>
-    </View>
+    <ChipRow>
+      <DayRangeFilter range={filter} onChange={(range) => setFilter({ ...filter, ...range })} />
+      {[null, ...TIMELINE_TYPES].map((type) => (
+        <Chip
+          key={type}
+          role="radio"
+          label={t(type ? ENTRY_TYPES[type].labelKey : 'detail.timeline.allTypes')}
+          isSelected={type === filter.type}
+          onPress={() => setFilter({ ...filter, type })}
+        />
+      ))}
+    </ChipRow>
   );
   const noMatchesState = (
     <EmptyState
@@ -118,13 +110,4 @@ export function TimelineList(props: TimelineListProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  title: { paddingHorizontal: spacing.xs },
-  groupHeading: { paddingTop: spacing.md },
-});
+const styles = StyleSheet.create({ groupHeading: { paddingTop: spacing.md } });

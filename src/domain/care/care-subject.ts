@@ -6,7 +6,7 @@ import { loadFeedingAdjustment } from '../inventory/feeding-stock';
 import type { CareOwner, CareType } from './care-records';
 import { loadLastMeal, type Meal } from './meals';
 
-/** What a care form is about. Both ids are `null` until the keeper chooses. */
+/** What a care form is about. One id is set, or neither until the keeper chooses. */
 export interface CareSubject<Type extends CareType> extends Required<CareOwner> {
   /** The record being edited. */
   record: Tables[Type] | null;
@@ -17,11 +17,22 @@ export interface CareSubject<Type extends CareType> extends Required<CareOwner> 
 }
 
 /** The name of a record's animal, or else of its enclosure. `null` when that was deleted. */
-export async function loadOwnerName(database: Database, owner: CareOwner): Promise<string | null> {
+async function loadOwnerName(database: Database, owner: CareOwner): Promise<string | null> {
   if (owner.animalId) return (await loadRow(database, 'animal', owner.animalId))?.name ?? null;
   if (!owner.enclosureId) return null;
   const enclosure = await loadRow(database, 'enclosure', owner.enclosureId);
   return enclosure && getEnclosureLabel(enclosure);
+}
+
+/** A keeper with one active animal is not asked which. */
+async function findOnlyAnimalId(database: Database): Promise<string | null> {
+  const [first, second] = await database
+    .selectFrom('animal')
+    .select('id')
+    .where('status', '=', 'active')
+    .limit(2)
+    .execute();
+  return first && !second ? first.id : null;
 }
 
 /** `null` when `target` names a record, an animal or an enclosure that does not exist. */
@@ -34,8 +45,9 @@ export async function loadCareSubject<Type extends CareType>(
   if (target.id && !record) return null;
 
   const owner: CareOwner = record ?? target;
-  const enclosureId = type === 'note' ? (owner.enclosureId ?? null) : null;
-  const animalId = owner.animalId ?? null;
+  const isNote = type === 'note';
+  const enclosureId = isNote && !owner.animalId ? (owner.enclosureId ?? null) : null;
+  const animalId = owner.animalId ?? (isNote ? null : await findOnlyAnimalId(database));
   const ownerName = await loadOwnerName(database, { animalId, enclosureId });
   if ((animalId ?? enclosureId) && ownerName === null) return null;
 

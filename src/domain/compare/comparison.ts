@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { toSqlList } from '@/database/sql-list';
 import type { Database } from '@/database/tables';
-import { addCalendarDays, parseCalendarDate, type CalendarDate } from '@/utils/calendar-date';
+import { addCalendarDays, getDayBounds, type CalendarDate } from '@/utils/calendar-date';
 
 import { loadAnimalDetails, type AnimalDetail } from '../animals/animal-detail';
 
@@ -24,7 +24,7 @@ export async function loadComparison(
   today: CalendarDate,
 ): Promise<ComparedAnimal[]> {
   const getWindowStart = (dayCount: number): string =>
-    parseCalendarDate(addCalendarDays(today, 1 - dayCount)).toISOString();
+    getDayBounds(addCalendarDays(today, 1 - dayCount)).start;
 
   const animals = await loadAnimalDetails(database, animalIds);
   const { rows } = await sql<MealCounts & { id: string }>`

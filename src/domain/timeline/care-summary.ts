@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '@/database/tables';
-import { parseCalendarDate, type CalendarDate } from '@/utils/calendar-date';
+import { getDayBounds, type CalendarDate } from '@/utils/calendar-date';
 
 import { nextFeedingOn } from '../tasks/open-task';
 
@@ -19,7 +19,7 @@ export async function loadCareSummary(
   database: Database,
   today: CalendarDate,
 ): Promise<CareSummary | null> {
-  const todayStart = parseCalendarDate(today).toISOString();
+  const todayStart = getDayBounds(today).start;
   const todayCounts = CARE_TABLES.map(
     (table) => sql`(select count(*) from ${sql.raw(table)} as entry
       cross join animal on animal.id = entry.animalId where entry.date >= ${todayStart})`,

@@ -2,7 +2,7 @@ import { CompiledQuery } from 'kysely';
 
 import type { Page } from '@/database/page';
 import type { Database } from '@/database/tables';
-import { addCalendarDays, parseCalendarDate, type CalendarDate } from '@/utils/calendar-date';
+import { getDayBounds, type CalendarDate } from '@/utils/calendar-date';
 
 import { loadAnimalSummariesById, type AnimalSummary } from '../animals/animal-queries';
 import {
@@ -80,11 +80,9 @@ function compileKeyQuery(cursor: TimelineCursor | null, filter: TimelineFilter):
 
   if (filter.animalId) addCondition('animalId = ?', filter.animalId);
   else addCondition('exists (select 1 from animal where animal.id = entry.animalId limit 1)');
-  if (filter.firstDay) addCondition('date >= ?', getStartInstant(filter.firstDay));
+  if (filter.firstDay) addCondition('date >= ?', getDayBounds(filter.firstDay).start);
   if (cursor) addCondition('(date, id) < (?, ?)', cursor.date, cursor.id);
-  else if (filter.lastDay) {
-    addCondition('date < ?', getStartInstant(addCalendarDays(filter.lastDay, 1)));
-  }
+  else if (filter.lastDay) addCondition('date < ?', getDayBounds(filter.lastDay).end);
 
   const types = filter.type ? [filter.type] : TIMELINE_TYPES;
   const pageClause = `order by date desc, id desc limit ${TIMELINE_PAGE_SIZE + 1}`;
@@ -102,8 +100,4 @@ function compileKeyQuery(cursor: TimelineCursor | null, filter: TimelineFilter):
 function getSourceKeys(type: TimelineType, filter: TimelineFilter): string {
   const { keys } = TIMELINE_SOURCES[type];
   return typeof keys === 'string' ? keys : keys(filter.animalId !== null);
-}
-
-function getStartInstant(day: CalendarDate): string {
-  return parseCalendarDate(day).toISOString();
 }

@@ -35,7 +35,7 @@ function AnimalDetailBody({ animal }: { animal: AnimalDetail }): ReactNode {
   const menu = useAnimalMenu(animal);
   const { padding, onLayout } = useContentPadding();
   const [isScrolled, setIsScrolled] = useState(false);
-  const [tab, setTab] = useState<DetailTab>('records');
+  const [tab, setTab] = useState<DetailTab>('timeline');
 
   function openPhotos(): void {
     router.push({ pathname: '/animals/[id]/photos', params: { id: animal.id } });
@@ -57,7 +57,7 @@ function AnimalDetailBody({ animal }: { animal: AnimalDetail }): ReactNode {
             <DetailTabBar tab={tab} onChange={setTab} />
           </>
         }
-        replacement={tab === 'records' ? null : <DetailPanel animal={animal} tab={tab} />}
+        replacement={tab === 'timeline' ? null : <DetailPanel animal={animal} tab={tab} />}
         emptyState={
           <EmptyState
             icon="history"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryIcon } from '@/components/category-icon';
+import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Text } from '@/components/text';
@@ -29,7 +30,6 @@ export function AnimalFacts({ animal }: SectionProps): ReactNode {
     { label: t('animals.form.notes'), value: notes, isFullWidth: true },
   ].filter(({ value }) => value);
   const enclosureLabel = getEnclosureLabel(getAnimalEnclosure(animal));
-  if (facts.length === 0 && !enclosureLabel) return null;
 
   return (
     <RowGroup>
@@ -53,6 +53,12 @@ export function AnimalFacts({ animal }: SectionProps): ReactNode {
           onPress={() => router.push({ pathname: '/enclosures/[id]', params: { id: enclosureId } })}
         />
       ) : null}
+      <ListRow
+        title={t('detail.editProfile')}
+        titleColor="accent"
+        indicator={<Icon name="edit" color="accent" />}
+        onPress={() => router.push({ pathname: '/animals/[id]/edit', params: { id: animal.id } })}
+      />
     </RowGroup>
   );
 }

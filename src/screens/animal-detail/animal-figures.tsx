@@ -17,8 +17,10 @@ export function AnimalFigures({ animal }: SectionProps): ReactNode {
   const { today, formatRelativeDay, formatWeight } = formatters;
   const { lastAteAt, refusalCount, lastShedAt, lastShedQuality } = animal;
   const lastWeight = animal.weights.at(-1);
-  const nextFeedingOn = animal.status === 'active' ? animal.nextFeedingOn : null;
+  const isActive = animal.status === 'active';
+  const nextFeedingOn = isActive ? animal.nextFeedingOn : null;
   const lateDayCount = countDaysBetween(nextFeedingOn ?? today, today);
+  if (!lastWeight && !lastAteAt && refusalCount === 0 && !lastShedAt && !nextFeedingOn) return null;
 
   const formatValue = (instant: string | null): string =>
     instant ? describeNearDate(toCalendarDate(instant), formatters) : NO_VALUE;
@@ -56,12 +58,14 @@ export function AnimalFigures({ animal }: SectionProps): ReactNode {
             t(`care.shed.qualities.${lastShedQuality}`),
         )}
       />
-      <FigureTile
-        label={t('detail.figures.nextMeal')}
-        value={nextFeedingOn ? describeNearDate(nextFeedingOn, formatters) : NO_VALUE}
-        tone={lateDayCount > 0 ? 'danger' : undefined}
-        caption={describeNextMeal()}
-      />
+      {isActive && (
+        <FigureTile
+          label={t('detail.figures.nextMeal')}
+          value={nextFeedingOn ? describeNearDate(nextFeedingOn, formatters) : NO_VALUE}
+          tone={lateDayCount > 0 ? 'danger' : undefined}
+          caption={describeNextMeal()}
+        />
+      )}
     </FigureGrid>
   );
 }

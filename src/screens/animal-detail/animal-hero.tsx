@@ -46,7 +46,7 @@ export function AnimalHero({ animal, gutter }: AnimalHeroProps): ReactNode {
 
   return (
     <View style={[styles.hero, { minHeight: MIN_HEIGHT + top / 2, marginHorizontal: -gutter }]}>
-      <AnimalPhoto animal={animal} style={StyleSheet.absoluteFill} />
+      <AnimalPhoto animal={animal} hasInitial={!isNameCompact} style={StyleSheet.absoluteFill} />
       {fullCoverUri && <Image source={fullCoverUri} alt="" style={StyleSheet.absoluteFill} />}
       <LinearGradient colors={STATUS_BAR_SCRIM} style={[styles.topScrim, { height: 2 * top }]} />
       <LinearGradient colors={FADE_IN_SCRIM} style={styles.fade} />

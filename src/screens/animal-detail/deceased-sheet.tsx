@@ -22,7 +22,7 @@ export function DeceasedSheet({ animal, onClose }: SectionProps & { onClose(): v
     schema: z.object({
       deceasedOn: pastDateSchema.refine(
         (day) => day >= (animal.hatchDate ?? day),
-        t('animals.form.acquiredBeforeHatch'),
+        t('animals.form.beforeHatch'),
       ),
     }),
     defaultValues: { deceasedOn: animal.deceasedOn ?? today },

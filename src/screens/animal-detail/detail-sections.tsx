@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { TaskSection } from '@/components/task/task-section';
-
 import { AnimalSalesSection } from '../sales/animal-sales-section';
-import { AnimalFacts } from './animal-facts';
 import { AnimalFigures } from './animal-figures';
 import { QuickAddRow } from './quick-add-row';
 import type { SectionProps } from './section-props';
@@ -19,8 +16,6 @@ export function DetailSections({ animal }: SectionProps): ReactNode {
       <QuickAddRow animal={animal} />
       <AnimalFigures animal={animal} />
       <WeightTrendCard animal={animal} />
-      {animal.status === 'active' && <TaskSection owner={{ animalId: animal.id }} />}
-      <AnimalFacts animal={animal} />
     </>
   );
 }

@@ -4,14 +4,16 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { DocumentSection } from '@/components/document/document-section';
 import { SegmentedControl } from '@/components/segmented-control';
+import { TaskSection } from '@/components/task/task-section';
 import { spacing } from '@/constants/theme';
 
 import { AnimalGenesSection } from '../genetics/animal-genes-section';
 import { OffspringSection } from '../lineage/offspring-section';
 import { PedigreeSection } from '../lineage/pedigree-section';
+import { AnimalFacts } from './animal-facts';
 import type { SectionProps } from './section-props';
 
-const TABS = ['records', 'genetics', 'documents'] as const;
+const TABS = ['timeline', 'profile', 'genetics'] as const;
 
 /** Of the window's height. A shorter panel would scroll the tabs from under the finger. */
 const MIN_PANEL_HEIGHT_RATIO = 0.75;
@@ -36,7 +38,7 @@ export function DetailTabBar({ tab, onChange }: DetailTabBarProps): ReactNode {
 }
 
 interface DetailPanelProps extends SectionProps {
-  tab: Exclude<DetailTab, 'records'>;
+  tab: Exclude<DetailTab, 'timeline'>;
 }
 
 /** What a tab shows in place of the timeline. */
@@ -51,7 +53,11 @@ export function DetailPanel({ animal, tab }: DetailPanelProps): ReactNode {
           <OffspringSection animalId={animal.id} />
         </>
       ) : (
-        <DocumentSection owner={{ animalId: animal.id }} />
+        <>
+          <AnimalFacts animal={animal} />
+          {animal.status === 'active' && <TaskSection owner={{ animalId: animal.id }} />}
+          <DocumentSection owner={{ animalId: animal.id }} />
+        </>
       )}
     </View>
   );

@@ -6,7 +6,6 @@ import { Card } from '@/components/card';
 import { createTimeAxis } from '@/components/chart/chart-axes';
 import { LineChart } from '@/components/chart/line-chart';
 import { toPointsByDate } from '@/components/chart/weight-points';
-import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { saveSetting } from '@/domain/settings/settings';
@@ -15,8 +14,9 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useWrite } from '@/hooks/use-write';
 import { describeWeightChange } from '@/i18n/describe-weight-change';
 import { showErrorToast } from '@/state/toast';
-import { convertToGrams, WEIGHT_UNITS, type WeightUnit } from '@/utils/weight-unit';
+import { convertToGrams, type WeightUnit } from '@/utils/weight-unit';
 
+import { WeightUnitControl } from '../care/weight-unit-control';
 import type { SectionProps } from './section-props';
 
 export function WeightTrendCard({ animal }: SectionProps): ReactNode {
@@ -63,15 +63,7 @@ export function WeightTrendCard({ animal }: SectionProps): ReactNode {
           </Text>
         </View>
         <View style={!isLargeText && styles.units}>
-          <SegmentedControl
-            label={t('care.weight.unit')}
-            options={WEIGHT_UNITS.map((unit) => ({
-              value: unit,
-              label: t(`care.weight.units.${unit}`),
-            }))}
-            value={weightUnit}
-            onChange={changeUnit}
-          />
+          <WeightUnitControl value={weightUnit} onChange={changeUnit} />
         </View>
       </View>
       <LineChart

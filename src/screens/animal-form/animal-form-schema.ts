@@ -44,7 +44,7 @@ const detailsSchema = z
     ({ hatchDate, acquiredDate }) => !hatchDate || !acquiredDate || hatchDate <= acquiredDate,
     {
       path: ['acquiredDate'],
-      error: () => t('animals.form.acquiredBeforeHatch'),
+      error: () => t('animals.form.beforeHatch'),
     },
   );
 

@@ -5,13 +5,12 @@ import { EnclosureField } from '@/components/enclosure/enclosure-picker';
 import { ChoiceField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
 import { FormSheet } from '@/components/form/form-sheet';
-import { NumberField, TextField } from '@/components/form/text-field';
+import { TextField } from '@/components/form/text-field';
 import { RowGroup } from '@/components/row-group';
 import { recordSchemas } from '@/database/record-types';
-import { useFormatters } from '@/hooks/use-formatters';
-import { describeRecurrence } from '@/i18n/describe-task';
 
 import type { AnimalFormProps } from './animal-form-schema';
+import { FeedingIntervalField } from './feeding-interval-field';
 import { HatchDateField } from './hatch-date-field';
 import { PhotoField } from './photo-field';
 import { SpeciesField } from './species-field';
@@ -23,7 +22,6 @@ export function AnimalForm(props: AnimalFormProps): ReactNode {
   const { animal, feedSchedule } = props;
   const { t } = useTranslation();
   const form = useAnimalForm(props);
-  const formatters = useFormatters();
   const { control } = form;
   const optional = t('common.form.optional');
 
@@ -60,21 +58,7 @@ export function AnimalForm(props: AnimalFormProps): ReactNode {
         />
       </RowGroup>
       <RowGroup>
-        <NumberField
-          control={control}
-          name="feedingInterval"
-          kind="integer"
-          label={t('tasks.form.feedEvery')}
-          placeholder={optional}
-          unit={t('tasks.form.dayUnit')}
-          hint={
-            feedSchedule?.repeatWeekdays
-              ? t('tasks.form.feedWeekdaysHint', {
-                  schedule: describeRecurrence(feedSchedule, formatters),
-                })
-              : t('tasks.form.feedEveryHint')
-          }
-        />
+        <FeedingIntervalField control={control} feedSchedule={feedSchedule} />
       </RowGroup>
       <RowGroup>
         <HatchDateField control={control} />

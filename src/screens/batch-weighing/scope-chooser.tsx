@@ -48,7 +48,7 @@ export function ScopeChooser({ animals, onChoose }: ScopeChooserProps): ReactNod
   return (
     <Sheet
       title={t('care.batchWeighing.title')}
-      subtitle={animals.length > 0 ? t('care.batchWeighing.question') : undefined}
+      subtitle={animals.length > 0 ? t('care.weight.question') : undefined}
       leading={<CategoryIcon category="weight" />}
     >
       <SheetBody>{animals.length > 0 ? choices : <FirstAnimalState />}</SheetBody>

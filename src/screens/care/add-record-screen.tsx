@@ -1,28 +1,22 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AnimalAvatar } from '@/components/animal/animal-photo';
-import { CategoryIcon } from '@/components/category-icon';
+import { CategoryTile, CategoryTileGrid } from '@/components/category-tile';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { RowGroup } from '@/components/row-group';
 import { Sheet, StateSheet } from '@/components/sheet';
 import { SheetBody } from '@/components/sheet-body';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
 import type { IconName } from '@/constants/icons';
-import { radius, spacing } from '@/constants/theme';
 import { describeAnimal } from '@/domain/animals/animal-caption';
 import { loadAnimalSummary, type AnimalSummary } from '@/domain/animals/animal-queries';
-import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useRecordQuery } from '@/hooks/use-record-query';
-import { createThemedStyles } from '@/hooks/use-theme';
 
+import { CARE_KINDS } from './care-kinds';
 import { useCareParams } from './care-params';
-import { CARE_KINDS } from './use-care-form';
 
 interface Link {
   icon: IconName;
@@ -48,8 +42,6 @@ export function AddRecordScreen(): ReactNode {
 /** Each choice replaces this sheet, so that saving returns to the screen below it. */
 function AddRecordSheet({ animal }: { animal?: AnimalSummary }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const isLargeText = useIsLargeText();
   const params = animal && { animalId: animal.id };
 
   const taskLink: Link = {
@@ -73,21 +65,18 @@ function AddRecordSheet({ animal }: { animal?: AnimalSummary }): ReactNode {
       leading={animal && <AnimalAvatar animal={animal} />}
     >
       <SheetBody>
-        <View style={styles.tiles}>
+        <CategoryTileGrid>
           {CARE_KINDS.map((kind, index) => (
-            <Touchable
+            <CategoryTile
               key={kind}
-              aria-label={t(`care.kinds.${kind}`)}
-              style={[styles.tile, (index < WIDE_TILE_COUNT || isLargeText) && styles.wideTile]}
+              category={kind}
+              iconSize={52}
+              label={t(`care.kinds.${kind}`)}
+              isWide={index < WIDE_TILE_COUNT}
               onPress={() => router.replace({ pathname: `/log/${kind}`, params })}
-            >
-              <CategoryIcon category={kind} size={52} />
-              <Text variant="rowTitle" align="center">
-                {t(`care.kinds.${kind}`)}
-              </Text>
-            </Touchable>
+            />
           ))}
-        </View>
+        </CategoryTileGrid>
         <RowGroup>
           {links.map(({ icon, title, href }) => (
             <ListRow
@@ -102,19 +91,3 @@ function AddRecordSheet({ animal }: { animal?: AnimalSummary }): ReactNode {
     </Sheet>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: {
-    flexGrow: 1,
-    flexBasis: '28%',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
-  },
-  wideTile: { flexBasis: '45%' },
-}));

@@ -7,6 +7,7 @@ import { loadCareSubject, type CareSubject } from '@/domain/care/care-subject';
 import { useSnapshotQuery } from '@/hooks/use-record-query';
 
 import { useCareParams, type CareParams } from './care-params';
+import { OwnerChooser } from './owner-chooser';
 
 export interface CareFormProps<Type extends CareType> {
   subject: CareSubject<Type>;
@@ -31,7 +32,13 @@ export function CareFormRoute<Type extends CareType>(props: CareFormRouteProps<T
 
   return (
     <QueryView query={query} Frame={StateSheet}>
-      {(subject) => <Form key={JSON.stringify(params)} subject={subject} params={params} />}
+      {(subject) =>
+        subject.ownerName === null ? (
+          <OwnerChooser kind={type === 'healthEvent' ? 'health' : type} />
+        ) : (
+          <Form key={JSON.stringify(params)} subject={subject} params={params} />
+        )
+      }
     </QueryView>
   );
 }

@@ -14,8 +14,6 @@ import type { CareForm } from './use-care-form';
 
 interface CareFormSheetProps<Values extends CareValues> {
   model: CareForm<Values>;
-  /** Replaces the animal row that shows when the route names no owner. */
-  ownerFields?: ReactNode;
   /** The value that holds the optional note, for a record that has one. */
   noteName?: FieldPathByValue<Values, string>;
   /** A further row below the date. */
@@ -28,7 +26,7 @@ interface CareFormSheetProps<Values extends CareValues> {
 export function CareFormSheet<Values extends CareValues>(
   props: CareFormSheetProps<Values>,
 ): ReactNode {
-  const { model, ownerFields, noteName, dateRow, children } = props;
+  const { model, noteName, dateRow, children } = props;
   const { kind, subject, form, deleteRecord } = model;
   const { record, ownerName } = subject;
   const { control } = form;
@@ -38,24 +36,25 @@ export function CareFormSheet<Values extends CareValues>(
   const animalName = 'animalId' as FieldPathByValue<Values, string | null>;
   const dateName = 'date' as FieldPathByValue<Values, string>;
   const hasSavedNote = record !== null && 'note' in record && Boolean(record.note);
-  const animalRow = (
-    <RowGroup>
-      <AnimalField control={control} name={animalName} label={t('care.form.animal')} />
-    </RowGroup>
-  );
+  // A record that was logged for the wrong animal can move to the right one.
+  const hasAnimalField = record !== null && subject.animalId !== null;
 
   return (
     <FormSheet
       form={form}
       title={t(`care.kinds.${kind}`)}
-      subtitle={ownerName ?? undefined}
+      subtitle={hasAnimalField ? undefined : (ownerName ?? undefined)}
       leading={<CategoryIcon category={kind} />}
       submitLabel={t(`care.${kind}.save`)}
       deletion={
         record ? { label: t(`care.${kind}.delete`), run: () => deleteRecord(record.id) } : undefined
       }
     >
-      {ownerName === null && (ownerFields ?? animalRow)}
+      {hasAnimalField && (
+        <RowGroup>
+          <AnimalField control={control} name={animalName} label={t('care.form.animal')} />
+        </RowGroup>
+      )}
       {children}
       <RowGroup>
         <DateTimeField control={control} name={dateName} label={t('care.form.date')} />

@@ -17,7 +17,7 @@ const numberParam = z
   .transform(Number);
 
 /** Links come from outside the app. An invalid value is ignored, and none of them writes. */
-export const careParamsSchema = z.object({
+const careParamsSchema = z.object({
   id: textParam,
   animalId: textParam,
   enclosureId: textParam,

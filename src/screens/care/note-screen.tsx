@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AnimalField } from '@/components/animal/animal-picker';
-import { EnclosureField } from '@/components/enclosure/enclosure-picker';
 import { ChoiceField } from '@/components/form/choice-field';
 import { TextField } from '@/components/form/text-field';
 import { RowGroup } from '@/components/row-group';
@@ -11,7 +9,7 @@ import { recordSchemas } from '@/database/record-types';
 
 import { CareFormRoute, type CareFormProps } from './care-form-route';
 import { CareFormSheet } from './care-form-sheet';
-import { OWNER_TYPES, useNoteForm } from './use-note-form';
+import { useNoteForm } from './use-note-form';
 
 const NOTE_KINDS = recordSchemas.note.shape.kind.options;
 
@@ -23,26 +21,10 @@ function NoteForm(props: CareFormProps<'note'>): ReactNode {
   const { t } = useTranslation();
   const model = useNoteForm(props);
   const { control } = model.form;
-  const [ownerType, kind] = useWatch({ control, name: ['ownerType', 'kind'] });
-
-  const ownerFields = (
-    <RowGroup>
-      <ChoiceField
-        control={control}
-        name="ownerType"
-        label={t('care.note.about')}
-        options={OWNER_TYPES.map((value) => ({ value, label: t(`care.form.${value}`) }))}
-      />
-      {ownerType === 'animal' ? (
-        <AnimalField control={control} name="animalId" label={t('care.form.animal')} />
-      ) : (
-        <EnclosureField control={control} name="enclosureId" label={t('care.form.enclosure')} />
-      )}
-    </RowGroup>
-  );
+  const kind = useWatch({ control, name: 'kind' });
 
   return (
-    <CareFormSheet model={model} ownerFields={ownerFields}>
+    <CareFormSheet model={model}>
       <RowGroup>
         <ChoiceField
           control={control}

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import type { RecordWriter } from '@/database/record-writer';
-import type { CareOwner, CareType } from '@/domain/care/care-records';
-import { loadOwnerName, type CareSubject } from '@/domain/care/care-subject';
+import type { CareType } from '@/domain/care/care-records';
+import type { CareSubject } from '@/domain/care/care-subject';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
 import { pickChangedFields } from '@/utils/changed-fields';
 
-export const CARE_KINDS = ['feeding', 'weight', 'shed', 'health', 'note'] as const;
-export type CareKind = (typeof CARE_KINDS)[number];
+import type { CareKind } from './care-kinds';
 
 interface CareFormOptions<Values extends FieldValues, Fields> {
   kind: CareKind;
@@ -34,11 +33,11 @@ export interface CareForm<Values extends FieldValues, Fields = unknown> extends 
 }
 
 /** Creates, edits and deletes one care record, each with Undo. */
-export function useCareForm<Values extends FieldValues, Fields extends CareOwner>(
+export function useCareForm<Values extends FieldValues, Fields extends object>(
   options: CareFormOptions<Values, Fields>,
 ): CareForm<Values, Fields> {
   const { kind, subject, schema, defaultValues, confirm, create, update, remove } = options;
-  const { record } = subject;
+  const { record, ownerName } = subject;
   const { t } = useTranslation();
   const write = useWrite();
 
@@ -49,13 +48,9 @@ export function useCareForm<Values extends FieldValues, Fields extends CareOwner
         undoMessage: t('care.form.saved'),
       });
     }
-    return write(
-      async (writer) => {
-        await create(writer, fields);
-        return loadOwnerName(writer.database, fields);
-      },
-      { undoMessage: (name) => t(`care.${kind}.logged`, { name }) },
-    );
+    return write((writer) => create(writer, fields), {
+      undoMessage: t(`care.${kind}.logged`, { name: ownerName }),
+    });
   }
 
   function deleteRecord(id: string): Promise<void> {

@@ -1,13 +1,10 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { recordSchemas, type RecordData } from '@/database/record-types';
 import { deleteFeeding, logFeedings, updateFeeding } from '@/domain/care/feeding-actions';
-import { getFoodKey, loadLastMeal, UNSPECIFIED_MEAL, type Meal } from '@/domain/care/meals';
+import { getFoodKey, UNSPECIFIED_MEAL, type Meal } from '@/domain/care/meals';
 import type { StockOptions } from '@/domain/inventory/feeding-stock';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useSnapshotQuery } from '@/hooks/use-record-query';
 
 import type { CareFormProps } from './care-form-route';
 import {
@@ -43,7 +40,7 @@ export function useFeedingForm({ subject, params }: CareFormProps<'feeding'>): F
   const wasFoodReturned =
     record?.accepted === 'refused' && record.inventoryItemId !== null && !subject.stockAdjustment;
 
-  const model = useCareForm({
+  return useCareForm({
     kind: 'feeding',
     subject,
     schema: z
@@ -70,22 +67,4 @@ export function useFeedingForm({ subject, params }: CareFormProps<'feeding'>): F
     update: updateFeeding,
     remove: deleteFeeding,
   });
-
-  // An animal chosen in the form brings its last meal, unless the keeper has entered one.
-  const { control, getValues, setValue } = model.form;
-  const animalId = useWatch({ control, name: 'animalId' });
-  const { data: lastMeal } = useSnapshotQuery(loadLastMeal, animalId);
-  const presetMeal = useRef(initialMeal);
-  const applyLastMeal = useEffectEvent((meal: Meal | null) => {
-    const { foodLabel, quantity } = getValues('meal');
-    const preset = presetMeal.current;
-    if (subject.animalId || foodLabel !== preset.foodLabel || quantity !== preset.quantity) return;
-    presetMeal.current = toMealValues(getInitialMeal(meal, params), formatters);
-    setValue('meal', presetMeal.current);
-  });
-  useEffect(() => {
-    if (lastMeal !== undefined) applyLastMeal(lastMeal);
-  }, [lastMeal]);
-
-  return model;
 }

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { FieldMessage, type FieldProps } from '@/components/form/field-row';
-import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
 import { TextInput } from '@/components/text-input';
 import { spacing, typography } from '@/constants/theme';
@@ -13,9 +12,9 @@ import type { WeightPoint } from '@/domain/care/weight-change';
 import { useFontScale } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import { splitWeightText } from '@/utils/parse-weight';
-import { WEIGHT_UNITS } from '@/utils/weight-unit';
 
 import { WeightChangeBadge } from './weight-change-badge';
+import { WeightUnitControl } from './weight-unit-control';
 import { changeWeightUnit, readGrams, type WeightValues } from './weight-values';
 
 const { fontFamily, fontSize } = typography.figureHero;
@@ -79,9 +78,7 @@ export function WeightField<Values extends FieldValues>(
         )}
         <FieldMessage error={fieldState.error?.message} />
       </View>
-      <SegmentedControl
-        label={t('care.weight.unit')}
-        options={WEIGHT_UNITS.map((value) => ({ value, label: t(`care.weight.units.${value}`) }))}
+      <WeightUnitControl
         value={unit}
         onChange={(nextUnit) => onChange(changeWeightUnit(values, nextUnit, formatters))}
       />

@@ -25,8 +25,8 @@ function WeightForm(props: CareFormProps<'weight'>): ReactNode {
       <WeightField
         control={control}
         name="weight"
-        previous={animalId ? previous : undefined}
-        autoFocus={!subject.record && subject.animalId !== null}
+        previous={previous}
+        autoFocus={!subject.record}
       />
     </CareFormSheet>
   );

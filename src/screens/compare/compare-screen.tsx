@@ -1,59 +1,65 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FirstAnimalState } from '@/components/animal/first-animal-state';
 import { Banner } from '@/components/banner';
-import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
+import { OptionList } from '@/components/option-list';
+import { PickerSheet } from '@/components/picker-sheet';
 import { QueryView } from '@/components/query-view';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 import { MIN_COMPARED_ANIMALS } from '@/domain/compare/comparison';
 
 import { ComparisonChart } from './comparison-chart';
-import { ComparisonPicker } from './comparison-picker';
 import { ComparisonTable } from './comparison-table';
 import { useComparison } from './use-comparison';
+import { useComparisonOptions } from './use-comparison-options';
 
+/** With too few animals the screen is their list, which stays until the keeper presses Compare. */
 export function CompareScreen(): ReactNode {
   const { t } = useTranslation();
   const comparison = useComparison();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const openPicker = (): void => setIsPickerOpen(true);
+  const [chooser, setChooser] = useState<'screen' | 'sheet' | null>(null);
+  const closeChooser = (): void => setChooser(null);
+  const listProps = useComparisonOptions(comparison, closeChooser);
+  const { query, selectedIds, isOverLimit, toggleAnimal } = comparison;
+
+  if (chooser === null && selectedIds.length < MIN_COMPARED_ANIMALS) setChooser('screen');
+  if (chooser === 'screen') {
+    return (
+      <>
+        <ScreenHeader title={t('detail.compare.title')} />
+        <OptionList {...listProps} emptyState={<FirstAnimalState />} />
+      </>
+    );
+  }
 
   return (
     <>
       <ScreenHeader
         title={t('detail.compare.title')}
-        actions={<IconButton icon="add" label={t('detail.compare.change')} onPress={openPicker} />}
+        actions={
+          <IconButton
+            icon="add"
+            label={t('detail.compare.change')}
+            onPress={() => setChooser('sheet')}
+          />
+        }
       />
-      <QueryView query={comparison.query}>
+      <QueryView query={query}>
         {(animals) => (
           <ScrollScreen>
-            {comparison.isOverLimit && !isPickerOpen && (
+            {isOverLimit && chooser === null && (
               <Banner tone="warning" message={t('detail.compare.limit')} />
             )}
-            {animals.length >= MIN_COMPARED_ANIMALS ? (
-              <>
-                <ComparisonChart animals={animals} />
-                <ComparisonTable animals={animals} onRemove={comparison.toggleAnimal} />
-              </>
-            ) : (
-              <EmptyState
-                icon="compare"
-                title={t('detail.compare.emptyTitle')}
-                hint={
-                  animals[0]
-                    ? t('detail.compare.oneAnimalHint', { name: animals[0].name })
-                    : t('detail.compare.emptyHint')
-                }
-                action={{ label: t('detail.compare.choose'), icon: 'add', onPress: openPicker }}
-              />
-            )}
+            <ComparisonChart animals={animals} />
+            <ComparisonTable animals={animals} onRemove={toggleAnimal} />
           </ScrollScreen>
         )}
       </QueryView>
-      {isPickerOpen && (
-        <ComparisonPicker comparison={comparison} onClose={() => setIsPickerOpen(false)} />
+      {chooser === 'sheet' && (
+        <PickerSheet {...listProps} title={t('detail.compare.choose')} onClose={closeChooser} />
       )}
     </>
   );

@@ -19,9 +19,9 @@ export function HistoryScreen(): ReactNode {
             title={t('detail.timeline.emptyTitle')}
             hint={t('detail.history.emptyHint')}
             action={{
-              label: t('detail.timeline.logFeeding'),
+              label: t('care.add.title'),
               icon: 'add',
-              onPress: () => router.push('/log/feeding'),
+              onPress: () => router.push('/log'),
             }}
           />
         }

@@ -35,6 +35,7 @@ export function AnimalCard({
   const { t } = useTranslation();
   const { accent, background } = useColors();
   const status = useAnimalStatus(animal);
+  const isSelecting = isSelected !== undefined;
   const description = animal.morph || animal.speciesName;
   const sexLabel = animal.sex !== 'unknown' && t(`animals.sex.${animal.sex}`);
 
@@ -43,7 +44,7 @@ export function AnimalCard({
       aria-label={[animal.name, sexLabel, description, status?.spokenLabel]
         .filter(Boolean)
         .join(', ')}
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
       aria-selected={isOpen || undefined}
       style={styles.card}
@@ -52,8 +53,14 @@ export function AnimalCard({
     >
       <AnimalPhoto animal={animal} style={StyleSheet.absoluteFill} />
       {status && (
-        <View style={[styles.status, status.isLate && styles.lateStatus]}>
-          {status.icon && <Icon name={status.icon} size={13} color="onPhoto" />}
+        <View
+          style={[
+            styles.status,
+            status.isLate && styles.lateStatus,
+            isSelecting && styles.besideCheckMark,
+          ]}
+        >
+          {status.icon && !isSelecting && <Icon name={status.icon} size={13} color="onPhoto" />}
           <Text variant="captionStrong" color="onPhoto" numberOfLines={1} style={styles.text}>
             {status.label}
           </Text>
@@ -77,7 +84,7 @@ export function AnimalCard({
           <View style={[styles.openGap, { borderColor: background }]} />
         </View>
       )}
-      {isSelected !== undefined && (
+      {isSelecting && (
         <View style={[styles.selectionFrame, isSelected && { borderColor: accent }]}>
           <CheckMark isChecked={isSelected} />
         </View>
@@ -100,6 +107,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: lightColors.scrim,
   },
+  besideCheckMark: { maxWidth: '68%' },
   lateStatus: { backgroundColor: lightColors.danger },
   caption: { marginTop: 'auto', padding: spacing.md, paddingTop: 44 },
   selectionFrame: {

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipRow, MenuChip } from '@/components/chip';
 import { IconButton, MenuButton } from '@/components/icon-button';
+import { usePaneWidth } from '@/components/pane-context';
 import { SearchField } from '@/components/search-field';
 import type { Option } from '@/components/segmented-control';
 import { spacing } from '@/constants/theme';
 import { recordSchemas } from '@/database/record-types';
 import { ANIMAL_SORTS, type AnimalFilter } from '@/domain/animals/animal-filter';
 import type { AnimalGridItem } from '@/domain/animals/animal-queries';
+import { useFontScale } from '@/hooks/use-font-scale';
 import type { MenuItem } from '@/services/controls';
 import { preferences$ } from '@/state/preferences';
 import { compareNaturally } from '@/utils/text';
@@ -18,6 +20,8 @@ import { compareNaturally } from '@/utils/text';
 import { EnclosureFilter } from './enclosure-filter';
 
 const fields = recordSchemas.animal.shape;
+/** The pane width, at the default text size, from which the search field's hint fits. */
+const SEARCH_HINT_MIN_WIDTH = 360;
 
 interface AnimalFilterBarProps {
   animals: AnimalGridItem[];
@@ -30,6 +34,7 @@ interface AnimalFilterBarProps {
 export function AnimalFilterBar(props: AnimalFilterBarProps): ReactNode {
   const { animals, filter, isSelecting, onChange, onToggleSelecting } = props;
   const { t } = useTranslation();
+  const hasRoomForHint = usePaneWidth() / useFontScale() >= SEARCH_HINT_MIN_WIDTH;
   const speciesNames = [...new Set(animals.map((animal) => animal.speciesName))]
     .filter(Boolean)
     .sort(compareNaturally);
@@ -40,7 +45,7 @@ export function AnimalFilterBar(props: AnimalFilterBarProps): ReactNode {
         <View style={styles.search}>
           <SearchField
             value={filter.query}
-            placeholder={t('animals.grid.searchPlaceholder')}
+            placeholder={hasRoomForHint ? t('animals.grid.searchPlaceholder') : undefined}
             onChange={(query) => onChange({ query })}
           />
         </View>

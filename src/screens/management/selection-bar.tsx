@@ -4,18 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { CategoryIcon } from '@/components/category-icon';
+import { CategoryButton, CategoryButtonRow } from '@/components/category-button';
 import { EnclosurePicker } from '@/components/enclosure/enclosure-picker';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import type { IconName } from '@/constants/icons';
-import { spacing, type Category } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import type { Action } from '@/database/record-store';
 import { archiveAnimals, moveAnimals } from '@/domain/animals/animal-actions';
 import type { AnimalSummary } from '@/domain/animals/animal-queries';
 import { MAX_COMPARED_ANIMALS, MIN_COMPARED_ANIMALS } from '@/domain/compare/comparison';
-import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useWrite } from '@/hooks/use-write';
 import { showErrorToast } from '@/state/toast';
 
@@ -75,34 +72,34 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
           onPress={onToggleAll}
         />
       </View>
-      <View style={styles.actions}>
-        <SelectionAction
+      <CategoryButtonRow>
+        <CategoryButton
           category="shed"
           icon="compare"
           label={t('animals.selection.compare')}
           isDisabled={ids.length < MIN_COMPARED_ANIMALS || isOverCompareLimit}
           onPress={() => openScreen('/compare', ids)}
         />
-        <SelectionAction
+        <CategoryButton
           category="feeding"
           label={t('animals.selection.feed')}
           isDisabled={activeIds.length === 0}
           onPress={() => openScreen('/batch-feeding', activeIds)}
         />
-        <SelectionAction
+        <CategoryButton
           category="weight"
           label={t('animals.selection.weigh')}
           isDisabled={activeIds.length === 0}
           onPress={() => openScreen('/batch-weighing', activeIds)}
         />
-        <SelectionAction
+        <CategoryButton
           category="environment"
           icon="move"
           label={t('animals.selection.move')}
           isDisabled={ids.length === 0}
           onPress={() => setIsMoving(true)}
         />
-        <SelectionAction
+        <CategoryButton
           category="note"
           icon="archive"
           label={t('animals.selection.archive')}
@@ -114,7 +111,7 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
             )
           }
         />
-      </View>
+      </CategoryButtonRow>
       {isMoving && (
         <EnclosurePicker
           title={t('animals.selection.moveTitle')}
@@ -131,34 +128,6 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
   );
 }
 
-interface SelectionActionProps {
-  category: Category;
-  icon?: IconName;
-  label: string;
-  isDisabled: boolean;
-  onPress(): void;
-}
-
-function SelectionAction({
-  category,
-  icon,
-  label,
-  isDisabled,
-  onPress,
-}: SelectionActionProps): ReactNode {
-  const isLargeText = useIsLargeText();
-  return (
-    <Touchable
-      disabled={isDisabled}
-      style={[styles.action, !isLargeText && styles.equalWidth]}
-      onPress={() => onPress()}
-    >
-      <CategoryIcon category={category} icon={icon} />
-      <Text variant="caption">{label}</Text>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
@@ -167,7 +136,4 @@ const styles = StyleSheet.create({
     marginRight: -spacing.md,
   },
   summaryText: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '30%', alignItems: 'center', gap: spacing.xs },
-  equalWidth: { flexBasis: 0, minWidth: 0 },
 });

@@ -1,16 +1,15 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { CategoryTile, CategoryTileGrid } from '@/components/category-tile';
 import { Section } from '@/components/section';
-import { spacing } from '@/constants/theme';
 import { loadCareSummary } from '@/domain/timeline/care-summary';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
 
-import { CARE_KINDS } from '../care/use-care-form';
+import { CARE_KINDS } from '../care/care-kinds';
 import { BatchRows } from './batch-rows';
-import { ToolTile } from './tool-tile';
 
 export function CareSection(): ReactNode {
   const { t } = useTranslation();
@@ -22,27 +21,23 @@ export function CareSection(): ReactNode {
       title={t('detail.hub.care')}
       detail={count ? t('detail.hub.loggedToday', { count }) : undefined}
     >
-      <View style={styles.tiles}>
+      <CategoryTileGrid>
         {CARE_KINDS.map((kind) => (
-          <ToolTile
+          <CategoryTile
             key={kind}
             category={kind}
             label={t(`care.kinds.${kind}`)}
-            href={`/log/${kind}`}
+            onPress={() => router.push(`/log/${kind}`)}
           />
         ))}
-        <ToolTile
+        <CategoryTile
           category="weight"
           icon="compare"
           label={t('detail.compare.title')}
-          href="/compare"
+          onPress={() => router.push('/compare')}
         />
-      </View>
+      </CategoryTileGrid>
       <BatchRows summary={summary} />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { CategoryIcon } from '@/components/category-icon';
@@ -9,17 +8,16 @@ import { FLAG_TONES } from '@/components/inventory/item-row';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
-import { spacing } from '@/constants/theme';
 import { loadStockItems } from '@/domain/inventory/inventory-queries';
 import { getItemFlags, ITEM_FLAGS } from '@/domain/inventory/item-flags';
-import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
+
+import { BadgeColumn } from './badge-column';
 
 export function InventorySection(): ReactNode {
   const { t } = useTranslation();
   const { today } = useFormatters();
-  const alignItems = useIsLargeText() ? 'flex-start' : 'flex-end';
   const { data: items = [] } = useRecordQuery(loadStockItems);
   const flags = items.flatMap((item) => getItemFlags(item, today));
 
@@ -35,7 +33,7 @@ export function InventorySection(): ReactNode {
         <ListRow
           leading={<CategoryIcon category="inventory" />}
           title={t('inventory.supplies')}
-          detail={<View style={[styles.badges, { alignItems }]}>{badges}</View>}
+          detail={<BadgeColumn>{badges}</BadgeColumn>}
           onPress={() => router.push('/inventory')}
         />
         <ListRow
@@ -47,5 +45,3 @@ export function InventorySection(): ReactNode {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ badges: { gap: spacing.xs } });

@@ -1,24 +1,22 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { CategoryIcon } from '@/components/category-icon';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
-import { spacing } from '@/constants/theme';
 import { ALL_TIME } from '@/domain/sales/sale-period';
 import { loadSaleTotals } from '@/domain/sales/sale-totals';
-import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
+
+import { BadgeColumn } from './badge-column';
 
 export function SalesSection(): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const alignItems = useIsLargeText() ? 'flex-start' : 'flex-end';
   const { data: allTotals = [] } = useRecordQuery(loadSaleTotals, ALL_TIME);
   const count = allTotals.reduce((sum, { saleCount }) => sum + saleCount, 0);
 
@@ -39,7 +37,7 @@ export function SalesSection(): ReactNode {
           leading={<CategoryIcon category="sales" />}
           title={t('sales.title')}
           subtitle={count > 0 && t('sales.hub.saleCount', { count })}
-          detail={<View style={[styles.badges, { alignItems }]}>{badges}</View>}
+          detail={<BadgeColumn>{badges}</BadgeColumn>}
           onPress={() => router.push('/sales')}
         />
         <ListRow
@@ -51,5 +49,3 @@ export function SalesSection(): ReactNode {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ badges: { gap: spacing.xs } });

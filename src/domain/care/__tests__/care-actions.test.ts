@@ -100,6 +100,18 @@ test("an edit form is about the record's animal, whatever the link names", async
   });
 });
 
+test('a form without an animal is about the only active one', async () => {
+  await store.addAnimal({ status: 'archived' });
+
+  expect(await loadCareSubject(store.database, 'weight', {})).toMatchObject({ animalId });
+});
+
+test('a form without an animal has no owner when several are active', async () => {
+  await store.addAnimal();
+
+  expect(await loadCareSubject(store.database, 'weight', {})).toMatchObject({ ownerName: null });
+});
+
 test.each(['id', 'animalId', 'enclosureId'])('an unknown %s has no form', async (name) => {
   expect(await loadCareSubject(store.database, 'note', { [name]: createId() })).toBeNull();
 });
