@@ -3,13 +3,8 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import type { TestAccount } from '../support/account';
-import {
-  chooseFromLibrary,
-  chooseMenuItem,
-  denyCamera,
-  findAnimalIds,
-  getInstantDaysAgo,
-} from '../support/animals';
+import { chooseFromLibrary, chooseMenuItem, denyCamera, findAnimalIds } from '../support/animals';
+import { goOffline } from '../support/device';
 import type { ScreenState } from '../support/screen-states';
 
 const DEMO_PHOTO_DIRECTORY = process.env.DEMO_PHOTO_DIRECTORY;
@@ -48,20 +43,6 @@ const openDemoAnimal = (name: string) => async (page: Page, account: TestAccount
 async function openNewAnimal(page: Page, account: TestAccount) {
   await page.goto(`/animals/${await account.addAnimal({ name: 'Fern' })}`);
   await page.getByText('No records yet').waitFor();
-}
-
-async function openLongNamedAnimal(page: Page, account: TestAccount) {
-  const animalId = await account.addAnimal({
-    name: 'Her Serene Highness Wilhelmina Noodleton the Third of Rack A',
-    morph: 'Super Pastel Enchi Yellow Belly 66% possible het Desert Ghost',
-    speciesName: 'Ball python',
-    sex: 'female',
-    hatchDate: '2019-01-01',
-    hatchDatePrecision: 'year',
-  });
-  await account.addRecord('weight', { animalId, date: getInstantDaysAgo(3), grams: 1.4 });
-  await page.goto(`/animals/${animalId}`);
-  await page.getByText('Timeline').waitFor();
 }
 
 const scrollTo = (text: string) => (page: Page) =>
@@ -121,13 +102,22 @@ export const screens: ScreenState[] = [
     waitForText('Open settings'),
   ),
   defineState('form-species', 'demo', visit('/animals/new'), tapButton(/^Species/)),
+  defineState(
+    'form-species-offline',
+    'empty',
+    visit('/animals/new'),
+    tapButton(/^Species/),
+    goOffline,
+    (page) => page.getByPlaceholder('Common or scientific name').fill('Mourning gecko'),
+    waitForText('The species list needs a connection.'),
+  ),
   defineState('detail', 'demo', openJuniper),
   defineState('detail-chart', 'demo', openJuniper, scrollTo('Weight trend'), (page) =>
     page.getByRole('img', { name: /^Weight:/ }).tap(),
   ),
   defineState('detail-timeline', 'demo', openDemoAnimal('Olive'), scrollTo('Timeline')),
+  defineState('detail-profile', 'demo', openJuniper, tapRadio('Profile'), scrollTo('Edit profile')),
   defineState('detail-empty', 'empty', openNewAnimal),
-  defineState('detail-long-name', 'empty', openLongNamedAnimal),
   defineState('detail-deceased', 'demo', openDemoAnimal('Nox')),
   defineState(
     'detail-mark-deceased',
@@ -156,9 +146,11 @@ export const screens: ScreenState[] = [
     (page) => page.getByRole('checkbox', { name: 'Basil' }).tap(),
     waitForText('Compare up to four animals.'),
   ),
-  defineState('compare-empty', 'empty', visit('/compare'), waitForText('Side by side')),
+  defineState('compare-empty', 'empty', visit('/compare'), waitForText('Add your first animal')),
+  defineState('compare-choice', 'demo', visit('/compare'), waitForText(/^Choose two to four/)),
   defineState('records', 'demo', visit('/records'), waitForText('Compare')),
-  defineState('history', 'demo', visit('/history'), waitForText('All animals')),
+  defineState('records-empty', 'empty', visit('/records'), waitForText('Compare')),
+  defineState('history', 'demo', visit('/history'), waitForText('Any time')),
   defineState(
     'history-dates',
     'demo',

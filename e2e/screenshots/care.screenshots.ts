@@ -1,15 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { TestAccount } from '../support/account';
+import { findAnimalIds } from '../support/animals';
 import type { ScreenState } from '../support/screen-states';
 
-async function findAnimalId(account: TestAccount, name = 'Juniper') {
-  const animals = await account.loadRecords('animal');
-  return animals.find((animal) => animal.name === name)?.id;
-}
-
 async function openForm(page: Page, account: TestAccount, kind: string) {
-  await page.goto(`/log/${kind}?animalId=${await findAnimalId(account)}`);
+  await page.goto(`/log/${kind}?animalId=${await findAnimalIds(account, 'Juniper')}`);
   await page.getByRole('button', { name: /^Save/ }).waitFor();
 }
 
@@ -36,7 +32,7 @@ export const screens: ScreenState[] = [
     name: 'add-record-for-animal',
     account: 'demo',
     async open(page, account) {
-      await page.goto(`/log?animalId=${await findAnimalId(account)}`);
+      await page.goto(`/log?animalId=${await findAnimalIds(account, 'Juniper')}`);
       await page.getByText('Open profile').waitFor();
     },
   },
@@ -48,7 +44,7 @@ export const screens: ScreenState[] = [
       await page.getByRole('radio', { name: 'Small rat' }).waitFor();
     },
   },
-  ...['shed', 'health'].map((kind): ScreenState => ({
+  ...['shed', 'health', 'note'].map((kind): ScreenState => ({
     name: kind,
     account: 'demo',
     open: (page, account) => openForm(page, account, kind),
@@ -73,14 +69,15 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'weight-errors',
-    account: 'demo',
-    async open(page) {
-      await page.goto('/log/weight');
+    account: 'empty',
+    async open(page, account) {
+      await page.goto(`/log/weight?animalId=${await account.addAnimal()}`);
       await page.getByRole('button', { name: 'Save weight' }).tap();
       await page.getByText('Enter the weight.').waitFor();
     },
   },
-  openRoute('note', 'demo', '/log/note', 'Save note'),
+  openRoute('animal-choice', 'demo', '/log/feeding', 'Atlas'),
+  openRoute('no-animals', 'empty', '/log/feeding', 'Who was fed?'),
   openRoute('record-not-found', 'empty', '/log/feeding?id=deleted', 'Nothing here'),
   {
     name: 'batch-feeding',

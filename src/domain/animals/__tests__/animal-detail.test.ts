@@ -48,7 +48,7 @@ test('an animal that never ate counts all its refusals', async () => {
   expect(await loadDetail()).toMatchObject({ lastAteAt: null, refusalCount: 2 });
 });
 
-test('weights come oldest first and keep their decimals', async () => {
+test('weights come oldest first', async () => {
   await store.addRecord('weight', { animalId, date: toInstant('2027-05-02'), grams: 1.45 });
   await store.addRecord('weight', { animalId, date: toInstant('2027-05-01'), grams: 1.4 });
 
@@ -62,10 +62,14 @@ test('the last shed is the latest by date', async () => {
   expect((await loadDetail()).lastShedQuality).toBe('stuck');
 });
 
-test('a confirmed sale holds the animal until it is returned', async () => {
-  const saleId = await addSale();
-  expect((await loadDetail()).isInSale).toBeTruthy();
+test('a confirmed sale holds the animal', async () => {
+  await addSale();
 
+  expect((await loadDetail()).isInSale).toBeTruthy();
+});
+
+test('a sale no longer holds a returned animal', async () => {
+  const saleId = await addSale();
   const refund = { at: toInstant('2027-05-02'), amount: '0', reason: '' };
   await store.addRecord('refund', { ...refund, saleId, returnedAnimalId: animalId });
 

@@ -17,7 +17,8 @@ test('a name is enough to add an animal', async () => {
   await userEvent.type(await screen.findByLabelText('Name'), 'Juniper');
   await userEvent.press(screen.getByRole('button', { name: 'Save animal' }));
 
-  await waitFor(async () => expect(await loadAnimalNames(store)).toEqual(['Juniper']));
+  await screen.findByText('Juniper added');
+  expect(await loadAnimalNames(store)).toEqual(['Juniper']);
 });
 
 test('an empty name gets a message and saves nothing', async () => {

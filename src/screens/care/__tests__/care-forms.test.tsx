@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { loadAll, logDailyFeedings, toInstant } from '@/domain/care/__tests__/care-fixture';
 import { renderScreen } from '@dev/testing/render-screen';
@@ -83,9 +83,8 @@ test('choosing a unit after typing keeps the typed number', async () => {
 
   await pressSave();
 
-  await waitFor(async () =>
-    expect(await loadAll(store, 'weight')).toMatchObject([{ grams: 1200 }]),
-  );
+  await screen.findByText('Weight logged for Juniper');
+  expect(await loadAll(store, 'weight')).toMatchObject([{ grams: 1200 }]);
 });
 
 test('a note takes its enclosure and kind from the route, and needs no text', async () => {
@@ -98,4 +97,14 @@ test('a note takes its enclosure and kind from the route, and needs no text', as
   expect(await loadAll(store, 'note')).toMatchObject([
     { enclosureId, animalId: null, kind: 'cleaning' },
   ]);
+});
+
+test('a note without an owner can be about an enclosure from the list', async () => {
+  await store.addRecord('enclosure', { name: 'Tub 3', kind: 'tub' });
+  await renderScreen(NoteScreen, { store, params: { kind: 'cleaning' } });
+  await userEvent.press(await screen.findByRole('button', { name: /Tub 3/ }));
+
+  await pressSave();
+
+  expect(await screen.findByText('Note logged for Tub 3')).toBeOnTheScreen();
 });
