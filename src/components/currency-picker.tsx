@@ -12,7 +12,8 @@ const OPTIONS = currencies
     label: currency,
     caption: code,
     keywords: countries.join(' '),
-  }));
+  }))
+  .sort((left, right) => (left.label < right.label ? -1 : 1));
 
 /** "Euro (EUR)" */
 export function describeCurrency(code: string): string {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_FONT_SCALE, spacing, TOUCH_TARGET, typography } from '@/constants/theme';
@@ -24,6 +24,7 @@ const NARROW_WINDOW_WIDTH = 360;
 export function DrawnHeader({ title, variant, leading, actions }: HeaderProps): ReactNode {
   const { background } = useColors();
   const largeTitleSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 26 : 30;
+  const [actionsWidth, setActionsWidth] = useState(0);
   const isLarge = variant === 'large';
   const textVariant = isLarge ? 'display' : 'heading';
   // A native header's title does not grow with the text size.
@@ -32,10 +33,12 @@ export function DrawnHeader({ title, variant, leading, actions }: HeaderProps): 
     fontSize: (isLarge ? largeTitleSize : typography.heading.fontSize) / fontScale,
     lineHeight: typography[textVariant].lineHeight / fontScale,
   };
+  // Equal sides centre the title. The leading side gives way first to a long one.
+  const side = { flexGrow: 1, flexBasis: Math.max(actionsWidth, TOUCH_TARGET) };
 
   return (
     <View style={[styles.header, variant !== 'overlay' && { backgroundColor: background }]}>
-      {isLarge ? leading : <View style={[styles.buttons, styles.side]}>{leading}</View>}
+      {isLarge ? leading : <View style={[styles.buttons, styles.leading, side]}>{leading}</View>}
       <Text
         role={title ? 'heading' : undefined}
         variant={textVariant}
@@ -44,7 +47,14 @@ export function DrawnHeader({ title, variant, leading, actions }: HeaderProps): 
       >
         {title}
       </Text>
-      <View style={[styles.buttons, styles.actions, !isLarge && styles.side]}>{actions}</View>
+      <View style={[styles.buttons, styles.trailing, !isLarge && side]}>
+        <View
+          style={styles.buttons}
+          onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+        >
+          {actions}
+        </View>
+      </View>
     </View>
   );
 }
@@ -66,8 +76,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  side: { flexGrow: 1, minWidth: TOUCH_TARGET },
-  actions: { justifyContent: 'flex-end' },
+  leading: { flexShrink: 1000, minWidth: TOUCH_TARGET },
+  trailing: { justifyContent: 'flex-end' },
   largeTitle: { flex: 1 },
   inlineTitle: { flexShrink: 1 },
 });

@@ -62,5 +62,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceInset,
   },
-  input: { flex: 1 },
+  input: { flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.sm },
 }));

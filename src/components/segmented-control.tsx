@@ -75,5 +75,5 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.xs,
     borderRadius: radius.control - 3,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)' },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)' },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useRunWhen } from '@/hooks/use-run-when';
 import { useServices } from '@/hooks/use-services';
 import { goBack } from '@/navigation/go-back';
@@ -38,6 +39,7 @@ export function Sheet(props: SheetProps): ReactNode {
   } = props;
   const { t } = useTranslation();
   const { SheetFrame } = useServices().controls;
+  const isLargeText = useIsLargeText();
 
   return (
     <SheetFrame isFullHeight={isFullHeight} onDismiss={onClose}>
@@ -45,7 +47,12 @@ export function Sheet(props: SheetProps): ReactNode {
         {leading}
         <View style={styles.titles}>
           {title !== '' && (
-            <Text role="heading" variant="title" numberOfLines={2}>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              style={isLargeText && styles.reducedTitle}
+            >
               {title}
             </Text>
           )}
@@ -121,4 +128,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   titles: { flex: 1 },
+  /** The header does not scroll, so at large text sizes it must leave room for the content. */
+  reducedTitle: { fontSize: 16, lineHeight: 20 },
 });

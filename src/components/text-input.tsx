@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, TextInput as NativeTextInput } from 'react-native';
 
-import { MAX_FONT_SCALE, TOUCH_TARGET } from '@/constants/theme';
+import { MAX_FONT_SCALE, radius, spacing, TOUCH_TARGET } from '@/constants/theme';
 import { useColors, useColorSchemeName } from '@/hooks/use-theme';
 
 export type TextInputProps = ComponentProps<typeof NativeTextInput>;
@@ -20,6 +20,24 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
   );
 }
 
+/** A field with its own outline, for use outside a form row. */
+export function BoxedTextInput({
+  isInvalid,
+  style,
+  ...props
+}: TextInputProps & { isInvalid?: boolean }): ReactNode {
+  const { border, danger, surface } = useColors();
+  const colorStyle = { borderColor: isInvalid ? danger : border, backgroundColor: surface };
+  return <TextInput style={[styles.box, colorStyle, style]} {...props} />;
+}
+
 const styles = StyleSheet.create({
   input: { minWidth: 0, minHeight: TOUCH_TARGET, padding: 0, fontSize: 16 },
+  box: {
+    minHeight: 50,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
 });

@@ -4,6 +4,8 @@ export const lightColors = {
   background: '#F8F4EA',
   surface: '#FFFDF8',
   surfaceInset: '#EFE8D8',
+  /** The chosen segment, on `surfaceInset`. */
+  surfaceRaised: '#FFFDF8',
   border: '#E4DCC8',
   text: '#26291F',
   textSecondary: '#62604E',
@@ -36,6 +38,7 @@ export const darkColors: Colors = {
   background: '#10130E',
   surface: '#1B2018',
   surfaceInset: '#272D22',
+  surfaceRaised: '#46503C',
   border: '#30372A',
   text: '#F0EBDB',
   textSecondary: '#B1AF99',

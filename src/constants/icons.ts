@@ -6,7 +6,7 @@ export const icons = {
   schedule: { ios: 'calendar', material: 'calendar_month' },
   records: { ios: 'book.closed', material: 'book_2' },
   management: { ios: 'square.grid.2x2', material: 'grid_view' },
-  home: { ios: 'circle.hexagongrid', material: 'bubble_chart' },
+  home: { ios: 'house', material: 'home' },
   feeding: { ios: 'fork.knife', material: 'restaurant' },
   weight: { ios: 'scalemass', material: 'scale' },
   shed: { ios: 'square.3.layers.3d', material: 'layers' },

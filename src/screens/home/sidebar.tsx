@@ -39,7 +39,6 @@ function openArea({ href }: Area): void {
 
 export function Sidebar({ dueCount = 0 }: { dueCount?: number }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const width = useSidebarWidth();
@@ -72,13 +71,8 @@ export function Sidebar({ dueCount = 0 }: { dueCount?: number }): ReactNode {
               label={t(`common.areas.${area.name}`)}
               isSelected={currentSection === area.name}
               onPress={() => openArea(area)}
-            >
-              {area.name === 'today' && dueCount > 0 && (
-                <View aria-label={t('home.dueCount', { count: dueCount })}>
-                  <Badge tone="accent" label={formatNumber(dueCount)} />
-                </View>
-              )}
-            </SidebarItem>
+              dueCount={area.name === 'today' ? dueCount : 0}
+            />
           ))}
         </View>
         <View style={styles.sync}>
@@ -102,25 +96,29 @@ interface SidebarItemProps extends Pick<TouchableProps, 'role' | 'onPress'> {
   icon: IconName;
   label: string;
   isSelected: boolean;
-  children?: ReactNode;
+  dueCount?: number;
 }
 
 function SidebarItem(props: SidebarItemProps): ReactNode {
-  const { icon, label, isSelected, children, ...pressProps } = props;
+  const { role, icon, label, isSelected, dueCount = 0, onPress } = props;
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'text';
 
   return (
     <Touchable
-      aria-selected={isSelected}
+      role={role}
+      aria-label={dueCount > 0 ? `${label}, ${t('home.dueCount', { count: dueCount })}` : label}
+      aria-selected={role === 'tab' ? isSelected : undefined}
       style={[styles.item, isSelected && styles.selectedItem]}
-      {...pressProps}
+      onPress={onPress}
     >
       <Icon name={icon} color={color} />
       <Text variant="rowTitle" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
-      {children}
+      {dueCount > 0 && <Badge tone="accent" label={formatNumber(dueCount)} />}
     </Touchable>
   );
 }

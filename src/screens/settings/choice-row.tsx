@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: 14,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   title: {
     flexGrow: 100,

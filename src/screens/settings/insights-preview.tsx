@@ -92,7 +92,9 @@ function ValueCard({ title, values }: ValueCardProps): ReactNode {
       {Object.entries(values).map(([name, value]) => (
         <View key={name} accessible style={styles.field}>
           <Text color="textSecondary">{t(`privacy.fields.${name as FieldName}`)}</Text>
-          <Text variant="figureSmall">{value ?? t('common.form.none')}</Text>
+          <Text variant="figureSmall" style={styles.value}>
+            {value ?? t('common.form.none')}
+          </Text>
         </View>
       ))}
     </Card>
@@ -101,10 +103,6 @@ function ValueCard({ title, values }: ValueCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  field: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  field: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  value: { marginLeft: 'auto' },
 });

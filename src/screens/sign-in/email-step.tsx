@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
-import { TextInput } from '@/components/text-input';
-import { radius, spacing } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/use-theme';
+import { BoxedTextInput } from '@/components/text-input';
+import { spacing } from '@/constants/theme';
 import { LegalLinks } from '@/screens/legal/legal-links';
 
 import { BrandPanel } from './brand-panel';
@@ -15,7 +14,6 @@ import type { SignInModel } from './use-sign-in';
 
 export function EmailStep({ model }: { model: SignInModel }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { failure } = model;
 
   return (
@@ -35,7 +33,7 @@ export function EmailStep({ model }: { model: SignInModel }): ReactNode {
         <Text variant="label" color="textSecondary" style={styles.label}>
           {t('signIn.emailLabel')}
         </Text>
-        <TextInput
+        <BoxedTextInput
           aria-label={t('signIn.emailLabel')}
           placeholder={t('signIn.emailPlaceholder')}
           value={model.email}
@@ -47,7 +45,7 @@ export function EmailStep({ model }: { model: SignInModel }): ReactNode {
           autoComplete="email"
           autoCapitalize="none"
           autoCorrect={false}
-          style={[styles.input, failure === 'invalidEmail' && styles.invalidInput]}
+          isInvalid={failure === 'invalidEmail'}
         />
         {failure && <Banner tone="danger" message={t(`signIn.failure.${failure}`)} />}
       </View>
@@ -61,18 +59,8 @@ export function EmailStep({ model }: { model: SignInModel }): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   introduction: { gap: spacing.xs, paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
   field: { gap: spacing.sm },
   label: { paddingHorizontal: spacing.xs },
-  input: {
-    minHeight: 52,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderRadius: radius.control,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  invalidInput: { borderColor: colors.danger },
-}));
+});

@@ -51,10 +51,10 @@ export function PaywallSheet({ activeCount, onClose }: PaywallSheetProps): React
             {upgrade.status === 'expired' && (
               <Banner tone="warning" message={t('subscription.paywall.expired')} />
             )}
-            <UpgradeOptions upgrade={upgrade} />
             <Text variant="caption" color="textSecondary" align="center">
               {t('subscription.paywall.alternative')}
             </Text>
+            <UpgradeOptions upgrade={upgrade} />
           </>
         )}
       </SheetBody>

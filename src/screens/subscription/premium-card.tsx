@@ -23,7 +23,7 @@ export function PremiumCard({ title, message }: { title: string; message: string
         </Text>
         <Text color="onPhoto">{message}</Text>
       </View>
-      {!isLargeText && <EggMark width={68} />}
+      {!isLargeText && <EggMark width={68} outlineColor="onPhoto" />}
     </LinearGradient>
   );
 }

@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Section } from '@/components/section';
-import { TextInput } from '@/components/text-input';
-import { fonts, radius, spacing } from '@/constants/theme';
+import { BoxedTextInput } from '@/components/text-input';
+import { fonts, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-font-scale';
-import { createThemedStyles } from '@/hooks/use-theme';
+import { LegalLinks } from '@/screens/legal/legal-links';
 
 import type { Upgrade, UpgradeMethod } from './use-upgrade';
 
 /** Purchase, offer code and restore, each with the result of its last request below it. */
 export function UpgradeOptions({ upgrade }: { upgrade: Upgrade }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { status, pendingMethod, result, isPurchaseAvailable } = upgrade;
 
@@ -40,7 +39,7 @@ export function UpgradeOptions({ upgrade }: { upgrade: Upgrade }): ReactNode {
       {renderResult('purchase')}
       <Section title={t('subscription.offerCode')}>
         <View style={[styles.codeRow, isLargeText && styles.stacked]}>
-          <TextInput
+          <BoxedTextInput
             aria-label={t('subscription.offerCode')}
             placeholder={t('subscription.offerCodePlaceholder')}
             value={upgrade.code}
@@ -67,22 +66,14 @@ export function UpgradeOptions({ upgrade }: { upgrade: Upgrade }): ReactNode {
         onPress={upgrade.restore}
       />
       {renderResult('restore')}
+      <LegalLinks />
     </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   codeRow: { flexDirection: 'row', gap: spacing.sm },
   stacked: { flexDirection: 'column' },
-  input: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: 50,
-    paddingHorizontal: spacing.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.control,
-    backgroundColor: colors.surface,
-  },
+  input: { flexGrow: 1, flexShrink: 1 },
   code: { fontFamily: fonts.figure },
-}));
+});
