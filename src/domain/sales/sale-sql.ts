@@ -21,11 +21,15 @@ export interface AmountColumns {
   refunds: string | null;
 }
 
+export function splitAmounts(column: string | null): string[] {
+  return column?.split(',') ?? [];
+}
+
 export function parseAmountColumns(row: AmountColumns): SaleFigures {
   return getSaleFigures({
     state: row.state,
-    prices: row.prices?.split(',') ?? [],
-    payments: row.payments?.split(',') ?? [],
-    refunds: row.refunds?.split(',') ?? [],
+    prices: splitAmounts(row.prices),
+    payments: splitAmounts(row.payments),
+    refunds: splitAmounts(row.refunds),
   });
 }
