@@ -64,9 +64,17 @@ const taskStatements = [
      seriesIndex integer, healthEventId text, pausedAt text`,
   ),
   'create index taskByState on task (state, dueAt)',
-  'create index taskByAnimal on task (animalId, state)',
+  // With `dueAt`, closing a task and adding its successor change one page of this index.
+  'create index taskByAnimal on task (animalId, state, dueAt)',
+  // The open tasks are scattered among all closed ones, so this index holds what queries test.
+  `create index openTaskByAnimal on task
+    (animalId, type, dueAt, pausedAt, seriesId, seriesIndex, state)
+    where state in ('pending', 'snoozed')`,
+  'create index taskByEnclosure on task (enclosureId) where enclosureId is not null',
+  'create index taskByClutch on task (clutchId) where clutchId is not null',
   'create index taskBySeries on task (seriesId, seriesIndex)',
-  'create index taskByCompletion on task (completedAt, type, state)',
+  `create index taskByCompletion on task (completedAt, type, state, seriesId, seriesIndex)
+    where completedAt is not null`,
 ];
 
 const breedingStatements = [
@@ -125,10 +133,10 @@ const saleStatements = [
   defineRecordTable('sale', 'soldOn text, buyerLabel text, state text, currency text'),
   'create index saleByDate on sale (soldOn)',
   defineRecordTable('saleLine', 'saleId text, animalId text, description text, price text'),
-  'create index saleLineBySale on saleLine (saleId)',
+  'create index saleLineBySale on saleLine (saleId, price)',
   'create index saleLineByAnimal on saleLine (animalId)',
   defineRecordTable('payment', 'saleId text, at text, amount text, method text, currency text'),
-  'create index paymentBySale on payment (saleId)',
+  'create index paymentBySale on payment (saleId, amount)',
   defineRecordTable(
     'refund',
     'saleId text, at text, amount text, returnedAnimalId text, reason text',

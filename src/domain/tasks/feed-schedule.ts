@@ -24,7 +24,7 @@ export async function loadOpenFeedTasks(
   database: Database,
   animalIds: readonly string[],
 ): Promise<Task[]> {
-  const { rows } = await sql<Task>`select * from task indexed by taskByAnimal
+  const { rows } = await sql<Task>`select * from task indexed by openTaskByAnimal
     where animalId in ${toSqlList(animalIds)} and type = 'feed' and ${isOpenTask}
     order by dueAt`.execute(database);
   return rows;

@@ -32,7 +32,7 @@ export const taskDueOn = sql<CalendarDate>`substr(task.dueAt, 1, 10)`;
 
 /** The day of an `animal` row's next scheduled meal, or `null` without a running schedule. */
 export const nextFeedingOn = sql<CalendarDate | null>`(select min(${taskDueOn})
-  from task indexed by taskByAnimal
+  from task indexed by openTaskByAnimal
   where task.animalId = animal.id and task.type = 'feed' and task.pausedAt is null
     and ${isOpenTask})`;
 

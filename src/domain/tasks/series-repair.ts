@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import { sql } from 'kysely';
 
 import type { RecordWriter } from '@/database/record-writer';
 import { addCalendarDays } from '@/utils/calendar-date';
@@ -47,11 +48,16 @@ function applyEdit(current: Task, edited: Task): Task {
 
 /** An Undo on one device can delete the successor of a task that another device completed later. */
 async function restoreSuccessors(writer: RecordWriter): Promise<void> {
+  const windowStart = subDays(writer.now, REPAIR_WINDOW_DAYS).toISOString();
+  // The subquery reads only indexes, so the rows of the many tasks with a successor stay unread.
   const closedTasks = await writer.database
     .selectFrom('task')
     .selectAll()
-    .where('completedAt', '>', subDays(writer.now, REPAIR_WINDOW_DAYS).toISOString())
-    .where((where) => where.not(hasSuccessor))
+    .where(
+      'id',
+      'in',
+      sql<string>`(select id from task where completedAt > ${windowStart} and not ${hasSuccessor})`,
+    )
     .where(hasActiveSubject)
     .execute();
   await createSuccessors(writer, closedTasks);
