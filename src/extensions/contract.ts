@@ -41,7 +41,7 @@ export const snapshotSchema = z.object({
   accountId: z.string().nullable(),
   weightUnit: z.enum(WEIGHT_UNITS),
   days: z.array(snapshotDaySchema),
-  /** The earliest first. */
+  /** The earliest first. A long list is truncated, and `dueCount` stays exact. */
   tasks: z.array(snapshotTaskSchema),
   animals: z.array(snapshotAnimalSchema),
   /** It exceeds the length of `animals` when the watch's copy is truncated. */

@@ -22,6 +22,9 @@ import {
 /** For this long, extensions stay correct without the app being opened. */
 export const SNAPSHOT_DAY_COUNT = 14;
 
+/** The watch, which lists the most, has room for about this many. Describing a task is slow. */
+const MAX_TASK_COUNT = 250;
+
 export const SNAPSHOT_TABLES: readonly TableName[] = [
   'task',
   'animal',
@@ -43,7 +46,7 @@ export async function loadSnapshot(
   const animals = await loadSnapshotAnimals(database, formatters);
   const mealsByAnimalId = new Map(animals.map(({ id, meal }) => [id, meal]));
   // Nothing closes a task in the meantime, so the last day has them all.
-  const tasks = dueDays.at(-1)?.tasks ?? [];
+  const tasks = dueDays.at(-1)?.tasks.slice(0, MAX_TASK_COUNT) ?? [];
 
   return {
     version: CONTRACT_VERSION,
