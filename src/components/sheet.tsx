@@ -7,6 +7,7 @@ import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useRunWhen } from '@/hooks/use-run-when';
 import { useServices } from '@/hooks/use-services';
 import { goBack } from '@/navigation/go-back';
+import { hideToast } from '@/state/toast';
 
 import { IconButton } from './icon-button';
 import { SheetBody } from './sheet-body';
@@ -39,6 +40,9 @@ export function Sheet(props: SheetProps): ReactNode {
   } = props;
   const { t } = useTranslation();
   const { SheetFrame } = useServices().controls;
+  // An earlier toast would cover the controls, with its Undo under the finger. A `StateSheet`
+  // keeps it, because a deletion can bring up both.
+  useRunWhen(title !== '', hideToast);
   const isLargeText = useIsLargeText();
 
   return (

@@ -1,8 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
+import { showToast } from '@/state/toast';
 import { renderScreen } from '@dev/testing/render-screen';
 
+import { Button } from '../button';
 import { ModalSheet } from '../sheet';
 import { Text } from '../text';
 
@@ -30,4 +33,24 @@ test('a finished sheet closes the keyboard', async () => {
   await renderFinishedSheet();
 
   expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+function SheetOpener() {
+  const [isOpen, setIsOpen] = useState(false);
+  if (!isOpen) return <Button label="Open" onPress={() => setIsOpen(true)} />;
+  return (
+    <ModalSheet title="Sheet" onClose={jest.fn()}>
+      <Text>Content</Text>
+    </ModalSheet>
+  );
+}
+
+test('an opening sheet hides an earlier toast', async () => {
+  await renderScreen(SheetOpener);
+  const openButton = await screen.findByRole('button', { name: 'Open' });
+  await act(() => showToast({ message: 'Saved' }));
+
+  await userEvent.press(openButton);
+
+  expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
 });
