@@ -63,6 +63,7 @@ const CHARACTER_WIDTH = 0.6;
 const MARKER_INSET = 7;
 const MIN_MARKER_SPACING = 12;
 const BUCKET_WIDTH = 2;
+const MIN_VALUE_SPAN_FRACTION = 0.1;
 const MARKER_SHAPES = [symbolCircle, symbolSquare, symbolTriangle, symbolDiamond];
 
 /** Each series has its own marker, centred on the origin, so colour is not the only signal. */
@@ -162,9 +163,10 @@ function getExtent(values: number[]): [number, number] {
   return values.length > 0 ? [Math.min(...values), Math.max(...values)] : [0, 0];
 }
 
-/** Equal values get a margin, which puts their line in the middle of the chart. */
+/** Close or equal values get a margin, so that a change of 1% does not fill the chart's height. */
 function getValueDomain(values: number[]): [number, number] {
   const [minimum, maximum] = getExtent(values);
-  const margin = minimum === maximum ? Math.abs(minimum) * 0.1 || 1 : 0;
+  const minimumSpan = Math.abs(maximum) * MIN_VALUE_SPAN_FRACTION || 1;
+  const margin = Math.max(minimumSpan - (maximum - minimum), 0) / 2;
   return [minimum - margin, maximum + margin];
 }

@@ -19,7 +19,7 @@ import { DetailPanel, DetailTabBar, type DetailTab } from './detail-tabs';
 import { useAnimalMenu } from './use-animal-menu';
 
 /** The header turns solid when the name on the photo has scrolled beneath it. */
-const SOLID_HEADER_OFFSET = 130;
+const SOLID_HEADER_OFFSET = 170;
 
 /** Everything about one animal. Give it `key={animalId}`, which resets its filters and scrolling. */
 export function AnimalDetailView({ animalId }: { animalId: string }): ReactNode {

@@ -54,10 +54,11 @@ function describeImpact({ ownedIds, offspringCount }: AnimalDeletionImpact): (st
   const items = ownedIds
     .filter(({ ids }) => ids.length > 0)
     .map(({ type, ids }) => t(`detail.deletion.counts.${type}`, { count: ids.length }));
+  const lastItem = items.pop();
+  const list =
+    items.length > 0 ? t('detail.deletion.list', { items: items.join(', '), lastItem }) : lastItem;
   return [
-    items.length > 0
-      ? t('detail.deletion.owned', { items: items.join(', ') })
-      : t('detail.deletion.noRecords'),
+    list ? t('detail.deletion.owned', { items: list }) : t('detail.deletion.noRecords'),
     offspringCount > 0 && t('detail.deletion.offspring', { count: offspringCount }),
   ];
 }

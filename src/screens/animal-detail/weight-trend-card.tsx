@@ -52,7 +52,7 @@ export function WeightTrendCard({ animal }: SectionProps): ReactNode {
       <View style={isLargeText ? styles.stackedHeader : styles.header}>
         <View style={!isLargeText && styles.summary}>
           {title}
-          <Text variant="figure" color={last.grams < first.grams ? 'warning' : 'accent'}>
+          <Text variant="figure" color={last.grams > first.grams ? 'accent' : 'text'}>
             {describeWeightChange(first.grams, last.grams, formatters)}
           </Text>
           <Text variant="caption" color="textSecondary">

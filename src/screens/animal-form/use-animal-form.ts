@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { importPhotos } from '@/components/photo/import-photos';
@@ -42,9 +43,18 @@ export function useAnimalForm(props: AnimalFormProps): AnimalFormModel {
       }),
     );
     if (result === false) return false;
-    showToast({
-      message: t(animal ? 'animals.form.saved' : 'animals.form.added', { name: values.name }),
-    });
+    const { name } = values;
+    showToast(
+      animal
+        ? { message: t('animals.form.saved', { name }) }
+        : {
+            message: t('animals.form.added', { name }),
+            action: {
+              label: t('animals.form.addAnother'),
+              onPress: () => router.push('/animals/new'),
+            },
+          },
+    );
     return true;
   }
 

@@ -43,6 +43,13 @@ test('equal values draw a line through the middle', () => {
   expect(series[0].points[0].top).toBeCloseTo((plot.top + plot.bottom) / 2);
 });
 
+test('a change of 1% takes a small part of the height', () => {
+  const { plot, series } = buildGeometry([createSeries({ '2027-05-01': 100, '2027-05-02': 99 })]);
+  const [first, second] = series[0].points;
+
+  expect((second.top - first.top) / (plot.bottom - plot.top)).toBeLessThan(0.15);
+});
+
 test.each([
   ['no points', {}],
   ['one point', { '2027-05-01': 100 }],

@@ -21,6 +21,15 @@ test('a name is enough to add an animal', async () => {
   expect(await loadAnimalNames(store)).toEqual(['Juniper']);
 });
 
+test('the confirmation of a new animal offers to add another', async () => {
+  await renderScreen(NewAnimalScreen);
+  await userEvent.type(await screen.findByLabelText('Name'), 'Juniper');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save animal' }));
+
+  expect(await screen.findByRole('button', { name: 'Add another' })).toBeOnTheScreen();
+});
+
 test('an empty name gets a message and saves nothing', async () => {
   const { store } = await renderScreen(NewAnimalScreen);
 
