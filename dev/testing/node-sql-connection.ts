@@ -1,12 +1,19 @@
 import { DatabaseSync } from 'node:sqlite';
 
-import type { SqlConnection, SqlParameter } from '@/database/sql-connection';
+import { createCachingConnection } from '@/database/caching-connection';
+import type { SqlConnection } from '@/database/sql-connection';
 
 export function openNodeSqlConnection(path = ':memory:'): SqlConnection {
   const database = new DatabaseSync(path);
-  return {
-    query: async <Result>(sql: string, parameters: SqlParameter[]) =>
-      database.prepare(sql).all(...parameters) as Result[],
+  return createCachingConnection({
+    async prepare(sql) {
+      const statement = database.prepare(sql);
+      return {
+        execute: async (parameters) => statement.all(...parameters),
+        // `node:sqlite` finalizes a statement when it is garbage-collected.
+        finalize: async () => {},
+      };
+    },
     close: async () => database.close(),
-  };
+  });
 }

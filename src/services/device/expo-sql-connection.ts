@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
+import { createCachingConnection } from '@/database/caching-connection';
 import type { SqlConnection } from '@/database/sql-connection';
 
 function getDatabaseName(accountId: string): string {
@@ -12,8 +13,14 @@ export function deleteExpoDatabase(accountId: string): Promise<void> {
 
 export async function openExpoSqlConnection(accountId: string): Promise<SqlConnection> {
   const database = await openDatabaseAsync(getDatabaseName(accountId));
-  return {
-    query: (sql, parameters) => database.getAllAsync(sql, parameters),
+  return createCachingConnection({
+    async prepare(sql) {
+      const statement = await database.prepareAsync(sql);
+      return {
+        execute: async (parameters) => (await statement.executeAsync(parameters)).getAllAsync(),
+        finalize: () => statement.finalizeAsync(),
+      };
+    },
     close: () => database.closeAsync(),
-  };
+  });
 }
