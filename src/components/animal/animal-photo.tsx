@@ -8,6 +8,7 @@ import type { AnimalSummary } from '@/domain/animals/animal-queries';
 import { useMediaUri } from '@/hooks/use-media-uri';
 
 import { createScalePath } from '../scale-pattern';
+import { getAnimalInitial } from './animal-initial';
 
 export type AnimalCover = Pick<AnimalSummary, 'id' | 'name' | 'coverAssetId'>;
 
@@ -23,11 +24,8 @@ const COVER_STYLES = {
   large: { scalePath: createScalePath(100, 100, 16), initialSize: 30, initialBaseline: 54 },
 } satisfies Record<string, CoverStyle>;
 
-/** Hatchlings named like `27-JA-03` all start with one digit, so each shows its own number. */
-function getInitial(name: string): string {
-  const [firstCharacter = ''] = name.trim();
-  return /^\d.*-0?(\d{1,2})$/.exec(name)?.[1] ?? firstCharacter.toLocaleUpperCase();
-}
+/** Three digits fit the width at this fraction of `initialSize`. */
+const LONG_INITIAL_SCALE = 0.76;
 
 interface AnimalPhotoProps {
   animal: AnimalCover;
@@ -42,6 +40,8 @@ export function AnimalPhoto(props: AnimalPhotoProps): ReactNode {
   const { animal, size = 'large', hasInitial = true, style } = props;
   const uri = useMediaUri(animal.coverAssetId);
   const { scalePath, initialSize, initialBaseline } = COVER_STYLES[size];
+  const initial = hasInitial ? getAnimalInitial(animal.name) : '';
+  const fontSize = initial.length > 2 ? initialSize * LONG_INITIAL_SCALE : initialSize;
   const colorIndex = parseInt(animal.id.slice(-4), 16) % coverColors.length;
 
   return (
@@ -59,13 +59,13 @@ export function AnimalPhoto(props: AnimalPhotoProps): ReactNode {
           />
           <SvgText
             x={50}
-            y={initialBaseline}
+            y={initialBaseline - (initialSize - fontSize) / 3}
             textAnchor="middle"
             fontFamily={fonts.display}
-            fontSize={initialSize}
+            fontSize={fontSize}
             fill={lightColors.onPhoto}
           >
-            {hasInitial ? getInitial(animal.name) : ''}
+            {initial}
           </SvgText>
         </Svg>
       )}

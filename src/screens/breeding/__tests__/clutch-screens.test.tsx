@@ -5,6 +5,7 @@ import { renderScreen } from '@dev/testing/render-screen';
 import { loadHatchlings, openBreedingStore } from '@/domain/breeding/__tests__/breeding-fixture';
 import { loadClutchDetail } from '@/domain/breeding/clutch-queries';
 import { createPlan } from '@/domain/breeding/plan-actions';
+import { loadTaskSeries } from '@/domain/tasks/task-queries';
 
 import { ClutchDetailScreen } from '../clutches/clutch-detail-screen';
 import { EditClutchScreen } from '../clutches/edit-clutch-screen';
@@ -19,6 +20,19 @@ test('a selected egg can be marked as fertile', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Mark as fertile' }));
 
   expect(await screen.findByRole('checkbox', { name: 'Egg 1 · Fertile' })).toBeOnTheScreen();
+});
+
+test('finishing a due egg check schedules the next one', async () => {
+  const { store, addClutch } = await openBreedingStore();
+  const { clutchId } = await addClutch();
+  await renderScreen(ClutchDetailScreen, { store, params: { id: clutchId } });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Done' }));
+
+  await screen.findByText('Eggs checked');
+  expect(await loadTaskSeries(store.database, { clutchId })).toMatchObject([
+    { dueOn: '2027-05-16' },
+  ]);
 });
 
 test('the hatch form hatches only the eggs that it was opened with', async () => {

@@ -4,6 +4,7 @@ import { renderScreen } from '@dev/testing/render-screen';
 
 import { openBreedingStore } from '@/domain/breeding/__tests__/breeding-fixture';
 import { loadPlanEvents } from '@/domain/breeding/plan-queries';
+import { showToast } from '@/state/toast';
 
 import { EventFormScreen } from '../plans/event-form-screen';
 import { NewPlanScreen } from '../plans/plan-form-screen';
@@ -32,4 +33,13 @@ test('the choice of a female lists males last, with their sex', async () => {
   const [firstOption, secondOption] = await screen.findAllByRole('radio');
   expect(firstOption).toHaveTextContent(/Juniper/);
   expect(secondOption).toHaveTextContent(/Atlas.*Male/);
+});
+
+test('opening a form hides the toast of an earlier write', async () => {
+  showToast({ message: 'Pairing log updated' });
+
+  await renderScreen(NewPlanScreen);
+
+  await screen.findByRole('button', { name: 'Save plan' });
+  expect(screen.queryByText('Pairing log updated')).toBeNull();
 });

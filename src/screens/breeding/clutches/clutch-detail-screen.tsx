@@ -19,6 +19,7 @@ import { describeEggCounts, getClutchWording } from '@/i18n/describe-clutch';
 
 import { ClutchMenu } from './clutch-menu';
 import { ClutchHeading, IncubationCard, OutcomeCard } from './clutch-summary';
+import { DueEggCheck } from './due-egg-check';
 import { EggGrid } from './egg-grid';
 import { EggSelectionBar } from './egg-selection-bar';
 import { HatchlingSection } from './hatchling-section';
@@ -47,6 +48,15 @@ function ClutchView({ clutch }: { clutch: ClutchDetail }): ReactNode {
   const hatchButton = clutch.eggs.some(isViable) && (
     <Button icon="breeding" label={t(`breeding.${wording}.hatch`)} onPress={selection.hatch} />
   );
+  const eggSection = (
+    <Section
+      title={t(`breeding.${wording}.eggs`)}
+      detail={describeEggCounts(clutch.eggCounts, wording)}
+      footer={hatchButton ? t(`breeding.${wording}.eggHint`) : undefined}
+    >
+      <EggGrid eggs={clutch.eggs} wording={wording} selection={selection} />
+    </Section>
+  );
 
   return (
     <ScrollScreen
@@ -59,16 +69,21 @@ function ClutchView({ clutch }: { clutch: ClutchDetail }): ReactNode {
       }
     >
       <ClutchHeading clutch={clutch} />
-      {isIncubating(clutch) ? <IncubationCard clutch={clutch} /> : <OutcomeCard clutch={clutch} />}
-      <Section
-        title={t(`breeding.${wording}.eggs`)}
-        detail={describeEggCounts(clutch.eggCounts, wording)}
-        footer={hatchButton ? t(`breeding.${wording}.eggHint`) : undefined}
-      >
-        <EggGrid eggs={clutch.eggs} wording={wording} selection={selection} />
-      </Section>
-      <HatchlingSection clutch={clutch} />
-      {isIncubating(clutch) && <TaskSection owner={{ clutchId: clutch.id }} />}
+      {isIncubating(clutch) ? (
+        <>
+          <IncubationCard clutch={clutch} />
+          <DueEggCheck clutchId={clutch.id} />
+          {eggSection}
+          <HatchlingSection clutch={clutch} />
+          <TaskSection owner={{ clutchId: clutch.id }} />
+        </>
+      ) : (
+        <>
+          <OutcomeCard clutch={clutch} />
+          <HatchlingSection clutch={clutch} />
+          {eggSection}
+        </>
+      )}
     </ScrollScreen>
   );
 }

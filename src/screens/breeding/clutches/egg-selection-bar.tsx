@@ -16,6 +16,7 @@ import { recordSchemas } from '@/database/record-types';
 import { renameEgg, type SettableEggState } from '@/domain/breeding/egg-actions';
 import type { Egg } from '@/domain/breeding/egg-queries';
 import { isViable } from '@/domain/breeding/egg-states';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
 import type { ClutchWording } from '@/i18n/describe-clutch';
@@ -38,14 +39,18 @@ interface EggSelectionBarProps {
 export function EggSelectionBar({ selection, wording }: EggSelectionBarProps): ReactNode {
   const { eggs, selectViable } = selection;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [renamedEgg, setRenamedEgg] = useState<Egg>();
   const viableCount = eggs.filter(isViable).length;
+  const otherStates = SETTABLE_STATES[wording].filter((state) =>
+    eggs.some((egg) => egg.state !== state),
+  );
+  const selectAllItem = selectViable !== null && {
+    label: t('breeding.eggs.selectAll'),
+    onPress: selectViable,
+  };
   const menuItems: (MenuItem | false)[] = [
-    selectViable !== null && {
-      label: t(`breeding.${wording}.selectViable`),
-      icon: 'checkCircle',
-      onPress: selectViable,
-    },
+    isLargeText && selectAllItem,
     eggs.length === 1 && {
       label: t('breeding.eggs.rename'),
       icon: 'edit',
@@ -65,6 +70,7 @@ export function EggSelectionBar({ selection, wording }: EggSelectionBarProps): R
         <Text variant="rowTitle" aria-live="polite" style={styles.count}>
           {t('breeding.eggs.selected', { count: eggs.length })}
         </Text>
+        {selectAllItem && !isLargeText && <Button variant="plain" isCompact {...selectAllItem} />}
         <MenuButton
           label={t('breeding.eggs.selectionMenu')}
           items={menuItems.filter((item) => item !== false)}
@@ -76,7 +82,7 @@ export function EggSelectionBar({ selection, wording }: EggSelectionBarProps): R
         />
       </View>
       <ChipRow>
-        {SETTABLE_STATES[wording].map((state) => {
+        {otherStates.map((state) => {
           const label = t(`breeding.${wording}.states.${state}`);
           return (
             <Chip
@@ -124,6 +130,6 @@ function LabelSheet({ egg, onClose }: { egg: Egg; onClose(): void }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   count: { flex: 1 },
 });

@@ -16,7 +16,7 @@ import { toggleItem } from '@/utils/toggle-item';
 export interface EggSelection {
   eggs: Egg[];
   toggle(eggId: string): void;
-  /** `null` when the clutch has no viable egg. */
+  /** `null` when no viable egg is left to select. */
   selectViable: (() => void) | null;
   clear(): void;
   setState(state: SettableEggState): void;
@@ -46,7 +46,9 @@ export function useEggSelection(clutch: ClutchDetail): EggSelection {
     eggs,
     clear,
     toggle: (eggId) => setSelectedIds((ids) => toggleItem(ids, eggId)),
-    selectViable: viableIds.length > 0 ? () => setSelectedIds(viableIds) : null,
+    selectViable: viableIds.some((id) => !eggIds.includes(id))
+      ? () => setSelectedIds(viableIds)
+      : null,
     setState: (state) => {
       const label = t(`breeding.${wording}.states.${state}`).toLocaleLowerCase();
       changeEggs(

@@ -57,7 +57,7 @@ function PlanView({ plan }: { plan: PlanDetail }): ReactNode {
         <Section title={t('breeding.clutches.title')} detail={plan.clutches.length}>
           <RowGroup>
             {plan.clutches.map((clutch) => (
-              <ClutchRow key={clutch.id} clutch={clutch} />
+              <ClutchRow key={clutch.id} clutch={clutch} isInPlan />
             ))}
           </RowGroup>
         </Section>

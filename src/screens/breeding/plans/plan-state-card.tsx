@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { MenuChip } from '@/components/chip';
 import { Text } from '@/components/text';
 import { radius, spacing } from '@/constants/theme';
+import { isIncubating } from '@/domain/breeding/clutch-queries';
 import type { PlanDetail } from '@/domain/breeding/plan-queries';
 import { PLAN_STATES } from '@/domain/breeding/plan-state';
 import { useIsLargeText } from '@/hooks/use-font-scale';
@@ -19,6 +21,8 @@ export function PlanStateCard({ plan }: { plan: PlanDetail }): ReactNode {
   const isLargeText = useIsLargeText();
   const { changeState } = usePlanActions(plan);
   const stateIndex = PLAN_STATES.indexOf(plan.state);
+  const isOver =
+    plan.state === 'laid' && plan.clutches.length > 0 && !plan.clutches.some(isIncubating);
   const stateLabel = t(`breeding.plans.states.${plan.state}`);
 
   return (
@@ -55,6 +59,13 @@ export function PlanStateCard({ plan }: { plan: PlanDetail }): ReactNode {
           </View>
         ))}
       </View>
+      {isOver && (
+        <Banner
+          icon="checkCircle"
+          message={t('breeding.plans.closeHint')}
+          action={{ label: t('breeding.plans.close'), onPress: () => changeState('closed') }}
+        />
+      )}
     </Card>
   );
 }
