@@ -142,7 +142,7 @@ test.describe('Split', () => {
     await getButton(page, 'Mango').tap();
 
     await expect(page.getByRole('heading', { name: 'Mango' })).toBeVisible();
-    await expect(getButton(page, 'Mango')).toHaveAttribute('aria-selected', 'true');
+    await expect(getButton(page, 'Mango')).toHaveAttribute('aria-current', 'true');
     await expect(getButton(page, 'Juniper')).toBeVisible();
   });
 

@@ -35,6 +35,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel ?? face.label}
       aria-checked={role === 'button' ? undefined : Boolean(face.isSelected)}
+      aria-selected={role === 'button' ? face.isSelected : undefined}
       style={useStyles().touchable}
       onPress={() => onPress()}
     >

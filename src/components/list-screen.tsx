@@ -26,6 +26,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
   return (
     <View style={styles.screen} onLayout={onLayout}>
       <FlashList
+        tabIndex={0}
         contentInsetAdjustmentBehavior="automatic"
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"

@@ -21,6 +21,8 @@ export function ScrollScreen({ footer, children }: ScrollScreenProps): ReactNode
   return (
     <View style={styles.screen} onLayout={onLayout}>
       <ScrollView
+        // A keyboard can then scroll content that has no control in it.
+        tabIndex={0}
         contentInsetAdjustmentBehavior="automatic"
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -21,6 +21,7 @@ export function SheetBody({ footer, children }: SheetBodyProps): ReactNode {
   return (
     <>
       <KeyboardAwareScrollView
+        tabIndex={0}
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

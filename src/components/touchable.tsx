@@ -6,13 +6,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A button by default, which dims while pressed or disabled. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactNode {
+export function Touchable(props: TouchableProps): ReactNode {
+  const { role = 'button', 'aria-selected': isSelected, style, disabled, ...pressProps } = props;
+  // VoiceOver and TalkBack speak "selected" on any role, but ARIA has `aria-current` for a button.
+  const selectionProps =
+    role === 'button'
+      ? { accessibilityState: { selected: isSelected }, 'aria-current': isSelected }
+      : { 'aria-selected': isSelected };
+
   return (
     <Pressable
-      role="button"
+      role={role}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && { opacity: 0.6 }, disabled && { opacity: 0.45 }]}
-      {...props}
+      {...selectionProps}
+      {...pressProps}
     />
   );
 }

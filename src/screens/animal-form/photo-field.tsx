@@ -44,7 +44,11 @@ export function PhotoField({ control, animalId }: PhotoFieldProps): ReactNode {
         <View style={styles.preview}>
           {!uri && !picker.isBusy && <EggMark width={56} />}
           {uri && (
-            <Image source={uri} alt={t('detail.photos.cover')} style={StyleSheet.absoluteFill} />
+            <Image
+              source={uri}
+              accessibilityLabel={t('detail.photos.cover')}
+              style={StyleSheet.absoluteFill}
+            />
           )}
           {picker.isBusy && (
             <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />

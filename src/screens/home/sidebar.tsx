@@ -110,7 +110,7 @@ function SidebarItem(props: SidebarItemProps): ReactNode {
     <Touchable
       role={role}
       aria-label={dueCount > 0 ? `${label}, ${t('home.dueCount', { count: dueCount })}` : label}
-      aria-selected={role === 'tab' ? isSelected : undefined}
+      aria-selected={isSelected}
       style={[styles.item, isSelected && styles.selectedItem]}
       onPress={onPress}
     >
