@@ -18,6 +18,17 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
 jest.mock('react-native-nitro-modules', () => ({}));
 // This module registers for push tokens when it is imported.
 jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
+jest.mock('expo-widgets', () => ({
+  createWidget: (_name, layout) => ({
+    layout,
+    updateSnapshot: jest.fn(),
+    updateTimeline: jest.fn(),
+  }),
+}));
+jest.mock('react-native-watch-connectivity', () => ({
+  updateApplicationContext: jest.fn(),
+  watchEvents: { addListener: jest.fn(() => () => {}) },
+}));
 jest.mock('expo-crypto', () => {
   const { webcrypto } = require('node:crypto');
   return { getRandomValues: (array) => webcrypto.getRandomValues(array) };

@@ -1,3 +1,0 @@
-/* global jest */
-exports.updateApplicationContext = jest.fn();
-exports.watchEvents = { addListener: jest.fn(() => () => {}) };
