@@ -1,5 +1,6 @@
 // Usage: npx tsx .ci/check-native-targets.ts, after `expo prebuild`. It compiles nothing.
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { globSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
@@ -15,6 +16,7 @@ registerDynamicLanguage({ swift });
 
 const ANDROID_DIRECTORY = 'android/app/src/main';
 const XCODE_PROJECT = 'ios/Scutebook.xcodeproj/project.pbxproj';
+const LAYOUT_REGISTRY_SCRIPT = 'node_modules/expo-widgets/scripts/build-layout-registry.mjs';
 const APP_GROUP = 'group.app.scutebook';
 
 const EXPECTED_TEXTS: Record<string, string[]> = {
@@ -97,6 +99,14 @@ for (const [filePath, root] of swiftRoots) {
 for (const [typeName, expectedNames] of Object.entries(EXPECTED_MEMBERS)) {
   test(`${typeName} has the same members in Swift and TypeScript`, () => {
     assert.deepEqual(new Set(getMemberNames(typeName)), new Set(expectedNames));
+  });
+}
+
+// The native builds run this script. It fails if a layout's imports need the app's runtime.
+for (const platform of ['ios', 'android']) {
+  test(`the ${platform} widget layouts build`, () => {
+    const env = { ...process.env, API_URL: 'https://localhost' };
+    execFileSync(process.execPath, [LAYOUT_REGISTRY_SCRIPT, '.', platform], { env, stdio: 'pipe' });
   });
 }
 

@@ -22,7 +22,7 @@ export async function saveReceipt(
 }
 
 /** The rejections that the keeper has not dismissed, the earliest first. */
-export function loadRejections(database: Database): Promise<CommandReceipt[]> {
+export function loadRejectedCommands(database: Database): Promise<CommandReceipt[]> {
   return database
     .selectFrom('commandReceipt')
     .selectAll()
@@ -32,7 +32,10 @@ export function loadRejections(database: Database): Promise<CommandReceipt[]> {
     .execute();
 }
 
-export async function dismissRejection(writer: RecordWriter, commandId: string): Promise<void> {
+export async function dismissRejectedCommand(
+  writer: RecordWriter,
+  commandId: string,
+): Promise<void> {
   await writer.database
     .updateTable('commandReceipt')
     .set({ dismissedAt: writer.now.toISOString() })

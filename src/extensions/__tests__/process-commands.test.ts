@@ -15,7 +15,7 @@ import '@/i18n';
 import { createId } from '@/utils/id';
 
 import { processCommands } from '../process-commands';
-import { dismissRejection, loadRejections } from '../receipts';
+import { dismissRejectedCommand, loadRejectedCommands } from '../receipts';
 import { ACCOUNT_ID, buildCommand, buildWeightCommand } from './command-fixture';
 
 let store: TestStore;
@@ -66,7 +66,7 @@ describe('repeated delivery', () => {
   });
 
   test('a command whose receipt cannot be stored writes nothing and stays unsettled', async () => {
-    await loadRejections(store.database);
+    await loadRejectedCommands(store.database);
     await sql`create trigger fullDisk before insert on commandReceipt
       begin select raise(abort, 'database or disk is full'); end`.execute(store.database);
     const { receipts, errors } = await deliver(buildWeightCommand(animalId));
@@ -147,7 +147,7 @@ describe('rejection', () => {
     const { receipts } = await deliver(buildWeightCommand(animalId, fields));
     expect(await loadWeights()).toEqual([]);
     expect(receipts[0]?.rejectionReason).toMatch(expectedReason);
-    expect(await loadRejections(store.database)).toMatchObject(receipts);
+    expect(await loadRejectedCommands(store.database)).toMatchObject(receipts);
   });
 
   test('rejected commands do not block the next one', async () => {
@@ -161,8 +161,8 @@ describe('rejection', () => {
   test('a dismissed rejection does not return with a repeat', async () => {
     const command = buildWeightCommand(createId());
     await deliver(command);
-    await store.run((writer) => dismissRejection(writer, JSON.parse(command).id));
+    await store.run((writer) => dismissRejectedCommand(writer, JSON.parse(command).id));
     await deliver(command);
-    expect(await loadRejections(store.database)).toEqual([]);
+    expect(await loadRejectedCommands(store.database)).toEqual([]);
   });
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
-import { dismissRejection, loadRejections } from '@/extensions/receipts';
+import { dismissRejectedCommand, loadRejectedCommands } from '@/extensions/receipts';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
 import { useWrite } from '@/hooks/use-write';
@@ -13,7 +13,7 @@ export function CommandRejection(): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const write = useWrite();
-  const { data: rejections = [] } = useRecordQuery(loadRejections);
+  const { data: rejections = [] } = useRecordQuery(loadRejectedCommands);
   const [rejection] = rejections;
   if (!rejection) return null;
 
@@ -32,7 +32,7 @@ export function CommandRejection(): ReactNode {
         label:
           count > 0 ? t('extensions.rejection.next', { count }) : t('extensions.rejection.dismiss'),
         onPress: () =>
-          void write((writer) => dismissRejection(writer, commandId)).catch(showErrorToast),
+          void write((writer) => dismissRejectedCommand(writer, commandId)).catch(showErrorToast),
       }}
     />
   );
