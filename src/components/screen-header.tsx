@@ -7,10 +7,17 @@ import { fonts, spacing } from '@/constants/theme';
 import type { HeaderProps } from './drawn-header';
 import { HeaderLeadingContext, PaneHeaderContext } from './pane-context';
 
+/** iOS 26 blurs the content below a collapsed title by itself. Earlier versions show it as it is. */
+const needsHeaderBlur = Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 26;
+
 const VARIANT_OPTIONS = {
   /** The first screen of an area. Android has no collapsing title, so its title is larger. */
   large: {
     headerLargeTitleEnabled: true,
+    ...(needsHeaderBlur && {
+      headerBlurEffect: 'systemChromeMaterial',
+      headerLargeStyle: { backgroundColor: 'transparent' },
+    }),
     ...(Platform.OS === 'android' && {
       headerTitleStyle: { fontFamily: fonts.display, fontSize: 28 },
     }),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-font-scale';
@@ -109,7 +110,10 @@ export function ModalSheet(props: ModalSheetProps): ReactNode {
       onDismiss={isDismissing ? onFinished : undefined}
       onRequestClose={close}
     >
-      <Sheet {...sheetProps} onClose={close} />
+      {/* A modal covers the tab bar, so the insets of the screen below do not apply. */}
+      <SafeAreaProvider>
+        <Sheet {...sheetProps} onClose={close} />
+      </SafeAreaProvider>
     </Modal>
   );
 }

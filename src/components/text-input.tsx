@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, TextInput as NativeTextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput as NativeTextInput } from 'react-native';
 
 import { MAX_FONT_SCALE, radius, spacing, TOUCH_TARGET } from '@/constants/theme';
 import { useColors, useColorSchemeName } from '@/hooks/use-theme';
@@ -12,7 +12,8 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
     <NativeTextInput
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
-      cursorColor={colors.accent}
+      // Android takes its cursor and selection colours from the native theme.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       keyboardAppearance={useColorSchemeName()}
       style={[styles.input, { color: colors.text }, style]}
       {...props}
