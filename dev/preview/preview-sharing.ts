@@ -19,7 +19,5 @@ export const previewSharing: Sharing = {
     if (isConfirmed) await navigator.clipboard.writeText(text);
   },
   shareFile: downloadFile,
-  shareContent: async ({ content, fileName, contentType }) =>
-    downloadContent(content, fileName, contentType),
   openFile: downloadFile,
 };

@@ -8,17 +8,11 @@ export interface SharedFile extends FileDescription {
   uri: string;
 }
 
-export interface SharedContent extends FileDescription {
-  /** A string is written as UTF-8. */
-  content: string | Uint8Array<ArrayBuffer>;
-}
-
 /** The platform's share sheet and file viewer. Dismissing either is not an error. */
 export interface Sharing {
   /** `title` becomes the subject when the keeper picks a mail app. */
   shareText(text: string, title: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
-  shareContent(content: SharedContent): Promise<void>;
   /** Rejects when no installed app can show the file. */
   openFile(file: SharedFile): Promise<void>;
 }

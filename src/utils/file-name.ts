@@ -1,5 +1,5 @@
-/** Reserved by a file system, or by the URI that addresses the file. */
-const RESERVED_CHARACTERS = /[\u0000-\u001f\u007f/\\:*?"<>|#%]/g;
+/** Reserved by a file system, or by the URI that addresses the file (`[`, `]` and `^` on Android). */
+const RESERVED_CHARACTERS = /[\u0000-\u001f\u007f/\\:*?"<>|#%[\]^]/g;
 
 /** A name holds 255 bytes, and a character takes up to four. */
 const MAX_CHARACTER_COUNT = 60;

@@ -1,9 +1,4 @@
-import {
-  ImageManipulator,
-  SaveFormat,
-  type ImageRef,
-  type ImageResult,
-} from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -27,32 +22,24 @@ function toPickedImages({ assets }: ImagePickerResult): PickedImage[] {
   return (assets ?? []).map(({ uri, exif }) => ({ uri, takenAt: parseExifDate(exif) }));
 }
 
-/** Encoding from pixels drops all metadata, including the location. It never enlarges. */
-async function encodeJpeg(source: ImageRef, maxSide: number): Promise<ImageResult> {
-  const scale = Math.min(1, maxSide / Math.max(source.width, source.height));
-  const context = ImageManipulator.manipulate(source).resize({
-    width: Math.max(1, Math.round(source.width * scale)),
-    height: Math.max(1, Math.round(source.height * scale)),
-  });
+/**
+ * The image is downsampled while it is decoded, and never enlarged: at full size, a 200 MP photo
+ * takes 800 MB. Encoding from pixels drops all metadata, including the location.
+ */
+async function encodeJpeg(sourceUri: string, maxSide: number): Promise<ImageResult> {
+  const context = ImageManipulator.manipulate(sourceUri, { maxWidth: maxSide, maxHeight: maxSide });
   const image = await context.renderAsync();
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // A batch of photos cannot wait for garbage collection.
   image.release();
   context.release();
   return result;
 }
 
-async function preparePhoto({ uri, takenAt }: PickedImage): Promise<PreparedPhoto> {
-  // The decoded size follows the orientation tag, which the picker's reported size may not.
-  const context = ImageManipulator.manipulate(uri);
-  const original = await context.renderAsync();
-  const photo = await encodeJpeg(original, PHOTO_MAX_SIDE);
-  const thumbnail = await encodeJpeg(original, THUMBNAIL_MAX_SIDE);
-  // A decoded photo takes about 50 MB, so a batch cannot wait for garbage collection.
-  original.release();
-  context.release();
-
-  const { width, height } = photo;
-  return { uri: photo.uri, thumbnailUri: thumbnail.uri, width, height, takenAt };
+async function preparePhoto({ uri: sourceUri, takenAt }: PickedImage): Promise<PreparedPhoto> {
+  const { uri, width, height } = await encodeJpeg(sourceUri, PHOTO_MAX_SIDE);
+  const thumbnail = await encodeJpeg(uri, THUMBNAIL_MAX_SIDE);
+  return { uri, thumbnailUri: thumbnail.uri, width, height, takenAt };
 }
 
 export const deviceCamera: Camera = {

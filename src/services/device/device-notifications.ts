@@ -47,7 +47,7 @@ export const deviceNotifications: Notifications = {
       notifications.map(({ id, date, title, body }) =>
         scheduleNotificationAsync({
           identifier: id,
-          content: { title, body, sound: 'default' },
+          content: { title, body, sound: true },
           trigger: { type: SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
         }),
       ),

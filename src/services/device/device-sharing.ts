@@ -1,20 +1,12 @@
-import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { File } from 'expo-file-system';
 import { Share } from 'react-native';
 
-import { createId } from '@/utils/id';
-
 import type { SharedFile, Sharing } from '../sharing';
+import { createShareFile, openShareSheet } from './share-cache';
 
-/** Each share has its own cache directory, because the receiving app may read the file late. */
-function createCacheFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared', createId());
-  directory.create({ intermediates: true });
-  return new File(directory, fileName);
-}
-
+/** The copy carries the name that the recipient sees. */
 async function copyToCache({ uri, fileName }: SharedFile): Promise<File> {
-  const copy = createCacheFile(fileName);
+  const copy = createShareFile(fileName);
   await new File(uri).copy(copy);
   return copy;
 }
@@ -24,13 +16,7 @@ export const deviceSharing: Sharing = {
     await Share.share({ message: text, title }, { subject: title, dialogTitle: title });
   },
   async shareFile(file) {
-    const copy = await copyToCache(file);
-    await shareAsync(copy.uri, { mimeType: file.contentType, dialogTitle: file.fileName });
-  },
-  async shareContent({ content, fileName, contentType }) {
-    const file = createCacheFile(fileName);
-    await file.write(content);
-    await shareAsync(file.uri, { mimeType: contentType, dialogTitle: fileName });
+    await openShareSheet(await copyToCache(file), file);
   },
   async openFile(file) {
     const copy = await copyToCache(file);

@@ -17,6 +17,8 @@ export function NativeTabBar({ isBarHidden }: { isBarHidden: boolean }): ReactNo
       indicatorColor={colors.accentSurface}
       iconColor={{ default: colors.textSecondary, selected: colors.accent }}
       labelStyle={{ default: { color: colors.textSecondary }, selected: { color: colors.accent } }}
+      // Before iOS 26, the bar stays transparent over a list that UIKit fails to detect.
+      disableTransparentOnScrollEdge
       labelVisibilityMode="labeled"
     >
       {AREAS.map(({ name, routeName }) => (
