@@ -46,11 +46,13 @@ async function startAccount(
   const queries = createRecordQueries(store);
   await sync.start();
   void session.refreshIfDue();
-  // A failed cleanup only leaves files for the next launch.
-  const cleanup = media.deleteOrphans(new Date()).catch(() => {});
+  let cleanup: Promise<void> | undefined;
 
   const subscriptions = [
     AppState.addEventListener('change', (appState) => {
+      // The cleanup reads every photo's row, so it runs while no screen waits for the database.
+      // A failure only leaves files for the next launch.
+      if (appState === 'background') cleanup ??= media.deleteOrphans(new Date()).catch(() => {});
       if (appState !== 'active') return;
       void session.refreshIfDue();
       sync.resume();

@@ -40,9 +40,12 @@ export class MediaLibrary {
   ) {}
 
   static async open(database: Database, directory: MediaDirectory): Promise<MediaLibrary> {
-    const files = await database.selectFrom('mediaFile').select(['assetId', 'fileName']).execute();
-    const fileNames = new Map(files.map(({ assetId, fileName }) => [assetId, fileName]));
-    return new MediaLibrary(database, directory, fileNames);
+    // Start-up waits for this, and one text leaves SQLite much faster than a row for each file.
+    const { entriesJson } = await database
+      .selectFrom('mediaFile')
+      .select(sql<string>`json_group_array(json_array(assetId, fileName))`.as('entriesJson'))
+      .executeTakeFirstOrThrow();
+    return new MediaLibrary(database, directory, new Map(JSON.parse(entriesJson)));
   }
 
   /**
@@ -105,7 +108,7 @@ export class MediaLibrary {
     return [...this.listenersByAssetId.keys()];
   }
 
-  /** Deletes files that no record has referred to for a week. Run it once, at launch. */
+  /** Deletes files that no record has referred to for a week. Run it once for each launch. */
   async deleteOrphans(now: Date): Promise<void> {
     const updateFiles = this.database.updateTable('mediaFile');
     await updateFiles
