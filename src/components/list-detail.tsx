@@ -68,7 +68,8 @@ export function ListDetail(props: ListDetailProps): ReactNode {
       <Pane
         width={isSideBySide ? LIST_WIDTH : width}
         drawsHeader={hasDetailPane}
-        style={[isSideBySide ? styles.list : styles.fill, isListCovered && styles.hidden]}
+        isHidden={isListCovered}
+        style={isSideBySide ? styles.list : styles.fill}
       >
         {renderList({ openId, onOpen: openItem })}
       </Pane>
@@ -88,17 +89,18 @@ export function ListDetail(props: ListDetailProps): ReactNode {
 interface PaneProps {
   width: number;
   drawsHeader: boolean;
+  isHidden?: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-function Pane({ width, drawsHeader, style, children }: PaneProps): ReactNode {
+function Pane({ width, drawsHeader, isHidden, style, children }: PaneProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [header, setHeader] = useState<HeaderProps | null>(null);
 
   return (
-    <View style={style}>
+    <View aria-hidden={isHidden} style={[style, isHidden && styles.hidden]}>
       {header && (
         <View style={[{ paddingTop: top }, header.variant === 'overlay' && styles.overlay]}>
           <DrawnHeader {...header} />
@@ -115,6 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   fill: { flex: 1 },
   list: { width: LIST_WIDTH, borderRightWidth: 1, borderColor: colors.border },
-  hidden: { display: 'none' },
+  // With `display: 'none'`, every row would measure 0 and the list would render them all.
+  hidden: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
   overlay: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
 }));

@@ -22,6 +22,7 @@ export function SettingsProvider({ children }: { children: ReactNode }): ReactNo
 function LocaleProvider(props: { settings: Settings; children: ReactNode }): ReactNode {
   const { settings, children } = props;
   const [locale] = useLocales();
+  const today = useValue(today$);
   const resolvedSettings = {
     ...settings,
     tempUnit: settings.tempUnit ?? locale.temperatureUnit ?? 'celsius',
@@ -33,7 +34,7 @@ function LocaleProvider(props: { settings: Settings; children: ReactNode }): Rea
       decimal: locale.decimalSeparator ?? '.',
       group: locale.digitGroupingSeparator ?? ',',
     },
-    today: useValue(today$),
+    today,
     weightUnit: settings.weightUnit,
     tempUnit: resolvedSettings.tempUnit,
   });

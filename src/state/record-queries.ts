@@ -4,6 +4,8 @@ import { createObservedDatabase } from '@/database/observed-database';
 import type { RecordStore } from '@/database/record-store';
 import type { Database, TableName } from '@/database/tables';
 
+import { shareRows } from './share-rows';
+
 interface LoaderState {
   id: number;
   database: Database;
@@ -20,7 +22,14 @@ export interface RecordQueries {
 
 export function createRecordQueries(store: RecordStore): RecordQueries {
   const client = new QueryClient({
-    defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        staleTime: Infinity,
+        retry: false,
+        structuralSharing: shareRows,
+      },
+    },
   });
   const loaderStates = new Map<object, LoaderState>();
 

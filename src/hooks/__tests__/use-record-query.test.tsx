@@ -22,6 +22,23 @@ function CountScreen() {
   );
 }
 
+test('a covered screen reads once when it returns, however many writes it missed', async () => {
+  const loadAnimals = jest.fn(loadAnimalSummaries);
+  const { store } = await renderScreen(function LiveCountScreen() {
+    return <Text>{`Showing ${useRecordQuery(loadAnimals).data?.length}`}</Text>;
+  });
+  await screen.findByText('Showing 0');
+  await act(() => router.push('/other'));
+  loadAnimals.mockClear();
+  await act(() => store.addAnimal());
+  await act(() => store.addAnimal());
+
+  await act(() => router.back());
+
+  await screen.findByText('Showing 2');
+  expect(loadAnimals).toHaveBeenCalledTimes(1);
+});
+
 test('a screen does not start from the stale result of a screen below it', async () => {
   const { store } = await renderScreen(CountScreen);
   await screen.findByText('Opened with 0');

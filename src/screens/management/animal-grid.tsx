@@ -31,14 +31,15 @@ interface AnimalGridProps extends ListControls {
 
 export function AnimalGrid({ animals, header, openId, onOpen }: AnimalGridProps): ReactNode {
   const { t } = useTranslation();
-  const grid = useAnimalGrid(animals);
+  const { filter, visibleAnimals, isListView, changeFilter, showAllAnimals } =
+    useAnimalGrid(animals);
   const { selectedIds, selectAnimals, toggleAnimal, endSelection } = useAnimalSelection();
   const { contentWidth, onLayout } = useContentPadding(GRID_MAX_WIDTH);
   const cardColumnCount = useIsLargeText()
     ? Math.max(1, Math.floor(contentWidth / (2 * CARD_MIN_WIDTH)))
     : Math.max(2, Math.floor(contentWidth / CARD_MIN_WIDTH));
-  const columnCount = grid.isListView ? 1 : cardColumnCount;
-  const isAllSelected = grid.visibleAnimals.every(({ id }) => selectedIds?.has(id));
+  const columnCount = isListView ? 1 : cardColumnCount;
+  const isAllSelected = visibleAnimals.every(({ id }) => selectedIds?.has(id));
 
   function renderAnimal({ item, index }: ListRenderItemInfo<AnimalGridItem>): ReactElement {
     const itemProps = {
@@ -48,9 +49,9 @@ export function AnimalGrid({ animals, header, openId, onOpen }: AnimalGridProps)
       onPress: selectedIds ? toggleAnimal : onOpen,
       onLongPress: toggleAnimal,
     };
-    if (grid.isListView) {
+    if (isListView) {
       return (
-        <GroupedRow isFirst={index === 0} isLast={index === grid.visibleAnimals.length - 1}>
+        <GroupedRow isFirst={index === 0} isLast={index === visibleAnimals.length - 1}>
           <AnimalListRow {...itemProps} />
         </GroupedRow>
       );
@@ -69,10 +70,10 @@ export function AnimalGrid({ animals, header, openId, onOpen }: AnimalGridProps)
     <View style={styles.grid} onLayout={onLayout}>
       <ListScreen
         // FlashList would keep the cards' heights for the rows.
-        key={grid.isListView ? 'list' : 'grid'}
-        data={grid.visibleAnimals}
+        key={isListView ? 'list' : 'grid'}
+        data={visibleAnimals}
         numColumns={columnCount}
-        maxWidth={grid.isListView ? undefined : GRID_MAX_WIDTH}
+        maxWidth={isListView ? undefined : GRID_MAX_WIDTH}
         keyExtractor={(animal) => animal.id}
         renderItem={renderAnimal}
         header={
@@ -80,8 +81,8 @@ export function AnimalGrid({ animals, header, openId, onOpen }: AnimalGridProps)
             {header}
             <AnimalFilterBar
               animals={animals}
-              filter={grid.filter}
-              onChange={grid.changeFilter}
+              filter={filter}
+              onChange={changeFilter}
               isSelecting={selectedIds !== null}
               onToggleSelecting={selectedIds ? endSelection : () => selectAnimals([])}
             />
@@ -93,7 +94,7 @@ export function AnimalGrid({ animals, header, openId, onOpen }: AnimalGridProps)
               selectedAnimals={animals.filter(({ id }) => selectedIds.has(id))}
               isAllSelected={isAllSelected}
               onToggleAll={() =>
-                selectAnimals(isAllSelected ? [] : grid.visibleAnimals.map(({ id }) => id))
+                selectAnimals(isAllSelected ? [] : visibleAnimals.map(({ id }) => id))
               }
               onDone={endSelection}
             />
@@ -104,7 +105,7 @@ export function AnimalGrid({ animals, header, openId, onOpen }: AnimalGridProps)
             icon="search"
             title={t('common.search.noMatchesTitle')}
             hint={t('animals.grid.noMatchesHint')}
-            action={{ label: t('animals.grid.showAll'), onPress: grid.showAllAnimals }}
+            action={{ label: t('animals.grid.showAll'), onPress: showAllAnimals }}
           />
         }
       />

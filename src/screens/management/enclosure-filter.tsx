@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/chip';
 import { PickerSheet } from '@/components/picker-sheet';
+import type { Row } from '@/database/record-types';
 import type { AnimalFilter } from '@/domain/animals/animal-filter';
 import { getEnclosureLabel } from '@/domain/enclosures/enclosure-label';
 import { loadEnclosures } from '@/domain/enclosures/enclosure-queries';
@@ -21,6 +22,39 @@ export function EnclosureFilter({ filter, onChange }: EnclosureFilterProps): Rea
   const { data: enclosures = [] } = useRecordQuery(loadEnclosures);
   const [isOpen, setIsOpen] = useState(false);
   const label = t('animals.form.enclosure');
+  const { rackName, enclosureId } = filter;
+  const enclosure = enclosureId ? enclosures.find(({ id }) => id === enclosureId) : undefined;
+  const rackLabel = rackName && t('animals.grid.wholeRack', { rackName });
+  const selectedLabel = enclosure ? getEnclosureLabel(enclosure) : rackLabel;
+
+  return (
+    <>
+      <Chip
+        label={selectedLabel ?? label}
+        accessibilityLabel={`${label}, ${selectedLabel ?? t('animals.grid.any')}`}
+        icon="expand"
+        isSelected={getScopeKey(filter) !== null}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ScopeSheet
+          enclosures={enclosures}
+          filter={filter}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface ScopeSheetProps extends EnclosureFilterProps {
+  enclosures: Row<'enclosure'>[];
+  onClose(): void;
+}
+
+function ScopeSheet({ enclosures, filter, onChange, onClose }: ScopeSheetProps): ReactNode {
+  const { t } = useTranslation();
   const rackNames = new Set(enclosures.flatMap(({ rackName }) => rackName ?? []));
 
   const scopes = [
@@ -37,34 +71,21 @@ export function EnclosureFilter({ filter, onChange }: EnclosureFilterProps): Rea
     })),
   ];
   const options = scopes.map((scope) => ({ ...scope, value: getScopeKey(scope) }));
-  const selectedKey = getScopeKey(filter);
-  const selectedLabel = options.find(({ value }) => value === selectedKey)?.label ?? label;
 
   function selectScope(key: string | null): void {
     const scope = options.find(({ value }) => value === key);
-    setIsOpen(false);
+    onClose();
     onChange({ rackName: scope?.rackName ?? null, enclosureId: scope?.enclosureId ?? null });
   }
 
   return (
-    <>
-      <Chip
-        label={selectedKey === null ? label : selectedLabel}
-        accessibilityLabel={`${label}, ${selectedLabel}`}
-        icon="expand"
-        isSelected={selectedKey !== null}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <PickerSheet
-          title={label}
-          options={options}
-          selectedValues={[selectedKey]}
-          onSelect={selectScope}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <PickerSheet
+      title={t('animals.form.enclosure')}
+      options={options}
+      selectedValues={[getScopeKey(filter)]}
+      onSelect={selectScope}
+      onClose={onClose}
+    />
   );
 }
 

@@ -22,12 +22,14 @@ export function useAnimalGrid(animals: AnimalGridItem[]): AnimalGridModel {
   const [filter, setFilter] = useState(DEFAULT_ANIMAL_FILTER);
   // Typing stays responsive while a large collection is filtered.
   const appliedFilter = useDeferredValue(filter);
-  const sortedAnimals = sortAnimals(animals, useValue(preferences$.animalSort));
+  const sort = useValue(preferences$.animalSort);
+  const isListView = useValue(preferences$.animalViewMode) === 'list';
+  const visibleAnimals = filterAnimals(sortAnimals(animals, sort), appliedFilter);
 
   return {
     filter,
-    visibleAnimals: filterAnimals(sortedAnimals, appliedFilter),
-    isListView: useValue(preferences$.animalViewMode) === 'list',
+    visibleAnimals,
+    isListView,
     changeFilter: (changes) => setFilter((previous) => ({ ...previous, ...changes })),
     showAllAnimals: () => setFilter({ ...DEFAULT_ANIMAL_FILTER, status: null }),
   };

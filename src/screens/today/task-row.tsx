@@ -86,11 +86,8 @@ function TaskRowContent({ task }: { task: TodayTask }): ReactNode {
   );
 }
 
-/** Each read returns new objects, so comparing by value keeps a tick from rendering other rows. */
-export const TaskRow = memo(
-  TaskRowContent,
-  (previous, next) => JSON.stringify(previous.task) === JSON.stringify(next.task),
-);
+/** A tick changes the list's data, and must not render the other rows. */
+export const TaskRow = memo(TaskRowContent);
 
 const styles = StyleSheet.create({
   tick: {

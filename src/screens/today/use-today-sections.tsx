@@ -29,9 +29,9 @@ export function useTodaySections({ tasks, attentionItems }: Today): TodaySection
   const { t } = useTranslation();
   const { today } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
+  const { data: stockItems = [] } = useRecordQuery(loadStockItems);
   const { batch, overdue, due, followUps } = groupTodayTasks(tasks, today, isExpanded);
   const attentionRows = attentionItems.map((item) => <AttentionRow key={item.id} item={item} />);
-  const { data: stockItems = [] } = useRecordQuery(loadStockItems);
   const stockRows = getFlaggedItems(stockItems, today).map((item) => (
     <ItemRow key={item.id} item={item} isAlert />
   ));
