@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { waitForSnapshot } from './support/extensions';
 import { expect, test } from './support/fixtures';
 import { chooseLayout, getSidebar, openWithLayout } from './support/layouts';
 import { PHONE_VIEWPORT, VARIANTS } from './support/variants';
@@ -74,6 +75,7 @@ test('changing the layout runs no SQL', async ({ page, account }) => {
   await page.setViewportSize(TABLET_VIEWPORT);
   await page.goto('/settings/layout');
   await expect(getButton(page, 'Sync status: Up to date')).toBeVisible();
+  await waitForSnapshot(page);
   let expectedCount = 0;
   await expect(async () => {
     const previousCount = expectedCount;
