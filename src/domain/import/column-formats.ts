@@ -1,6 +1,6 @@
 import { DATE_FIELDS } from './fields';
 import { findColumn, type ColumnFormat, type ImportColumn, type ImportSetup } from './import-setup';
-import { DATE_ORDERS, parseDate, type DateOrder } from './parse-date';
+import { DATE_ORDERS, parseDate, removeTime, type DateOrder } from './parse-date';
 import {
   DECIMAL_MARKS,
   MASS_UNITS,
@@ -40,7 +40,7 @@ export function resolveColumnFormats(setup: ImportSetup, currentYear: number): C
 
   function resolveDateOrder(column: ImportColumn): DateOrder | undefined {
     const { settled, options, example } = narrowOptions(
-      column.values.filter((cell) => !YEAR_FIRST.test(String(cell))),
+      [...new Set(column.values.filter((cell) => !YEAR_FIRST.test(String(cell))).map(removeTime))],
       DATE_ORDERS,
       (cell, order) => parseDate(cell, order, currentYear)?.day ?? null,
       getDeclaredDateOrder(setup, column),
@@ -51,7 +51,7 @@ export function resolveColumnFormats(setup: ImportSetup, currentYear: number): C
   }
 
   function resolveDecimalMark(column: ImportColumn): DecimalMark | undefined {
-    const amounts = column.values.map((cell) => splitMass(cell).amount);
+    const amounts = listNumberPatterns(column.values).map((cell) => splitMass(cell).amount);
     const declaredMark = setup.source === 'other' ? undefined : '.';
     const { settled, options, example } = narrowOptions(
       amounts,
@@ -72,8 +72,9 @@ export function resolveColumnFormats(setup: ImportSetup, currentYear: number): C
     if (headerUnit) return headerUnit;
     if (setup.source === 'morphMarket') return 'g';
     const example = findWeightWithoutUnit(setup, column);
-    if (example !== undefined)
+    if (example !== undefined) {
       questions.push({ topic: 'unit', column, example, options: MASS_UNITS });
+    }
     return column.answers.unit;
   }
 
@@ -90,6 +91,16 @@ export function resolveColumnFormats(setup: ImportSetup, currentYear: number): C
 
 export function isAnswered({ topic, column }: Question): boolean {
   return column.answers[topic] !== undefined;
+}
+
+/** The first cell of each pattern: `1.234` and `5.678` tell the same about the decimal mark. */
+function listNumberPatterns(cells: readonly Cell[]): Cell[] {
+  const cellsByPattern = new Map<string, Cell>();
+  for (const cell of cells) {
+    const pattern = typeof cell === 'number' ? '' : cell.replace(/[1-9]/g, '1');
+    if (!cellsByPattern.has(pattern)) cellsByPattern.set(pattern, cell);
+  }
+  return [...cellsByPattern.values()];
 }
 
 /**

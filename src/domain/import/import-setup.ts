@@ -1,5 +1,6 @@
 import { validate as isUuid } from 'uuid';
 
+import { visitBatches, type ProgressOptions } from '../progress';
 import { RuleError } from '../rule-error';
 import {
   countKnownHeaders,
@@ -14,6 +15,7 @@ import type { DateOrder } from './parse-date';
 import type { DecimalMark, MassUnit } from './parse-quantity';
 import {
   assertSheetSize,
+  BATCH_ROW_COUNT,
   HEADER_SEARCH_ROW_COUNT,
   type Cell,
   type Sheet,
@@ -52,12 +54,12 @@ export interface ImportSetup {
   isOverridingProblems: boolean;
 }
 
-/** Guesses what `choices` leaves open: the header row, the kind of record and the fields. */
-export function guessImportSetup(
+/** `headerIndex` defaults to the likeliest row. */
+export async function guessImportSetup(
   sheet: Sheet,
-  choices: { kind?: ImportKind; headerIndex?: number } = {},
-): ImportSetup {
-  const headerIndex = choices.headerIndex ?? findHeaderIndex(sheet.rows);
+  options: ProgressOptions = {},
+  headerIndex = findHeaderIndex(sheet.rows),
+): Promise<ImportSetup> {
   const headers = sheet.rows[headerIndex]?.cells;
   // Long sheets repeat their header for each page or rack.
   const rows = sheet.rows
@@ -67,13 +69,25 @@ export function guessImportSetup(
     headers?.length ?? rows.reduce((max, row) => Math.max(max, row.cells.length), 0);
   assertSheetSize(rows.length, columnCount);
 
-  const columns = Array.from({ length: columnCount }, (_, index): ImportColumn => {
-    const values = new Set(rows.map(({ cells }) => cells[index] ?? ''));
+  const valueSets = Array.from({ length: columnCount }, () => new Set<Cell>());
+  await visitBatches(rows, BATCH_ROW_COUNT, options, (batch) => {
+    for (const { cells } of batch) {
+      valueSets.forEach((values, index) => values.add(cells[index] ?? ''));
+    }
+  });
+  const columns = valueSets.map((values, index): ImportColumn => {
     values.delete('');
     const header = String(headers?.[index] ?? '');
     return { index, header, values: [...values], field: null, answers: {} };
   });
-  const kind = choices.kind ?? guessKind(columns, rows.length);
+  return matchImportSetup({ headerIndex, rows, columns }, guessKind(columns, rows.length));
+}
+
+/** Matches the columns to the fields of `kind`, which resets the keeper's other choices. */
+export function matchImportSetup(
+  { headerIndex, rows, columns }: Pick<ImportSetup, 'headerIndex' | 'rows' | 'columns'>,
+  kind: ImportKind,
+): ImportSetup {
   const matchedColumns = matchFields(columns, kind);
   const source = detectSource(matchedColumns);
   return {
@@ -181,6 +195,13 @@ export function answerQuestion(
 
 export function findColumn(setup: ImportSetup, field: Field): ImportColumn | undefined {
   return setup.columns.find((column) => column.field === field);
+}
+
+/** Linking compares all animals of a file at once, so they have a lower limit than a log's rows. */
+export const MAX_ANIMAL_ROW_COUNT = 10_000;
+
+export function hasTooManyAnimals({ kind, rows }: ImportSetup): boolean {
+  return kind === 'animal' && rows.length > MAX_ANIMAL_ROW_COUNT;
 }
 
 /** The fields that still need a column. */

@@ -30,14 +30,15 @@ export function findExistingDrafts(
   );
 
   for (const draft of drafts) {
-    if (existing.has(draft) || draft.hasRecordId) continue;
+    if (existing.has(draft) || draft.reader.recordId) continue;
     const { animal, reader } = draft;
     const isNamesake = (other: Row<'animal'>): boolean =>
       isUnclaimed(other) && !(animal.referenceCode && other.referenceCode);
-    if (index.findById(animal.referenceCode).length > 0)
+    if (index.findById(animal.referenceCode).length > 0) {
       reader.report('codeInUse', 'referenceCode');
-    else if (index.findByName(animal.name).some(isNamesake))
+    } else if (index.findByName(animal.name).some(isNamesake)) {
       reader.report('nameInUse', 'name', animal.name);
+    }
   }
   return existing;
 }
@@ -65,8 +66,8 @@ function isCompatible(left: string | null | undefined, right: string | null | un
 
 function reportRepeats(drafts: readonly AnimalDraft[]): void {
   const rowNumbers = new Map<string, number>();
-  for (const { animal, reader, hasRecordId } of drafts) {
-    const code = hasRecordId ? animal.id : animal.referenceCode;
+  for (const { animal, reader } of drafts) {
+    const code = reader.recordId ? animal.id : animal.referenceCode;
     const key = code ? `id:${getMatchKey(code)}` : `name:${getMatchKey(animal.name)}`;
     const firstRowNumber = rowNumbers.get(key);
     if (firstRowNumber === undefined) rowNumbers.set(key, reader.rowNumber);

@@ -33,7 +33,7 @@ const MONTH_NAMES = [
 
 const TIME =
   /^(\d{1,2})(?::(\d\d)(?::(\d\d)(\.\d+)?)?)?\s*(?:([ap])\.?m\.?)?\s*(?:(z|utc|gmt)|(?:utc|gmt)?([+-](?:0\d|1[0-4])):?([0-5]\d)?)?$/;
-const TIME_START = /(?:,?\s+(?:at\s+)?|t)(?=\d{1,2}(?::\d\d|\s*[ap]\.?m\b))/;
+const TIME_START = /(?:,?\s+(?:at\s+)?|t)(?=\d{1,2}(?::\d\d|\s*[ap]\.?m\b))/i;
 const WEEKDAY = /^(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b[.,]?\s*/;
 
 /** A date cell that lost its format shows its count of days. These counts are 1982 to 2036. */
@@ -55,6 +55,12 @@ export function parseTime(cell: Cell): string | null {
   const hour = period ? (clockHour % 12) + (period === 'p' ? 12 : 0) : clockHour;
   const offset = zoneHour ? `${zoneHour}:${zoneMinute ?? '00'}` : '';
   return `${pad(hour)}:${minute ?? '00'}:${second}${fraction.slice(0, 4)}${utc ? 'Z' : offset}`;
+}
+
+/** The text of a date cell up to its time of day, if it has one. */
+export function removeTime(cell: Cell): Cell {
+  if (typeof cell === 'number' || cell.length > MAX_DATE_LENGTH) return cell;
+  return cell.slice(0, TIME_START.exec(cell)?.index);
 }
 
 /**

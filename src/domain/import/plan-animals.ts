@@ -2,6 +2,7 @@ import type { Database } from '@/database/tables';
 import { deriveId } from '@/utils/id';
 
 import { loadCollectionSpecies } from '../animals/animal-queries';
+import { mapInBatches, scaleProgress, type ProgressOptions } from '../progress';
 import type { Field } from './fields';
 import type { ImportPlan, IssueCause, PlannedRow } from './import-plan';
 import { findColumn, type ImportSetup } from './import-setup';
@@ -25,41 +26,42 @@ export async function planAnimals(
   database: Database,
   setup: ImportSetup,
   now: Date,
+  options: ProgressOptions,
 ): Promise<ImportPlan> {
-  const readers = createRowReaders(setup, now);
+  const readers = await createRowReaders(setup, now, scaleProgress(options, 0, 0.05));
   const stored = await database.selectFrom('animal').selectAll().execute();
-  const recordIds = readers.map((reader) => reader.readUuid('recordId'));
-  const drafts = readAnimals(readers, {
+  const recordIds = readers.map((reader) => reader.recordId);
+  const context = {
     setup,
     now,
     allocateId: await createIdAllocator(database, 'animal', recordIds),
     linkSpecies: createSpeciesLinker(await loadCollectionSpecies(database), setup.source),
-  });
-  for (const { reader } of drafts) {
-    if ((reader.readNotes() ?? '').length > MAX_LENGTHS.notes) reader.report('tooLong', 'notes');
-  }
+  };
+  const drafts = await readAnimals(readers, context, scaleProgress(options, 0.05, 0.8));
 
   const existingDrafts = findExistingDrafts(drafts, stored);
   const entries = drafts.map((draft) => ({
     draft,
     row: classifyRow(draft, existingDrafts.has(draft), setup),
   }));
-  const newEntries = entries.filter(({ row }) => row.status === 'new');
-  const newDrafts = newEntries.map(({ draft }) => draft);
-  linkParents(newDrafts, stored);
+  const newDrafts = entries.filter(({ row }) => row.status === 'new').map(({ draft }) => draft);
   const enclosures = await linkEnclosures(database, setup, newDrafts);
+  linkParents(newDrafts, stored);
 
-  for (const { draft, row } of newEntries) {
-    const { animal, weight } = draft;
-    row.animal = { ...animal, notes: composeNotes(draft, setup) };
-    if (weight)
-      row.weight = {
-        ...weight,
-        id: deriveId('import:firstWeight', animal.id),
-        animalId: animal.id,
-      };
-  }
-  return { rows: entries.map(({ row }) => row), enclosures };
+  const rows = await mapInBatches(entries, scaleProgress(options, 0.8, 1), ({ draft, row }) =>
+    row.status === 'new' ? { ...row, ...buildRecords(draft, setup) } : row,
+  );
+  return { rows, enclosures };
+}
+
+function buildRecords(
+  draft: AnimalDraft,
+  setup: ImportSetup,
+): Pick<PlannedRow, 'animal' | 'weight'> {
+  const animal = { ...draft.animal, notes: composeNotes(draft, setup) };
+  if (!draft.weight) return { animal };
+  const id = deriveId('import:firstWeight', animal.id);
+  return { animal, weight: { ...draft.weight, id, animalId: animal.id } };
 }
 
 function classifyRow(
@@ -69,8 +71,9 @@ function classifyRow(
 ): PlannedRow {
   const row = { rowNumber: reader.rowNumber, label: animal.name, issues: reader.issues };
   const problems = reader.issues.filter(({ cause }) => !WARNINGS.includes(cause));
-  if (problems.some(({ cause }) => FATAL_CAUSES.includes(cause)))
+  if (problems.some(({ cause }) => FATAL_CAUSES.includes(cause))) {
     return { ...row, status: 'problem' };
+  }
   if (isExisting) return { ...row, status: 'existing', issues: [] };
   if (problems.length === 0) return { ...row, status: 'new' };
   return { ...row, status: setup.isOverridingProblems ? 'new' : 'problem', isOverridable: true };

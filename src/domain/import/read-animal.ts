@@ -3,6 +3,7 @@ import { recordSchemas, type RecordInput } from '@/database/record-types';
 import { buildAnimal } from '../animals/animal-actions';
 import type { Gene } from '../genetics/gene';
 import { suggestGenes } from '../genetics/suggest-genes';
+import { mapInBatches, type ProgressOptions } from '../progress';
 import { getMatchKey } from './animal-index';
 import { findColumn, type ImportSetup } from './import-setup';
 import type { SpeciesLinker } from './link-species';
@@ -16,7 +17,6 @@ import { MAX_LENGTHS, shortenText } from './text-limits';
 export interface AnimalDraft {
   reader: RowReader;
   animal: RecordInput<'animal'>;
-  hasRecordId: boolean;
   enclosure: { recordId: string | null; name: string; rackName: string | null } | null;
   weight: { grams: number; date: string } | null;
 }
@@ -30,17 +30,22 @@ interface AnimalContext {
 
 const SUMMARY_LABEL = /^(?:(?:sub|grand )?totals?|sum|average)(?:\s*:.*|\s+\d.*)?$/i;
 
-export function readAnimals(readers: readonly RowReader[], context: AnimalContext): AnimalDraft[] {
+export function readAnimals(
+  readers: readonly RowReader[],
+  context: AnimalContext,
+  options: ProgressOptions,
+): Promise<AnimalDraft[]> {
   const { setup, now, allocateId, linkSpecies } = context;
   const isOneMale = isTradeNotation(findColumn(setup, 'sex')?.values ?? []);
   const isOwnExport = setup.source === 'scutebook';
   const morphField = findColumn(setup, 'morph') ? 'morph' : 'genes';
 
-  return readers.map((reader) => {
+  return mapInBatches(readers, options, (reader) => {
     const referenceCode = reader.readLabel('referenceCode', MAX_LENGTHS.referenceCode);
     const fullName = reader.readLabel('name') ?? referenceCode ?? '';
     if (!fullName) reader.report('missing', 'name');
     if (fullName.length > MAX_LENGTHS.name) reader.report('shortenedName', 'name');
+    if ((reader.readNotes() ?? '').length > MAX_LENGTHS.notes) reader.report('tooLong', 'notes');
     if (!isOwnExport && SUMMARY_LABEL.test(fullName)) reader.report('summaryRow', 'name', fullName);
 
     const speciesText = reader.readLabel('species', MAX_LENGTHS.species) ?? '';
@@ -62,9 +67,8 @@ export function readAnimals(readers: readonly RowReader[], context: AnimalContex
     const hatchDate = reader.readPartialDate('hatchDate');
     const deceasedOn = reader.readDate('deceasedOn')?.day ?? null;
 
-    const recordId = reader.readUuid('recordId');
     const identity = referenceCode ? [referenceCode] : [speciesText, sex, hatchDate?.day, morph];
-    const id = allocateId(recordId, [fullName, ...identity].map(getMatchKey).join('\n'));
+    const id = allocateId(reader.recordId, [fullName, ...identity].map(getMatchKey).join('\n'));
     const fields = {
       ...species,
       name: shortenText(fullName, MAX_LENGTHS.name),
@@ -81,7 +85,6 @@ export function readAnimals(readers: readonly RowReader[], context: AnimalContex
     return {
       reader,
       animal: buildAnimal(id, fields, now),
-      hasRecordId: recordId !== null,
       enclosure: readEnclosure(reader),
       weight: readWeight(reader, now),
     };

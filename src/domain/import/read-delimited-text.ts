@@ -1,9 +1,11 @@
 import { parse } from 'papaparse';
 
+import { trackProgress, type ProgressOptions } from '../progress';
 import { RuleError } from '../rule-error';
 import { countKnownHeaders } from './fields';
 import {
   assertSheetSize,
+  BATCH_ROW_COUNT,
   cleanText,
   hasValue,
   HEADER_SEARCH_ROW_COUNT,
@@ -25,25 +27,41 @@ function normalizeLineEnds(text: string): string {
   return text.replace(/("[^"]*")|\r\n?/g, (_, quotedText?: string) => quotedText ?? '\n');
 }
 
-export function readDelimitedText(fileText: string): SheetRow[] {
-  const text = normalizeLineEnds(fileText);
+export async function readDelimitedText(
+  fileText: string,
+  options: ProgressOptions,
+): Promise<SheetRow[]> {
+  // Papa Parse drops a leading byte order mark without counting it in its cursor.
+  const text = normalizeLineEnds(fileText).replaceAll('\ufeff', '');
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE.exec(text) ?? [];
+  const delimiter = declaredDelimiter ?? detectDelimiter(text);
+  const advanceProgress = trackProgress(text.length, options);
   const rows: SheetRow[] = [];
   let rowNumber = 0;
 
-  parse<string[]>(text.slice(separatorLine.length), {
-    delimiter: declaredDelimiter ?? detectDelimiter(text),
-    newline: '\n',
-    step({ data, errors }) {
+  for (let offset = separatorLine.length; offset < text.length;) {
+    const { data, errors, meta } = parse<string[]>(text.slice(offset), {
+      delimiter,
+      newline: '\n',
+      preview: BATCH_ROW_COUNT,
+      // Fast mode would split the whole remaining text for each batch.
+      fastMode: false,
+    });
+    // After an unclosed quotation mark, the following rows would be read as part of one cell.
+    if (errors[0]) {
+      const errorRowNumber = rowNumber + (errors[0].row ?? 0) + 1;
+      throw new RuleError('import.errors.brokenQuotes', { rowNumber: errorRowNumber });
+    }
+    for (const values of data) {
       rowNumber += 1;
-      // After an unclosed quotation mark, the following rows would be read as part of one cell.
-      if (errors.length > 0) throw new RuleError('import.errors.brokenQuotes', { rowNumber });
       const rowCount = rowNumber > MAX_LINE_COUNT + 1 ? rowNumber : rows.length;
-      assertSheetSize(rowCount - HEADER_SEARCH_ROW_COUNT, data.length);
-      const cells = data.map(cleanText);
+      assertSheetSize(rowCount - HEADER_SEARCH_ROW_COUNT, values.length);
+      const cells = values.map(cleanText);
       if (hasValue(cells)) rows.push({ rowNumber, cells });
-    },
-  });
+    }
+    offset += meta.cursor;
+    await advanceProgress(meta.cursor);
+  }
   return rows;
 }
 

@@ -1,21 +1,30 @@
 import { z } from 'zod';
 
+import { mapInBatches, scaleProgress, type ProgressOptions } from '../progress';
 import { RuleError } from '../rule-error';
 import { assertSheetSize, cleanText, hasValue, type Cell, type SheetRow } from './sheet';
 
-const recordListSchema = z.array(z.record(z.string(), z.unknown()));
+const recordSchema = z.record(z.string(), z.unknown());
 
 /** Reads a list of objects, as MorphMarket exports. The keys form row 0, so item n is row n. */
-export function readJson(text: string): SheetRow[] {
-  const value = parseJson(text);
-  if (Array.isArray(value)) assertSheetSize(value.length, 0);
-  const { data: records } = recordListSchema.safeParse(value);
-  if (!records) throw new RuleError('import.errors.notRecordList');
+export async function readJson(text: string, options: ProgressOptions): Promise<SheetRow[]> {
+  const items = parseJson(text);
+  if (!Array.isArray(items)) throw new RuleError('import.errors.notRecordList');
+  const keySet = new Set<string>();
+  const records = await mapInBatches(items, scaleProgress(options, 0, 0.5), (item) => {
+    const { data: record } = recordSchema.safeParse(item);
+    if (!record) throw new RuleError('import.errors.notRecordList');
+    for (const key of Object.keys(record)) keySet.add(key);
+    assertSheetSize(items.length, keySet.size);
+    return record;
+  });
 
-  const keys = [...new Set(records.flatMap((record) => Object.keys(record)))];
-  assertSheetSize(records.length, keys.length);
-  return [keys, ...records.map((record) => keys.map((key) => record[key]))]
-    .map((values, rowNumber) => ({ rowNumber, cells: values.map(toCell) }))
+  const keys = [...keySet];
+  const cellRows = await mapInBatches(records, scaleProgress(options, 0.5, 1), (record) =>
+    keys.map((key) => toCell(record[key])),
+  );
+  return [keys.map(toCell), ...cellRows]
+    .map((cells, rowNumber) => ({ rowNumber, cells }))
     .filter((row) => hasValue(row.cells));
 }
 

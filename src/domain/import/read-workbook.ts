@@ -8,11 +8,13 @@ import {
   cleanText,
   hasValue,
   HEADER_SEARCH_ROW_COUNT,
-  MAX_FILE_BYTES,
-  MAX_FILE_MEGABYTES,
+  MEGABYTE,
   type Cell,
   type Sheet,
 } from './sheet';
+
+/** Lower than the limit of a CSV file, because the parser reads a workbook without yielding. */
+export const MAX_UNPACKED_MEGABYTES = 5;
 
 const XML_PART = /\.(?:xml|rels)$/;
 const WORKSHEET_PART = /worksheets\/[^/]+\.xml$/;
@@ -43,8 +45,9 @@ async function unpackParts(bytes: Uint8Array): Promise<Unzipped> {
     read: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
   });
   const entries = [...zip.entries].filter(([name]) => XML_PART.test(name));
-  if (entries.reduce((sum, [, { byteCount }]) => sum + byteCount, 0) > MAX_FILE_BYTES) {
-    throw new RuleError('import.errors.tooLargeUnpacked', { limit: MAX_FILE_MEGABYTES });
+  const unpackedByteCount = entries.reduce((sum, [, { byteCount }]) => sum + byteCount, 0);
+  if (unpackedByteCount > MAX_UNPACKED_MEGABYTES * MEGABYTE) {
+    throw new RuleError('import.errors.tooLargeUnpacked', { limit: MAX_UNPACKED_MEGABYTES });
   }
   const parts: Unzipped = {};
   for (const [name] of entries) parts[name] = await zip.readEntry(name);

@@ -3,12 +3,15 @@ import { validate as isUuid } from 'uuid';
 import { recordSchemas } from '@/database/record-types';
 import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
 
+import { mapInBatches, type ProgressOptions } from '../progress';
 import { RuleError } from '../rule-error';
 import { isAnswered, resolveColumnFormats } from './column-formats';
 import type { Field } from './fields';
 import type { IssueCause, RowIssue } from './import-plan';
 import {
+  hasTooManyAnimals,
   listMissingFields,
+  MAX_ANIMAL_ROW_COUNT,
   type ColumnFormat,
   type ImportColumn,
   type ImportSetup,
@@ -33,7 +36,14 @@ interface ReadContext {
 }
 
 /** One reader for each row. Refuses a setup that lacks a required field or an answer. */
-export function createRowReaders(setup: ImportSetup, now: Date): RowReader[] {
+export async function createRowReaders(
+  setup: ImportSetup,
+  now: Date,
+  options: ProgressOptions,
+): Promise<RowReader[]> {
+  if (hasTooManyAnimals(setup)) {
+    throw new RuleError('import.errors.tooManyAnimals', { limit: MAX_ANIMAL_ROW_COUNT });
+  }
   const { formats, questions } = resolveColumnFormats(setup, now.getFullYear());
   if (listMissingFields(setup).length > 0 || !questions.every(isAnswered)) {
     throw new RuleError('import.errors.incompleteSetup');
@@ -41,25 +51,28 @@ export function createRowReaders(setup: ImportSetup, now: Date): RowReader[] {
   const columns = new Map(setup.columns.map((column) => [column.field, column]));
   const latestDay = addCalendarDays(toCalendarDate(now), 1);
   const context = { setup, now, latestDay, columns, formats };
-  return setup.rows.map((row) => new RowReader(context, row));
+  return mapInBatches(setup.rows, options, (row) => new RowReader(context, row));
 }
 
 /** Reads a row by field. A `read` method returns `null` for a blank cell, or reports an issue. */
 export class RowReader {
   readonly issues: RowIssue[] = [];
   readonly rowNumber: number;
+  /** The row's id in our own export. */
+  readonly recordId: string | null;
 
   constructor(
     private readonly context: ReadContext,
     private readonly row: SheetRow,
   ) {
     this.rowNumber = row.rowNumber;
+    this.recordId = this.readUuid('recordId');
     // An unquoted delimiter inside a value has moved the cells after it.
     const extraCells = row.cells.slice(context.setup.columns.length);
     if (hasValue(extraCells)) this.report('extraCells', 'notes', extraCells.join(' '));
   }
 
-  getCell(field: Field): Cell {
+  private getCell(field: Field): Cell {
     const column = this.context.columns.get(field);
     return column ? (this.row.cells[column.index] ?? '') : '';
   }

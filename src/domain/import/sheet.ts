@@ -15,12 +15,15 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-export const MAX_FILE_MEGABYTES = 20;
-export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
+const MAX_FILE_MEGABYTES = 20;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * MEGABYTE;
 export const MAX_ROW_COUNT = 100_000;
-export const MAX_COLUMN_COUNT = 200;
+const MAX_COLUMN_COUNT = 200;
 /** The header is among this many rows at the top of a sheet. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
+/** How many rows a light pass handles between two reports of progress. */
+export const BATCH_ROW_COUNT = 1000;
 
 export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { JobStatus } from '@/components/job-status';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { ScrollScreen } from '@/components/scroll-screen';
@@ -9,16 +10,17 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { SwitchRow } from '@/components/switch-row';
 import { Text } from '@/components/text';
 import { isAnswered, resolveColumnFormats } from '@/domain/import/column-formats';
-import { IMPORT_KINDS, type ImportKind } from '@/domain/import/fields';
+import { IMPORT_KINDS } from '@/domain/import/fields';
 import {
   answerQuestion,
-  guessImportSetup,
+  hasTooManyAnimals,
   listMissingFields,
+  matchImportSetup,
+  MAX_ANIMAL_ROW_COUNT,
   type ImportSetup,
 } from '@/domain/import/import-setup';
 import type { Sheet } from '@/domain/import/sheet';
 import { useFormatters } from '@/hooks/use-formatters';
-import { showErrorToast } from '@/state/toast';
 import { joinCaption } from '@/utils/text';
 
 import { ColumnList } from './column-list';
@@ -32,48 +34,41 @@ interface ColumnsStepProps {
   sheet: Sheet;
   setup: ImportSetup;
   model: ImportFileModel;
-  isBusy: boolean;
   onPreview(setup: ImportSetup): void;
 }
 
 export function ColumnsStep(props: ColumnsStepProps): ReactNode {
-  const { file, sheet, setup, model, isBusy, onPreview } = props;
+  const { file, sheet, setup, model, onPreview } = props;
   const { t } = useTranslation();
   const { today } = useFormatters();
   const { questions } = resolveColumnFormats(setup, Number(today.slice(0, 4)));
   const hasSeveralSheets = file.sheets.length > 1;
   const isJson = sheet.rows[0]?.rowNumber === 0;
 
-  function describeObstacle(): string | null {
+  function describeBlocker(): string | null {
+    if (hasTooManyAnimals(setup)) {
+      return t('import.errors.tooManyAnimals', { limit: MAX_ANIMAL_ROW_COUNT });
+    }
     const fields = listMissingFields(setup).map((field) => t(`import.fields.${field}`));
     if (fields.length > 0) return t('import.columns.missing', { fields: fields.join(', ') });
     const count = questions.filter((question) => !isAnswered(question)).length;
     return count > 0 ? t('import.columns.unanswered', { count }) : null;
   }
 
-  function guessAgain(choices: { kind?: ImportKind; headerIndex: number }): void {
-    try {
-      model.changeSetup(guessImportSetup(sheet, choices));
-    } catch (error) {
-      showErrorToast(error);
-    }
-  }
-
-  const obstacle = describeObstacle();
+  const blockerMessage = describeBlocker();
   const footer = (
-    <>
-      {obstacle ? (
+    <JobStatus job={model.job}>
+      {blockerMessage ? (
         <Text aria-live="polite" variant="caption" color="warning" align="center">
-          {obstacle}
+          {blockerMessage}
         </Text>
       ) : null}
       <Button
         label={t('import.columns.action')}
-        isDisabled={obstacle !== null}
-        isBusy={isBusy}
+        isDisabled={blockerMessage !== null}
         onPress={() => onPreview(setup)}
       />
-    </>
+    </JobStatus>
   );
 
   return (
@@ -93,16 +88,14 @@ export function ColumnsStep(props: ColumnsStepProps): ReactNode {
             </Text>
           }
           indicator={null}
-          onPress={hasSeveralSheets ? () => model.selectSheet(null) : model.pickFile}
+          onPress={hasSeveralSheets ? model.closeSheet : model.pickFile}
         />
       </RowGroup>
       <SegmentedControl
         label={t('import.columns.kind')}
         options={IMPORT_KINDS.map((value) => ({ value, label: t(`import.kinds.${value}`) }))}
         value={setup.kind}
-        onChange={(kind) =>
-          kind !== setup.kind && guessAgain({ kind, headerIndex: setup.headerIndex })
-        }
+        onChange={(kind) => kind !== setup.kind && model.changeSetup(matchImportSetup(setup, kind))}
       />
       {questions.map((question) => (
         <QuestionCard
@@ -125,7 +118,7 @@ export function ColumnsStep(props: ColumnsStepProps): ReactNode {
           <HeaderRowPicker
             sheet={sheet}
             headerIndex={setup.headerIndex}
-            onChange={(headerIndex) => guessAgain({ headerIndex })}
+            onChange={(headerIndex) => model.selectSheet(sheet, headerIndex)}
           />
         )}
       </RowGroup>

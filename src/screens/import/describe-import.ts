@@ -7,6 +7,7 @@ import { parseDate } from '@/domain/import/parse-date';
 import { parseNumber } from '@/domain/import/parse-quantity';
 import type { Cell } from '@/domain/import/sheet';
 import { shortenText } from '@/domain/import/text-limits';
+import { describeHatchDate } from '@/i18n/describe-age';
 import { describeMeal } from '@/i18n/describe-meal';
 import type { Formatters } from '@/i18n/formatters';
 import { toCalendarDate } from '@/utils/calendar-date';
@@ -38,19 +39,14 @@ export function describePlannedRow(
   { animal, weight, feeding }: PlannedRow,
   formatters: Formatters,
 ): string {
-  const { formatFullDate, formatMonth, formatWeight } = formatters;
+  const { formatFullDate, formatWeight } = formatters;
   if (animal) {
-    const { hatchDate, hatchDatePrecision, sex } = animal;
-    const formatHatchDate = {
-      day: formatFullDate,
-      month: formatMonth,
-      year: (day: string) => day.slice(0, 4),
-    };
+    const { sex, hatchDate = null, hatchDatePrecision = null } = animal;
     return joinCaption(
       animal.speciesName,
       animal.morph,
       sex !== 'unknown' && t(`animals.sex.${sex}`),
-      hatchDate && formatHatchDate[hatchDatePrecision ?? 'day'](hatchDate),
+      describeHatchDate({ hatchDate, hatchDatePrecision, deceasedOn: null }, formatters),
       weight && formatWeight(weight.grams),
     );
   }
@@ -59,7 +55,7 @@ export function describePlannedRow(
     date && formatFullDate(toCalendarDate(date)),
     weight && formatWeight(weight.grams),
     feeding && describeMeal(feeding, formatters),
-    feeding && t(`import.preview.results.${feeding.accepted}`),
+    feeding && t(`care.feeding.results.${feeding.accepted}`),
   );
 }
 

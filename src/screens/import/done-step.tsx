@@ -19,32 +19,32 @@ interface DoneStepProps {
 export function DoneStep({ run, model, onImportMore }: DoneStepProps): ReactNode {
   const { t } = useTranslation();
   const counts = countRowsByStatus(run.plan);
-  const footer = (
+  const { label: undoingLabel, errorMessage } = model.job;
+  // An Undo cannot be cancelled, so it has no `JobStatus`.
+  const footer = undoingLabel ? (
+    <Button label={undoingLabel} variant="secondary" isBusy onPress={goBack} />
+  ) : (
     <>
-      <Button label={t('common.actions.done')} isBusy={model.isBusy} onPress={goBack} />
-      <Button
-        label={t('import.done.more')}
-        variant="secondary"
-        isDisabled={model.isBusy}
-        onPress={onImportMore}
-      />
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <Button label={t('common.actions.done')} onPress={goBack} />
+      <Button label={t('import.done.more')} variant="secondary" onPress={onImportMore} />
     </>
   );
 
   return (
     <ScrollScreen footer={footer}>
+      {counts.problem > 0 && (
+        <Banner tone="warning" message={t('import.done.leftOut', { count: counts.problem })} />
+      )}
       <EmptyState
         title={t(`import.done.${run.setup.kind}`, { count: counts.new })}
         hint={t('import.done.hint')}
         secondaryAction={{
           label: t('import.done.undo'),
           icon: 'refund',
-          onPress: model.undoImport,
+          onPress: () => model.undoImport(run),
         }}
       />
-      {counts.problem > 0 && (
-        <Banner tone="warning" message={t('import.done.leftOut', { count: counts.problem })} />
-      )}
     </ScrollScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
+import { JobStatus } from '@/components/job-status';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { ScrollScreen } from '@/components/scroll-screen';
@@ -18,19 +18,13 @@ import type { ImportFileModel } from './use-import-file';
 
 export function FileStep({ model }: { model: ImportFileModel }): ReactNode {
   const { t } = useTranslation();
-  const { errorMessage, isReading, pickFile } = model;
-  const label = t(errorMessage ? 'import.choose.another' : 'import.choose.action');
-  const footer = <Button label={label} icon="import" isBusy={isReading} onPress={pickFile} />;
-
-  if (errorMessage) {
-    return (
-      <ScrollScreen footer={footer}>
-        <View role="alert" aria-live="polite" style={styles.error}>
-          <EmptyState icon="warning" title={t('import.choose.failedTitle')} hint={errorMessage} />
-        </View>
-      </ScrollScreen>
-    );
-  }
+  const { job, pickFile } = model;
+  const label = t(job.errorMessage ? 'import.choose.another' : 'import.choose.action');
+  const footer = (
+    <JobStatus job={job}>
+      <Button label={label} icon="import" onPress={pickFile} />
+    </JobStatus>
+  );
 
   return (
     <ScrollScreen footer={footer}>
@@ -60,7 +54,6 @@ export function FileStep({ model }: { model: ImportFileModel }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  error: { flexGrow: 1 },
   introduction: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
   title: { marginTop: spacing.md },
   hint: { maxWidth: 340 },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/screen-header';
+import { useBackgroundJob } from '@/hooks/use-background-job';
 
 import { ColumnsStep } from './columns-step';
 import { DoneStep } from './done-step';
@@ -14,8 +15,9 @@ import { useImportRun } from './use-import-run';
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
-  const fileModel = useImportFile();
-  const runModel = useImportRun();
+  const job = useBackgroundJob();
+  const fileModel = useImportFile(job);
+  const runModel = useImportRun(job);
   const { file } = fileModel;
   const { run } = runModel;
   const isPreview = run !== null && !run.undo;
@@ -25,8 +27,7 @@ export function ImportScreen(): ReactNode {
 
   function startNextImport(): void {
     runModel.closeRun();
-    if (file && file.sheets.length > 1) fileModel.selectSheet(null);
-    else fileModel.closeFile();
+    fileModel.closeSheet();
   }
 
   function renderStep(): ReactNode {
@@ -39,7 +40,6 @@ export function ImportScreen(): ReactNode {
         file={file}
         {...file.selection}
         model={fileModel}
-        isBusy={runModel.isBusy}
         onPreview={runModel.previewImport}
       />
     );

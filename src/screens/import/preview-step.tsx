@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { JobStatus } from '@/components/job-status';
 import { ListScreen } from '@/components/list-screen';
 import { GroupedRow, RowGroup } from '@/components/row-group';
 import { SwitchRow } from '@/components/switch-row';
@@ -76,12 +77,13 @@ export function PreviewStep({ run, model }: { run: ImportRun; model: ImportRunMo
       )}
       header={header}
       footer={
-        <Button
-          label={actionLabel}
-          isDisabled={counts.new === 0}
-          isBusy={model.isBusy}
-          onPress={model.commitImport}
-        />
+        <JobStatus job={model.job}>
+          <Button
+            label={actionLabel}
+            isDisabled={counts.new === 0}
+            onPress={() => model.commitImport(run)}
+          />
+        </JobStatus>
       }
     />
   );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { CategoryIcon } from '@/components/category-icon';
+import { JobStatus } from '@/components/job-status';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { ScrollScreen } from '@/components/scroll-screen';
@@ -12,31 +12,25 @@ import { Text } from '@/components/text';
 import { describeCells } from './describe-import';
 import type { ImportFile, ImportFileModel } from './use-import-file';
 
-export function SheetStep({
-  file,
-  model,
-}: {
+interface SheetStepProps {
   file: ImportFile;
   model: ImportFileModel;
-}): ReactNode {
+}
+
+export function SheetStep({ file, model }: SheetStepProps): ReactNode {
   const { t } = useTranslation();
+  const footer = (
+    <JobStatus job={model.job}>
+      <Button label={t('import.choose.another')} variant="secondary" onPress={model.pickFile} />
+    </JobStatus>
+  );
 
   return (
-    <ScrollScreen
-      footer={
-        <Button
-          label={t('import.choose.another')}
-          variant="secondary"
-          isBusy={model.isReading}
-          onPress={model.pickFile}
-        />
-      }
-    >
+    <ScrollScreen footer={footer}>
       <Text role="heading" variant="title">
         {t('import.sheets.title')}
       </Text>
       <Text color="textSecondary">{t('import.sheets.hint')}</Text>
-      {model.errorMessage ? <Banner tone="danger" message={model.errorMessage} /> : null}
       <RowGroup>
         {file.sheets.map((sheet) => (
           <ListRow

@@ -4,85 +4,82 @@ import { useTranslation } from 'react-i18next';
 import { assertImportable, guessImportSetup, type ImportSetup } from '@/domain/import/import-setup';
 import { readImportFile } from '@/domain/import/read-file';
 import { assertFileSize, type Sheet } from '@/domain/import/sheet';
-import { RuleError } from '@/domain/rule-error';
+import { scaleProgress, type ProgressOptions } from '@/domain/progress';
+import type { BackgroundJob } from '@/hooks/use-background-job';
 import { useServices } from '@/hooks/use-services';
-import { describeError } from '@/i18n/describe-error';
+
+interface SheetSelection {
+  sheet: Sheet;
+  setup: ImportSetup;
+}
 
 export interface ImportFile {
   name: string;
   sheets: Sheet[];
   /** `null` until the keeper has chosen one of several sheets. */
-  selection: { sheet: Sheet; setup: ImportSetup } | null;
+  selection: SheetSelection | null;
 }
 
 export interface ImportFileModel {
   file: ImportFile | null;
-  isReading: boolean;
-  /** Why the last file or sheet was refused. */
-  errorMessage: string | null;
+  job: BackgroundJob;
   pickFile(): void;
-  /** `null` returns to the list of sheets. */
-  selectSheet(sheet: Sheet | null): void;
+  /** `headerIndex` replaces the guessed header row. */
+  selectSheet(sheet: Sheet, headerIndex?: number): void;
   changeSetup(setup: ImportSetup): void;
-  closeFile(): void;
+  /** Returns to the list of sheets, or to the start when the file has only one. */
+  closeSheet(): void;
 }
 
-function createSelection(sheet: Sheet | null | undefined): ImportFile['selection'] {
-  if (!sheet) return null;
-  const setup = guessImportSetup(sheet);
+async function createSelection(
+  sheet: Sheet,
+  options: ProgressOptions,
+  headerIndex?: number,
+): Promise<SheetSelection> {
+  const setup = await guessImportSetup(sheet, options, headerIndex);
   assertImportable(setup);
   return { sheet, setup };
 }
 
-export function useImportFile(): ImportFileModel {
+export function useImportFile(job: BackgroundJob): ImportFileModel {
   const { t } = useTranslation();
   const { files } = useServices();
   const [file, setFile] = useState<ImportFile | null>(null);
-  const [isReading, setIsReading] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const jobText = { label: t('import.jobs.reading'), failureMessage: t('import.errors.unopened') };
 
-  function showRefusal(error: unknown): void {
-    setErrorMessage(
-      error instanceof RuleError ? describeError(error) : t('import.errors.unopened'),
-    );
-  }
-
-  async function readPickedFile(): Promise<void> {
+  async function readPickedFile(options: ProgressOptions): Promise<void> {
     // Every type is offered, because cloud drives and mail apps label CSV files inconsistently.
     const [pickedFile] = await files.pickFiles();
     if (!pickedFile) return;
-    setFile(null);
-    setErrorMessage(null);
     assertFileSize(pickedFile.byteCount ?? 0);
-    const sheets = await readImportFile(await files.readBytes(pickedFile.uri));
-    const selection = createSelection(sheets.length === 1 ? sheets[0] : null);
-    setFile({ name: pickedFile.name, sheets, selection });
+    const bytes = await files.readBytes(pickedFile.uri);
+    const sheets = await readImportFile(bytes, scaleProgress(options, 0, 0.7));
+    const onlySheet = sheets.length === 1 ? sheets[0] : undefined;
+    const selection =
+      onlySheet && (await createSelection(onlySheet, scaleProgress(options, 0.7, 1)));
+    setFile({ name: pickedFile.name, sheets, selection: selection ?? null });
   }
 
-  function selectSheet(sheet: Sheet | null): void {
-    if (!file) return;
-    setErrorMessage(null);
-    try {
-      setFile({ ...file, selection: createSelection(sheet) });
-    } catch (error) {
-      showRefusal(error);
-    }
+  function setSelection(selection: SheetSelection | null): void {
+    if (file) setFile({ ...file, selection });
   }
 
   return {
     file,
-    isReading,
-    errorMessage,
-    pickFile() {
-      setIsReading(true);
-      void readPickedFile()
-        .catch(showRefusal)
-        .finally(() => setIsReading(false));
-    },
-    selectSheet,
+    job,
+    pickFile: () => job.start(jobText, readPickedFile),
+    selectSheet: (sheet, headerIndex) =>
+      job.start(jobText, (options) =>
+        createSelection(sheet, options, headerIndex).then(setSelection),
+      ),
     changeSetup(setup) {
-      if (file?.selection) setFile({ ...file, selection: { ...file.selection, setup } });
+      // A preview that is still being prepared would ignore the change.
+      job.cancel();
+      if (file?.selection) setSelection({ ...file.selection, setup });
     },
-    closeFile: () => setFile(null),
+    closeSheet() {
+      job.cancel();
+      setFile(file && file.sheets.length > 1 ? { ...file, selection: null } : null);
+    },
   };
 }

@@ -1,12 +1,14 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { importRows, planImport } from '@/domain/import/import-actions';
 import type { ImportPlan } from '@/domain/import/import-plan';
 import type { ImportSetup } from '@/domain/import/import-setup';
+import type { ProgressOptions } from '@/domain/progress';
 import { useAccount } from '@/hooks/use-account';
+import type { BackgroundJob } from '@/hooks/use-background-job';
 import { useLimitedWrite } from '@/screens/subscription/use-limited-write';
-import { showErrorToast, showToast } from '@/state/toast';
+import { showToast } from '@/state/toast';
 
 export interface ImportRun {
   setup: ImportSetup;
@@ -17,11 +19,11 @@ export interface ImportRun {
 
 export interface ImportRunModel {
   run: ImportRun | null;
-  isBusy: boolean;
+  job: BackgroundJob;
   paywall: ReactNode;
   previewImport(setup: ImportSetup): void;
-  commitImport(): void;
-  undoImport(): void;
+  commitImport(run: ImportRun): void;
+  undoImport(run: ImportRun): void;
   closeRun(): void;
 }
 
@@ -29,52 +31,42 @@ export interface ImportRunModel {
 const DOUBLE_TAP_MS = 300;
 
 /** The preview of a setup, its import and its Undo. */
-export function useImportRun(): ImportRunModel {
+export function useImportRun(job: BackgroundJob): ImportRunModel {
   const { t } = useTranslation();
   const { store } = useAccount();
   const { write, paywall } = useLimitedWrite();
   const [run, setRun] = useState<ImportRun | null>(null);
-  const [isBusy, setIsBusy] = useState(false);
-  // A second tap can arrive before the render that disables the button.
-  const isRunning = useRef(false);
 
-  function runExclusively(operation: () => Promise<unknown>): void {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setIsBusy(true);
-    // The timer also lets the busy state draw before a large file occupies the thread.
-    void new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS))
-      .then(operation)
-      .catch(showErrorToast)
-      .finally(() => {
-        isRunning.current = false;
-        setIsBusy(false);
-      });
-  }
-
-  async function loadPreview(setup: ImportSetup): Promise<void> {
-    setRun({ setup, plan: await planImport(store.database, setup, new Date()) });
-  }
-
-  async function writeRows({ setup }: ImportRun): Promise<void> {
-    await write((writer) => importRows(writer, setup), {
-      onCommit: ({ result, undo }) => setRun({ setup, plan: result, undo }),
+  function startStep(label: string, runStep: (options: ProgressOptions) => Promise<unknown>): void {
+    job.start({ label, failureMessage: t('import.errors.failed') }, async (options) => {
+      await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+      await runStep(options);
     });
-  }
-
-  async function removeRows({ setup, undo }: ImportRun): Promise<void> {
-    await undo?.();
-    showToast({ message: t('import.done.undone') });
-    await loadPreview(setup);
   }
 
   return {
     run,
-    isBusy,
+    job,
     paywall,
-    previewImport: (setup) => runExclusively(() => loadPreview(setup)),
-    commitImport: () => run && runExclusively(() => writeRows(run)),
-    undoImport: () => run && runExclusively(() => removeRows(run)),
-    closeRun: () => setRun(null),
+    previewImport: (setup) =>
+      startStep(t('import.jobs.checking'), async (options) =>
+        setRun({ setup, plan: await planImport(store.database, setup, new Date(), options) }),
+      ),
+    commitImport: ({ setup }) =>
+      startStep(t('import.jobs.importing'), (options) =>
+        write((writer) => importRows(writer, setup, options), {
+          onCommit: ({ result, undo }) => setRun({ setup, plan: result, undo }),
+        }),
+      ),
+    undoImport: ({ setup, plan, undo }) =>
+      startStep(t('import.jobs.undoing'), async () => {
+        await undo?.();
+        showToast({ message: t('import.done.undone') });
+        setRun({ setup, plan });
+      }),
+    closeRun() {
+      job.cancel();
+      setRun(null);
+    },
   };
 }

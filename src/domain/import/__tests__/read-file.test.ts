@@ -4,7 +4,8 @@ import { createWorkbook, type WorkbookCell } from '@dev/testing/workbook';
 
 import { assertImportable } from '../import-setup';
 import { readImportFile } from '../read-file';
-import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../sheet';
+import { MAX_UNPACKED_MEGABYTES } from '../read-workbook';
+import { BATCH_ROW_COUNT, MAX_FILE_BYTES, MAX_ROW_COUNT, MEGABYTE } from '../sheet';
 import { readSetup } from './import-fixture';
 
 async function readCells(file: string | Uint8Array) {
@@ -46,6 +47,22 @@ describe('delimited text', () => {
       values: { rowNumber: 3 },
     });
   });
+
+  test('names the row of an unclosed quotation mark in a later batch', async () => {
+    const file = `Name\n${'Atlas\n'.repeat(BATCH_ROW_COUNT)}"Juniper\nFern`;
+    await expect(readSetup(file)).rejects.toMatchObject({
+      values: { rowNumber: BATCH_ROW_COUNT + 2 },
+    });
+  });
+
+  test('keeps multi-line cells and row numbers across batches', async () => {
+    const expectedRows = Array.from({ length: BATCH_ROW_COUNT * 2 }, (_, index) => ({
+      rowNumber: index + 2,
+      cells: [`Gecko\n${index}`],
+    }));
+    const lines = expectedRows.map(({ cells }) => `"${cells[0]}"`);
+    expect((await readSetup(['Name', ...lines].join('\n'))).rows).toEqual(expectedRows);
+  });
 });
 
 describe('workbooks', () => {
@@ -79,7 +96,7 @@ describe('refusals', () => {
     expectRefusal(new Uint8Array(MAX_FILE_BYTES + 1), 'tooLarge'));
 
   test('refuses a workbook that unpacks above the size limit', () => {
-    const sheet = new Uint8Array(MAX_FILE_BYTES + 1);
+    const sheet = new Uint8Array(MAX_UNPACKED_MEGABYTES * MEGABYTE + 1);
     return expectRefusal(
       zipSync({ 'xl/worksheets/sheet1.xml': sheet }, { level: 1 }),
       'tooLargeUnpacked',
