@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { createId } from '@/utils/id';
+
 import type { TestAccount } from '../support/account';
-import { chooseMenuItem, findAnimalIds } from '../support/animals';
+import { chooseMenuItem, denyCamera, findAnimalIds } from '../support/animals';
 import { getField, tapButton } from '../support/locators';
 import { addSale, attachFiles, createPdf } from '../support/sales';
 import type { ScreenState } from '../support/screen-states';
@@ -77,6 +79,29 @@ export const screens: ScreenState[] = [
   },
   showSale('sale-draft', 'Gecko club member', '', 'Confirm sale'),
   showSale('sale-returned', 'First-time keeper', '', 'Kiwi returned'),
+  showSale('sale-cancelled', 'Forum enquiry', '', 'Nothing is owed'),
+  {
+    name: 'sale-not-found',
+    account: 'empty',
+    variants: ['light'],
+    async open(page) {
+      await page.goto(`/sales/${createId()}`);
+      await page.getByText('Nothing here').waitFor();
+    },
+  },
+  {
+    name: 'documents-refused',
+    account: 'empty',
+    async open(page, account) {
+      await denyCamera(page);
+      await page.goto(`/sales/${await addSale(account)}`);
+      await attachFiles(page, { ...createPdf('Contract.pdf'), buffer: Buffer.alloc(0) });
+      await page.getByText(/wasn’t added/).waitFor();
+      await chooseMenuItem(page, 'Add document', 'Take photo');
+      await page.getByRole('button', { name: /settings/i }).waitFor();
+      await page.getByRole('button', { name: 'Add document' }).scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: 'sale-conflicts',
     account: 'empty',
@@ -85,6 +110,23 @@ export const screens: ScreenState[] = [
       await addSale(account, { animalId });
       await page.goto(`/sales/${await addSale(account, { animalId, payments: ['300', '300'] })}`);
       await page.getByText('Open the other sale').waitFor();
+    },
+  },
+  {
+    name: 'form-empty',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/sales/new');
+      await page.getByText('Save sale').waitFor();
+    },
+  },
+  {
+    name: 'form-reserved',
+    account: 'demo',
+    async open(page, account) {
+      const [animalId] = await findAnimalIds(account, 'Pebble');
+      await page.goto(`/sales/new?animalId=${animalId}`);
+      await page.getByText(/already reserved/).waitFor();
     },
   },
   {

@@ -1,7 +1,11 @@
+import type { SqlBool } from 'kysely';
+
 import type { Row } from '@/database/record-types';
 import type { Database } from '@/database/tables';
 
+import { selectAnimalSummaries, type AnimalSummary } from '../animals/animal-queries';
 import { loadSale, type Sale } from './sale-queries';
+import { isReserved } from './sold-animals';
 
 const MAX_METHOD_COUNT = 5;
 
@@ -47,4 +51,17 @@ export async function loadRefundSubject(
   const sale = await loadSale(database, saleId);
   const refund = sale?.refunds.find(({ id }) => id === refundId);
   return !sale || (refundId && !refund) ? null : { sale, refund };
+}
+
+/** The animal of a form's line, or `null` for goods and for a deleted animal. */
+export async function loadLineAnimal(
+  database: Database,
+  animalId: string | null,
+): Promise<(AnimalSummary & { isReserved: SqlBool }) | null> {
+  if (animalId === null) return null;
+  const animal = await selectAnimalSummaries(database)
+    .select(isReserved.as('isReserved'))
+    .where('animal.id', '=', animalId)
+    .executeTakeFirst();
+  return animal ?? null;
 }

@@ -2,6 +2,7 @@ import { BigNumber } from 'bignumber.js';
 
 import type { RecordData, Row } from '@/database/record-types';
 import type { RecordWriter } from '@/database/record-writer';
+import { requireRow } from '@/database/require-row';
 import { createId } from '@/utils/id';
 
 import { RuleError } from '../rule-error';
@@ -45,6 +46,17 @@ export function savePayment(
     await writer.save('payment', [{ ...input, id: paymentId, amount, currency }]);
     if (state === 'draft') await writer.update('sale', [sale.id], { state: 'confirmed' });
   });
+}
+
+/** Sets only `changes`, so an edit keeps what sync changed meanwhile. */
+export async function updatePayment(
+  writer: RecordWriter,
+  paymentId: string,
+  changes: Partial<RecordData<'payment'>>,
+): Promise<void> {
+  const payment = await requireRow(writer.database, 'payment', paymentId);
+  if (Object.keys(changes).length === 0) return;
+  await savePayment(writer, { ...payment, ...changes }, paymentId);
 }
 
 export function deletePayment(

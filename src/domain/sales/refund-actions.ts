@@ -2,6 +2,7 @@ import type { BigNumber } from 'bignumber.js';
 
 import type { RecordData, Row } from '@/database/record-types';
 import type { RecordWriter } from '@/database/record-writer';
+import { requireRow } from '@/database/require-row';
 import { createId } from '@/utils/id';
 
 import { RuleError } from '../rule-error';
@@ -49,6 +50,17 @@ export function saveRefund(
     }
     await writer.save('refund', [{ ...input, id: refundId, amount }]);
   });
+}
+
+/** Sets only `changes`, so an edit keeps what sync changed meanwhile. */
+export async function updateRefund(
+  writer: RecordWriter,
+  refundId: string,
+  changes: Partial<RecordData<'refund'>>,
+): Promise<void> {
+  const refund = await requireRow(writer.database, 'refund', refundId);
+  if (Object.keys(changes).length === 0) return;
+  await saveRefund(writer, { ...refund, ...changes }, refundId);
 }
 
 /** An animal that the refund returned is sold again. */

@@ -1,3 +1,4 @@
+import { getIds } from '@/database/bulk-rows';
 import type { RecordData, RecordInput, Row } from '@/database/record-types';
 import type { RecordWriter } from '@/database/record-writer';
 import { createId } from '@/utils/id';
@@ -8,7 +9,7 @@ import { changeSale } from './change-sale';
 import { AmountError, MAX_AMOUNT, normalizeAmount } from './money';
 import { requireSale, type Sale } from './sale-queries';
 
-export const MAX_LINE_COUNT = 200;
+const MAX_LINE_COUNT = 200;
 
 export interface LineInput extends Omit<RecordData<'saleLine'>, 'saleId'> {
   /** Set for a line that is already stored. */
@@ -23,8 +24,6 @@ export interface SaleChanges extends Partial<SaleInput> {
   /** Explicit, so that an edit keeps a line that sync added while the form was open. */
   removedLineIds?: string[];
 }
-
-const getIds = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
 /** Creates a draft, which reserves its animals. */
 export async function createSale(writer: RecordWriter, input: SaleInput): Promise<string> {

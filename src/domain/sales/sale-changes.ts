@@ -21,3 +21,13 @@ export function getSaleChanges(sale: Sale, { lines, ...fields }: SaleInput): Sal
       .filter((id) => !lines.some(({ lineId }) => lineId === id)),
   };
 }
+
+/** What `fields` changes in a payment or a refund. `120` does not change an amount of `120.00`. */
+export function getTransactionChanges<Fields extends { amount: string }>(
+  transaction: { amount: string },
+  fields: Fields,
+): Partial<Fields> {
+  const isSameAmount = new BigNumber(fields.amount).eq(transaction.amount);
+  const amount = isSameAmount ? transaction.amount : fields.amount;
+  return pickChangedFields(transaction, { ...fields, amount });
+}

@@ -2,7 +2,7 @@ import type { BigNumber } from 'bignumber.js';
 
 import type { Row } from '@/database/record-types';
 
-import { getExcess, sumAmounts } from './money';
+import { getExcess, sumAmounts, ZERO } from './money';
 
 export const SALE_STATUSES = [
   'draft',
@@ -29,7 +29,7 @@ export interface SaleFigures {
   total: BigNumber;
   paid: BigNumber;
   refunded: BigNumber;
-  /** The total minus the payments, at least 0. A refund does not reopen it. */
+  /** The total minus the payments, at least 0, and 0 once cancelled. A refund does not reopen it. */
   balance: BigNumber;
   /** The payments minus the refunds, at least 0. */
   refundable: BigNumber;
@@ -44,7 +44,7 @@ export function getSaleFigures({ state, prices, payments, refunds }: SaleAmounts
     total,
     paid,
     refunded,
-    balance: getExcess(total, paid),
+    balance: state === 'cancelled' ? ZERO : getExcess(total, paid),
     refundable: getExcess(paid, refunded),
   };
 }

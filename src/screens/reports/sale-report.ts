@@ -71,7 +71,7 @@ function renderTransactions(sale: Sale, formatters: Formatters): TrustedHtml | n
 }
 
 function renderTotals(sale: Sale, { formatMoney }: Formatters): TrustedHtml {
-  const { state, currency, total, paid, refunded, balance } = sale;
+  const { currency, total, paid, refunded, balance } = sale;
   const renderRow = (label: string, amount: Amount): TrustedHtml =>
     html`<tr>
       <td>${label}</td>
@@ -83,7 +83,7 @@ function renderTotals(sale: Sale, { formatMoney }: Formatters): TrustedHtml {
       renderRow(t('sales.form.total'), total),
       renderRow(t('sales.statuses.paid'), paid),
       refunded.gt(0) && renderRow(t('sales.totals.refunded'), refunded),
-      renderRow(t('sales.totals.outstanding'), state === 'cancelled' ? '0' : balance),
+      renderRow(t('sales.totals.outstanding'), balance),
     ]}
   </table>`;
 }

@@ -42,6 +42,11 @@ describe('payments', () => {
     await expectRefusal(store.pay(saleId, '10'), 'cancelled');
   });
 
+  test('a cancelled sale has no balance', async () => {
+    await store.run((writer) => cancelSale(writer, saleId));
+    expect((await store.loadSale(saleId)).balance.toFixed()).toBe('0');
+  });
+
   test('an edited payment may rise to the total', async () => {
     await store.pay(saleId, '100');
     await store.pay(saleId, '300', await loadPaymentId());

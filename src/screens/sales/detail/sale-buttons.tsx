@@ -43,7 +43,7 @@ export function SaleButtons({ sale }: { sale: Sale }): ReactNode {
     onPress: () => shareSale(sale),
   };
 
-  const canPay = state !== 'cancelled' && balance.gt(0);
+  const canPay = balance.gt(0);
   const [secondary, primary] =
     state === 'draft'
       ? [canPay && pay, confirm]

@@ -15,6 +15,7 @@ import { describeBuyer } from '../sale-text';
 import { StatusBadge } from '../status-badge';
 
 export function SummaryCard({ sale }: { sale: Sale }): ReactNode {
+  const { t } = useTranslation();
   const { formatFullDate, formatMoney } = useFormatters();
   const isLargeText = useIsLargeText();
 
@@ -34,7 +35,13 @@ export function SummaryCard({ sale }: { sale: Sale }): ReactNode {
       <Text variant={isLargeText ? 'figure' : 'figureLarge'}>
         {formatMoney(sale.total, sale.currency)}
       </Text>
-      {sale.state === 'confirmed' && <PaymentProgress sale={sale} />}
+      {sale.state === 'confirmed' ? (
+        <PaymentProgress sale={sale} />
+      ) : (
+        <Text variant="caption" color="textSecondary">
+          {t(`sales.detail.stateHints.${sale.state}`)}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -51,7 +58,12 @@ function PaymentProgress({ sale }: { sale: Sale }): ReactNode {
 
   return (
     <View style={styles.progress}>
-      <ProgressBar label={paidText} fraction={balance.isZero() ? 1 : paid.div(total).toNumber()} />
+      {refunded.isZero() && (
+        <ProgressBar
+          label={paidText}
+          fraction={balance.isZero() ? 1 : paid.div(total).toNumber()}
+        />
+      )}
       <View style={styles.captions}>
         <Text variant="caption" color="textSecondary">
           {paidText}

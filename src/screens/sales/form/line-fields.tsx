@@ -11,30 +11,33 @@ import { usePaneWidth } from '@/components/pane-context';
 import { Text } from '@/components/text';
 import { TextInput } from '@/components/text-input';
 import { fonts, radius, spacing } from '@/constants/theme';
-import { loadAnimalSummary } from '@/domain/animals/animal-queries';
+import { loadLineAnimal } from '@/domain/sales/form-subjects';
 import { useIsLargeText } from '@/hooks/use-font-scale';
-import { useRecordQuery } from '@/hooks/use-record-query';
+import { useSnapshotQuery } from '@/hooks/use-record-query';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import type { SaleValues } from './use-sale-form';
 
 /** On a narrower screen the description needs the picture's width. */
 const PICTURE_MIN_WIDTH = 360;
+const PICTURE_SIZE = 38;
 
 interface LineFieldsProps {
   control: Control<SaleValues, unknown, SaleValues>;
   index: number;
   animalId: string | null;
+  /** Whether the stored sale lists this animal already, which accounts for its reservation. */
+  isStored: boolean;
   onRemove(): void;
 }
 
 /** One line of a sale: its animal or its description, and its price. */
 export function LineFields(props: LineFieldsProps): ReactNode {
-  const { control, index, animalId, onRemove } = props;
+  const { control, index, animalId, isStored, onRemove } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const { data: animal } = useRecordQuery(loadAnimalSummary, animalId);
+  const { data: animal } = useSnapshotQuery(loadLineAnimal, animalId);
   const {
     field: { ref: descriptionRef, value: description, onChange: setDescription },
     fieldState: { error: descriptionError },
@@ -44,10 +47,10 @@ export function LineFields(props: LineFieldsProps): ReactNode {
     fieldState: { error: priceError },
   } = useController({ control, name: `lines.${index}.price` });
   const hasPicture = usePaneWidth() >= PICTURE_MIN_WIDTH && !isLargeText;
-  const picture = animal ? (
-    <AnimalAvatar animal={animal} size={38} />
+  const picture = animalId ? (
+    animal && <AnimalAvatar animal={animal} size={PICTURE_SIZE} />
   ) : (
-    <CategoryIcon category="inventory" />
+    <CategoryIcon category="inventory" size={PICTURE_SIZE} />
   );
   const name = description || t('sales.form.item');
 
@@ -95,7 +98,10 @@ export function LineFields(props: LineFieldsProps): ReactNode {
         />
       </View>
       <View style={styles.message}>
-        <FieldMessage error={(descriptionError ?? priceError)?.message} />
+        <FieldMessage
+          error={(descriptionError ?? priceError)?.message}
+          hint={animal?.isReserved && !isStored ? t('sales.form.reserved', { name }) : undefined}
+        />
       </View>
     </View>
   );
@@ -105,7 +111,7 @@ const useStyles = createThemedStyles((colors) => ({
   message: { paddingRight: 14 },
   line: { gap: 2, paddingLeft: 14, paddingVertical: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center' },
-  picture: { paddingRight: spacing.md },
+  picture: { width: PICTURE_SIZE, marginRight: spacing.md },
   fields: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedFields: { flex: 1, gap: spacing.sm },
   description: { flex: 1 },

@@ -31,6 +31,10 @@ interface LinesSectionProps {
   sale: Sale | null;
 }
 
+function isListed(sale: Sale | null, animalId: string | null): boolean {
+  return Boolean(sale?.lines.some((line) => line.animalId === animalId));
+}
+
 export function LinesSection({ control, currency, sale }: LinesSectionProps): ReactNode {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
@@ -62,6 +66,7 @@ export function LinesSection({ control, currency, sale }: LinesSectionProps): Re
               control={control}
               index={index}
               animalId={animalId}
+              isStored={isListed(sale, animalId)}
               onRemove={() => remove(index)}
             />
           ))}
@@ -114,10 +119,7 @@ function LineAnimalPicker(props: LineAnimalPickerProps): ReactNode {
   const { sale, selectedIds, onToggle, onClose } = props;
   const { t } = useTranslation();
   const options = useAnimalOptions(
-    ({ id, status }) =>
-      status === 'active' ||
-      status === 'archived' ||
-      Boolean(sale?.lines.some(({ animalId }) => animalId === id)),
+    ({ id, status }) => status === 'active' || status === 'archived' || isListed(sale, id),
   );
 
   return (

@@ -13,8 +13,14 @@ import { QueryView } from '@/components/query-view';
 import { RowGroup } from '@/components/row-group';
 import { StateSheet } from '@/components/sheet';
 import { recordSchemas } from '@/database/record-types';
-import { deletePayment, getMaxPayment, savePayment } from '@/domain/sales/payment-actions';
 import { loadPaymentSubject, type PaymentSubject } from '@/domain/sales/form-subjects';
+import {
+  deletePayment,
+  getMaxPayment,
+  savePayment,
+  updatePayment,
+} from '@/domain/sales/payment-actions';
+import { getTransactionChanges } from '@/domain/sales/sale-changes';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useSnapshotQuery } from '@/hooks/use-record-query';
 import { useValidatedForm } from '@/hooks/use-validated-form';
@@ -58,7 +64,14 @@ function PaymentForm({ sale, payment, recentMethods }: PaymentSubject): ReactNod
     },
     save: (fields) =>
       write(
-        (writer) => savePayment(writer, { ...fields, saleId }, payment?.id),
+        (writer) =>
+          payment
+            ? updatePayment(
+                writer,
+                payment.id,
+                getTransactionChanges(payment, { ...fields, currency }),
+              )
+            : savePayment(writer, { ...fields, saleId }),
         t('sales.payment.saved'),
       ),
   });

@@ -20,7 +20,9 @@ import {
   getMaxRefund,
   getReturnableLines,
   saveRefund,
+  updateRefund,
 } from '@/domain/sales/refund-actions';
+import { getTransactionChanges } from '@/domain/sales/sale-changes';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useSnapshotQuery } from '@/hooks/use-record-query';
 import { useValidatedForm } from '@/hooks/use-validated-form';
@@ -67,7 +69,10 @@ function RefundForm({ sale, refund }: RefundSubject): ReactNode {
     },
     save: (fields) =>
       write(
-        (writer) => saveRefund(writer, { ...fields, saleId }, refund?.id),
+        (writer) =>
+          refund
+            ? updateRefund(writer, refund.id, getTransactionChanges(refund, fields))
+            : saveRefund(writer, { ...fields, saleId }),
         t('sales.refund.saved'),
       ),
   });

@@ -44,11 +44,7 @@ export function SaleRow({ sale, isOpen, onPress }: SaleRowProps): ReactNode {
             >
               {formatMoney(sale.total, sale.currency)}
             </Text>
-            {findSaleConflicts(sale).length > 0 ? (
-              <Badge tone="danger" label={t('sales.list.needsFixing')} />
-            ) : (
-              <StatusBadge status={sale.status} />
-            )}
+            <SaleBadge sale={sale} />
           </>
         }
         indicator={null}
@@ -56,6 +52,18 @@ export function SaleRow({ sale, isOpen, onPress }: SaleRowProps): ReactNode {
       />
     </View>
   );
+}
+
+/** What the seller still has to do, or else the status. */
+function SaleBadge({ sale }: { sale: Sale }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  if (findSaleConflicts(sale).length > 0) {
+    return <Badge tone="danger" label={t('sales.list.needsFixing')} />;
+  }
+  if (sale.status !== 'confirmed') return <StatusBadge status={sale.status} />;
+  const amount = formatMoney(sale.balance, sale.currency);
+  return <Badge tone="warning" label={t('sales.toGo', { amount })} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
