@@ -20,11 +20,11 @@ interface LabelGrid {
 const GRIDS: Record<Paper, Record<LabelSize, LabelGrid>> = {
   a4: {
     small: {
-      productCode: 'L7158',
+      productCode: 'J8157',
       width: 64,
-      height: 26.7,
+      height: 24.3,
       columnCount: 3,
-      rowCount: 10,
+      rowCount: 11,
       columnGap: 2.5,
     },
     medium: {
@@ -36,11 +36,11 @@ const GRIDS: Record<Paper, Record<LabelSize, LabelGrid>> = {
       columnGap: 2.5,
     },
     large: {
-      productCode: 'L7173',
+      productCode: 'L7165',
       width: 99.1,
-      height: 57,
+      height: 67.7,
       columnCount: 2,
-      rowCount: 5,
+      rowCount: 4,
       columnGap: 2.5,
     },
   },
@@ -92,4 +92,26 @@ export function getLabelSheet(paper: Paper, size: LabelSize): LabelSheet {
     y: top + Math.floor(index / columnCount) * height,
   }));
   return { ...grid, paper, pageWidth, pageHeight, positions };
+}
+
+export interface LabelPage {
+  /** Each label on the page, by its index among all labels. */
+  labels: { index: number; x: number; y: number }[];
+}
+
+/** Fills pages with `labelCount` labels. The first page skips `usedCount` positions. */
+export function paginateLabels(
+  { positions }: LabelSheet,
+  labelCount: number,
+  usedCount: number,
+): LabelPage[] {
+  const pageCount = Math.ceil((usedCount + labelCount) / positions.length);
+  return Array.from({ length: pageCount }, (_, pageIndex) => ({
+    labels: positions
+      .map((position, offset) => ({
+        ...position,
+        index: pageIndex * positions.length + offset - usedCount,
+      }))
+      .filter(({ index }) => index >= 0 && index < labelCount),
+  }));
 }

@@ -3,11 +3,11 @@ import { t } from 'i18next';
 import { fonts, labelColors } from '@/constants/theme';
 import { getAnimalEnclosure } from '@/domain/animals/animal-caption';
 import { getEnclosureLabel } from '@/domain/enclosures/enclosure-label';
-import { trackProgress, type ProgressOptions } from '@/domain/progress';
 import type { LabelAnimal } from '@/domain/labels/label-animals';
 import { createLabelCode } from '@/domain/labels/label-code';
 import { layOutLabel, type LabelText } from '@/domain/labels/label-layout';
-import type { LabelSheet } from '@/domain/labels/label-sheet';
+import { paginateLabels, type LabelSheet } from '@/domain/labels/label-sheet';
+import { trackProgress, type ProgressOptions } from '@/domain/progress';
 import { describeHatchDate } from '@/i18n/describe-age';
 import type { Formatters } from '@/i18n/formatters';
 import type { PrintDocument } from '@/services/printing';
@@ -32,6 +32,8 @@ rect { fill: none; stroke: ${labelColors.outline}; stroke-width: 0.15; }`;
 export interface LabelJob {
   animals: LabelAnimal[];
   sheet: LabelSheet;
+  /** How many labels of the first sheet have been peeled off already. */
+  usedCount: number;
   hasOutlines: boolean;
   formatters: Formatters;
 }
@@ -74,7 +76,7 @@ export async function buildLabelDocument(
   fontCss: string,
   options: ProgressOptions = {},
 ): Promise<PrintDocument> {
-  const { positions, pageWidth, pageHeight, paper } = job.sheet;
+  const { pageWidth, pageHeight, paper } = job.sheet;
   const advanceProgress = trackProgress(job.animals.length, options);
   const labels: TrustedHtml[] = [];
   for (const animal of job.animals) {
@@ -82,17 +84,14 @@ export async function buildLabelDocument(
     await advanceProgress(1);
   }
 
-  const pages: TrustedHtml[] = [];
-  for (let start = 0; start < labels.length; start += positions.length) {
-    const groups = positions
-      .slice(0, labels.length - start)
-      .map(
-        ({ x, y }, index) => html`<g transform="translate(${x} ${y})">${labels[start + index]}</g>`,
-      );
-    pages.push(
-      html`<svg viewBox="0 0 ${pageWidth} ${pageHeight - BOTTOM_CLEARANCE_MM}">${groups}</svg>`,
+  const pages = paginateLabels(job.sheet, labels.length, job.usedCount).map((page) => {
+    const groups = page.labels.map(
+      ({ index, x, y }) => html`<g transform="translate(${x} ${y})">${labels[index]}</g>`,
     );
-  }
+    return html`<svg viewBox="0 0 ${pageWidth} ${pageHeight - BOTTOM_CLEARANCE_MM}">
+      ${groups}
+    </svg>`;
+  });
 
   const { width, height } = PAPER_SIZES[paper];
   const pageCss = `@page { size: ${width}pt ${height}pt; margin: 0; }`;

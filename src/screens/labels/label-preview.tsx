@@ -19,6 +19,7 @@ import { describeLabel } from './label-document';
 const UNITS_PER_MM = 10;
 /** The width that fills the preview. Narrower labels are shown in proportion. */
 const FULL_WIDTH_MM = 102;
+const MAX_HEIGHT_MM = 68;
 
 interface LabelPreviewProps {
   animals: LabelAnimal[];
@@ -112,11 +113,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surfaceInset,
   },
-  // As high as the largest label, so that the controls below stay in place.
+  // As high as the largest label, so that the controls below do not move.
   stage: {
     width: '100%',
     maxWidth: 420,
-    aspectRatio: FULL_WIDTH_MM / 57,
+    aspectRatio: FULL_WIDTH_MM / MAX_HEIGHT_MM,
     alignItems: 'center',
     justifyContent: 'center',
   },

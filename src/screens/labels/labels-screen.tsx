@@ -21,6 +21,7 @@ import { goBack } from '@/navigation/go-back';
 import { preferences$ } from '@/state/preferences';
 
 import { useCareParams } from '../care/care-params';
+import { FirstLabelRow } from './first-label-row';
 import { LabelPreview } from './label-preview';
 import { SheetSummary } from './sheet-summary';
 import { useLabelJob } from './use-label-job';
@@ -56,7 +57,8 @@ export function LabelsScreen(): ReactNode {
 
 function LabelOptions({ animals }: { animals: LabelAnimal[] }): ReactNode {
   const { t } = useTranslation();
-  const { sheet, size, hasOutlines, job, printLabels, shareLabels } = useLabelJob(animals);
+  const { sheet, size, usedCount, hasOutlines, job, setUsedCount, printLabels, shareLabels } =
+    useLabelJob(animals);
 
   const footer = (
     <JobStatus job={job}>
@@ -94,7 +96,8 @@ function LabelOptions({ animals }: { animals: LabelAnimal[] }): ReactNode {
         onChange={(value) => preferences$.labelPaper.set(value)}
       />
       <RowGroup>
-        <SheetSummary sheet={sheet} labelCount={animals.length} />
+        <SheetSummary sheet={sheet} labelCount={animals.length} usedCount={usedCount} />
+        <FirstLabelRow sheet={sheet} usedCount={usedCount} onChange={setUsedCount} />
         <SwitchRow
           title={t('labels.outlines')}
           subtitle={t('labels.outlinesHint')}

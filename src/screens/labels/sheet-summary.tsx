@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { ListRow } from '@/components/list-row';
 import { labelColors, lightColors } from '@/constants/theme';
-import type { LabelSheet } from '@/domain/labels/label-sheet';
+import { paginateLabels, type LabelSheet } from '@/domain/labels/label-sheet';
 import { useFormatters } from '@/hooks/use-formatters';
 import { joinCaption } from '@/utils/text';
 
@@ -14,10 +14,11 @@ const DIAGRAM_ROW_GAP_MM = 4;
 interface SheetSummaryProps {
   sheet: LabelSheet;
   labelCount: number;
+  usedCount: number;
 }
 
 /** How the labels fill the first page, and how many pages they take. */
-export function SheetSummary({ sheet, labelCount }: SheetSummaryProps): ReactNode {
+export function SheetSummary({ sheet, labelCount, usedCount }: SheetSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { pageWidth, pageHeight, positions, width, height, productCode } = sheet;
@@ -44,7 +45,11 @@ export function SheetSummary({ sheet, labelCount }: SheetSummaryProps): ReactNod
           y={y}
           width={width - 2 * DIAGRAM_ROW_GAP_MM}
           height={height - DIAGRAM_ROW_GAP_MM}
-          fill={index < labelCount ? lightColors.accent : lightColors.border}
+          fill={
+            index >= usedCount && index < usedCount + labelCount
+              ? lightColors.accent
+              : lightColors.border
+          }
         />
       ))}
     </Svg>
@@ -55,7 +60,7 @@ export function SheetSummary({ sheet, labelCount }: SheetSummaryProps): ReactNod
       leading={diagram}
       title={joinCaption(
         t('labels.labelCount', { count: labelCount }),
-        t('labels.pageCount', { count: Math.ceil(labelCount / positions.length) }),
+        t('labels.pageCount', { count: paginateLabels(sheet, labelCount, usedCount).length }),
       )}
       subtitle={t('labels.grid', {
         width: formatNumber(width),

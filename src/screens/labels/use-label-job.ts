@@ -1,4 +1,5 @@
 import { useValue } from '@legendapp/state/react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LabelAnimal } from '@/domain/labels/label-animals';
@@ -15,6 +16,7 @@ import { buildLabelDocument, type LabelJob } from './label-document';
 interface LabelJobModel extends LabelJob {
   size: LabelSize;
   job: BackgroundJob;
+  setUsedCount(usedCount: number): void;
   printLabels(): void;
   shareLabels(): void;
 }
@@ -27,7 +29,11 @@ export function useLabelJob(animals: LabelAnimal[]): LabelJobModel {
   const size = useValue(preferences$.labelSize);
   const paper = useValue(preferences$.labelPaper) ?? getRegionalPaper(formatters.locale);
   const hasOutlines = useValue(preferences$.hasLabelOutlines);
-  const labelJob = { animals, sheet: getLabelSheet(paper, size), hasOutlines, formatters };
+  const sheet = getLabelSheet(paper, size);
+  // By product code, because a position on one kind of sheet means nothing on another.
+  const [usedCounts, setUsedCounts] = useState<Record<string, number>>({});
+  const usedCount = usedCounts[sheet.productCode] ?? 0;
+  const labelJob = { animals, sheet, usedCount, hasOutlines, formatters };
 
   function startJob(sendDocument: (document: PrintDocument) => Promise<void>): void {
     job.start(
@@ -41,6 +47,7 @@ export function useLabelJob(animals: LabelAnimal[]): LabelJobModel {
     ...labelJob,
     size,
     job,
+    setUsedCount: (count) => setUsedCounts({ [sheet.productCode]: count }),
     printLabels: () => startJob((document) => printing.printDocument(document)),
     shareLabels: () => startJob((document) => printing.sharePdf(document, t('labels.fileName'))),
   };

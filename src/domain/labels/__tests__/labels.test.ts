@@ -6,7 +6,7 @@ import { openTestStore } from '@dev/testing/test-store';
 import { loadLabelAnimals } from '../label-animals';
 import { getLabelLink, parseLabelLink } from '../label-code';
 import { layOutLabel } from '../label-layout';
-import { getLabelSheet, LABEL_SIZES } from '../label-sheet';
+import { getLabelSheet, LABEL_SIZES, paginateLabels } from '../label-sheet';
 import { estimateTextWidth, wrapText } from '../wrap-text';
 
 const SHEETS = ['a4', 'letter'].flatMap((paper) =>
@@ -64,6 +64,29 @@ describe.each(SHEETS)('sheet $productCode', (sheet) => {
       { seed: 1 },
     );
   });
+});
+
+// The top left corners of the first and last label in the template database of gLabels.
+test.each([
+  ['J8157', 6, 14, 139, 257],
+  ['L7162', 3.99, 12.98, 106.47, 250.28],
+  ['L7165', 4.67, 13.04, 106.31, 216.23],
+  ['5160', 3.97, 12.7, 145.25, 241.3],
+  ['5162', 3.97, 21.17, 110.33, 224.39],
+  ['5163', 4.13, 12.7, 110.49, 215.9],
+])('sheet %s is within 1 mm of its template', (productCode, ...expectedOffsets) => {
+  const { positions } = SHEETS.find((sheet) => sheet.productCode === productCode);
+  const offsets = [positions[0], positions.at(-1)].flatMap(({ x, y }) => [x, y]);
+  const errors = offsets.map((offset, index) => Math.abs(offset - expectedOffsets[index]));
+  expect(Math.max(...errors)).toBeLessThan(1);
+});
+
+test('labels start after the used positions and continue at the top of the next page', () => {
+  const sheet = getLabelSheet('letter', 'large');
+  expect(paginateLabels(sheet, 2, 9)).toEqual([
+    { labels: [{ index: 0, ...sheet.positions[9] }] },
+    { labels: [{ index: 1, ...sheet.positions[0] }] },
+  ]);
 });
 
 describe('loadLabelAnimals', () => {
