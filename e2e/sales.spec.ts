@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { chooseMenuItem, denyCamera, getInstantDaysAgo } from './support/animals';
+import { captureDownload } from './support/data-transfer';
 import { expect, test } from './support/fixtures';
 import { openWithLayout } from './support/layouts';
 import { getField, tapButton } from './support/locators';
-import { addSale, attachFiles, captureDownload, createPdf } from './support/sales';
+import { addSale, attachFiles, createPdf } from './support/sales';
 
 test.use({ locale: 'en-US' });
 

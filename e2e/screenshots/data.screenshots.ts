@@ -17,6 +17,14 @@ export const screens: ScreenState[] = [
     },
   },
   {
+    name: 'backup-empty',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/settings/data');
+      await page.getByText('Nothing to back up yet').waitFor();
+    },
+  },
+  {
     name: 'restore',
     account: 'empty',
     async open(page, account) {
@@ -42,6 +50,18 @@ export const screens: ScreenState[] = [
     async open(page) {
       await page.goto('/labels');
       await page.getByText('Cutting lines').waitFor();
+    },
+  },
+  {
+    name: 'labels-first-position',
+    account: 'empty',
+    async open(page, account) {
+      await page.goto(`/labels?animalIds=${await account.addAnimal()}`);
+      const row = page.getByRole('button', { name: /^Start at label/ });
+      await row.tap();
+      await page.getByRole('radio', { name: 'Label 6', exact: true }).tap();
+      await row.tap();
+      await page.getByRole('radio', { name: 'Label 6', checked: true }).waitFor();
     },
   },
   {

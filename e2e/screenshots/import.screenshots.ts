@@ -36,6 +36,16 @@ export const screens: ScreenState[] = [
     },
   },
   {
+    name: 'reading',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/import');
+      // The job lasts while the file chooser is open.
+      await Promise.all([page.waitForEvent('filechooser'), tapButton(page, 'Choose a file')]);
+      await page.getByRole('progressbar', { name: 'Reading the file' }).waitFor();
+    },
+  },
+  {
     name: 'unreadable-file',
     account: 'empty',
     async open(page) {
@@ -77,7 +87,6 @@ export const screens: ScreenState[] = [
   {
     name: 'done',
     account: 'empty',
-    variants: ['light', 'dark', 'narrow'],
     async open(page) {
       await openPreview(page);
       await tapButton(page, 'Import 5 animals');

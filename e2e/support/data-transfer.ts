@@ -2,11 +2,22 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-/** Taps a button that shares or prints, and returns the file that the preview downloads. */
+/** The preview downloads what a phone would open, share or print. */
+export async function captureDownload(
+  page: Page,
+  trigger: () => Promise<void>,
+): Promise<{ fileName: string; content: Buffer }> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download', { timeout: 60_000 }),
+    trigger(),
+  ]);
+  return { fileName: download.suggestedFilename(), content: await readFile(await download.path()) };
+}
+
+/** Taps a button that shares or prints, and returns the file. */
 export async function downloadFile(page: Page, buttonName: string | RegExp): Promise<Buffer> {
-  const download = page.waitForEvent('download', { timeout: 60_000 });
-  await page.getByRole('button', { name: buttonName, exact: true }).tap();
-  return readFile(await (await download).path());
+  const button = page.getByRole('button', { name: buttonName, exact: true });
+  return (await captureDownload(page, () => button.tap())).content;
 }
 
 /** The Backup and export screen must be open. */

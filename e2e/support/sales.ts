@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import type { RecordFields } from '@/database/record-types';
@@ -48,13 +46,4 @@ export async function attachFiles(page: Page, ...files: UploadFile[]): Promise<v
   const fileChooser = page.waitForEvent('filechooser');
   await chooseMenuItem(page, 'Add document', 'Choose files');
   await (await fileChooser).setFiles(files);
-}
-
-/** The preview downloads what a phone would open or share. */
-export async function captureDownload(
-  page: Page,
-  trigger: () => Promise<void>,
-): Promise<{ fileName: string; content: Buffer }> {
-  const [download] = await Promise.all([page.waitForEvent('download'), trigger()]);
-  return { fileName: download.suggestedFilename(), content: await readFile(await download.path()) };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
 import { FigureGrid, FigureTile } from '@/components/figure-tile';
 import { Icon } from '@/components/icon';
 import { JobStatus } from '@/components/job-status';
@@ -11,14 +12,13 @@ import { RowGroup } from '@/components/row-group';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 import { Section } from '@/components/section';
-import { Text } from '@/components/text';
 import {
   loadBackupContents,
   sumByteCounts,
   type BackupContents,
 } from '@/domain/backup/backup-contents';
 import { sumCounts } from '@/domain/export/record-pages';
-import { useBackgroundJob } from '@/hooks/use-background-job';
+import { useBackgroundJob, type BackgroundJob } from '@/hooks/use-background-job';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
 
@@ -32,87 +32,103 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 
 export function DataScreen(): ReactNode {
   const { t } = useTranslation();
+  const job = useBackgroundJob();
+  const { backup, pickBackup, closeBackup } = useBackupPicker(job);
+
   return (
     <>
       <ScreenHeader title={t('data.title')} />
       <QueryView query={useRecordQuery(loadBackupContents)}>
-        {(contents) => <DataOptions {...contents} />}
+        {(contents) =>
+          sumCounts(contents.recordCounts) > 0 ? (
+            <DataOptions {...contents} job={job} onRestore={pickBackup} />
+          ) : (
+            <NoRecords job={job} onRestore={pickBackup} />
+          )
+        }
       </QueryView>
+      {backup && <RestoreSheet backup={backup} onClose={closeBackup} />}
     </>
   );
 }
 
-function DataOptions({ recordCounts, files }: BackupContents): ReactNode {
+interface RestoreProps {
+  job: BackgroundJob;
+  onRestore(): void;
+}
+
+function NoRecords({ job, onRestore }: RestoreProps): ReactNode {
+  const { t } = useTranslation();
+  const footer = (
+    <JobStatus job={job}>
+      <Button icon="history" label={t('data.restore.pick')} onPress={onRestore} />
+    </JobStatus>
+  );
+
+  return (
+    <ScrollScreen footer={footer}>
+      <EmptyState title={t('data.emptyTitle')} hint={t('data.emptyHint')} />
+    </ScrollScreen>
+  );
+}
+
+function DataOptions(props: BackupContents & RestoreProps): ReactNode {
+  const { recordCounts, files, job, onRestore } = props;
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const job = useBackgroundJob();
   const { shareBackup, shareAllCsv, shareCsv } = useExports(job);
-  const { backup, pickBackup, closeBackup } = useBackupPicker(job);
-  const recordCount = sumCounts(recordCounts);
   const megabyteCount = Math.ceil(sumByteCounts(files) / BYTES_PER_MEGABYTE);
   const shareIcon = <Icon name="share" size={20} color="accent" />;
 
   const footer = (
     <JobStatus job={job}>
-      <Button
-        icon="backup"
-        label={t('data.backup.submit')}
-        isDisabled={recordCount === 0}
-        onPress={shareBackup}
-      />
+      <Button icon="backup" label={t('data.backup.submit')} onPress={shareBackup} />
     </JobStatus>
   );
 
   return (
-    <>
-      <ScrollScreen footer={footer}>
-        <Section title={t('data.backup.title')} footer={t('data.backup.hint')}>
-          <FigureGrid>
-            <FigureTile
-              label={t('data.backup.records')}
-              value={formatNumber(recordCount)}
-              caption={t('data.backup.animals', { count: recordCounts.animal ?? 0 })}
-            />
-            <FigureTile
-              label={t('data.backup.files')}
-              value={formatNumber((recordCounts.photo ?? 0) + (recordCounts.document ?? 0))}
-              caption={t('data.backup.megabytes', { value: formatNumber(megabyteCount) })}
-            />
-          </FigureGrid>
-        </Section>
+    <ScrollScreen footer={footer}>
+      <Section title={t('data.backup.title')} footer={t('data.backup.hint')}>
+        <FigureGrid>
+          <FigureTile
+            label={t('data.backup.records')}
+            value={formatNumber(sumCounts(recordCounts))}
+            caption={t('data.backup.animals', { count: recordCounts.animal ?? 0 })}
+          />
+          <FigureTile
+            label={t('data.backup.files')}
+            value={formatNumber((recordCounts.photo ?? 0) + (recordCounts.document ?? 0))}
+            caption={t('data.backup.megabytes', { value: formatNumber(megabyteCount) })}
+          />
+        </FigureGrid>
+      </Section>
+      <RowGroup>
+        <ListRow
+          leading={<RowIcon icon="history" category="weight" />}
+          title={t('data.restore.pick')}
+          subtitle={t('data.restore.pickHint')}
+          onPress={onRestore}
+        />
+      </RowGroup>
+      <Section title={t('data.export.title')}>
         <RowGroup>
           <ListRow
-            leading={<RowIcon icon="history" category="weight" />}
-            title={t('data.restore.pick')}
-            subtitle={t('data.restore.pickHint')}
-            onPress={pickBackup}
+            leading={<RowIcon icon="table" category="sales" />}
+            title={t('data.export.all')}
+            subtitle={t('data.export.allHint')}
+            indicator={shareIcon}
+            onPress={shareAllCsv}
           />
+          {listCounts(recordCounts).map((item) => (
+            <RecordTypeRow
+              key={item.type}
+              {...item}
+              indicator={shareIcon}
+              onPress={() => shareCsv(item.type)}
+            />
+          ))}
         </RowGroup>
-        <Section title={t('data.export.title')}>
-          {recordCount === 0 ? (
-            <Text color="textSecondary">{t('data.export.empty')}</Text>
-          ) : (
-            <RowGroup>
-              <ListRow
-                leading={<RowIcon icon="table" category="sales" />}
-                title={t('data.export.all')}
-                subtitle={t('data.export.allHint')}
-                indicator={shareIcon}
-                onPress={shareAllCsv}
-              />
-              {listCounts(recordCounts).map((item) => (
-                <RecordTypeRow
-                  key={item.type}
-                  {...item}
-                  indicator={shareIcon}
-                  onPress={() => shareCsv(item.type)}
-                />
-              ))}
-            </RowGroup>
-          )}
-        </Section>
-      </ScrollScreen>
-      {backup && <RestoreSheet backup={backup} onClose={closeBackup} />}
-    </>
+      </Section>
+    </ScrollScreen>
   );
 }
