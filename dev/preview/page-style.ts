@@ -1,11 +1,6 @@
 /** Set `preview.fontScale` in localStorage and reload, with mobile emulation on. */
 export const previewFontScale = Number(localStorage.getItem('preview.fontScale') ?? 1);
 
-// The browser's Switch, by its inline size and by the default colour of its thumb while it is on.
-// With a :has() selector, each change to a list would recalculate the styles of the whole page.
-const SWITCH = "[style*='height: 20px; width: 40px']";
-const ACTIVE_THUMB = "[style*='background-color: rgb(0, 150, 136)']";
-
 /** Makes the page behave like a phone screen: scaled text, and no focus ring inside fields. */
 export function installPageStyle(): void {
   const style = document.createElement('style');
@@ -18,14 +13,9 @@ export function installPageStyle(): void {
     /* A covered screen keeps its layout on a phone. Without one, a list would render all its rows. */
     [inert][style*='display: none'] { display: flex !important; visibility: hidden; opacity: 0; }
     input, textarea { outline: none; text-overflow: ellipsis; }
-    /* Gives the browser's Switch the size and shape of a phone's. */
-    ${SWITCH} { width: 51px !important; height: 31px !important; }
-    ${SWITCH} > div:first-child { height: 100%; border-radius: 16px !important; }
-    ${SWITCH} > div:nth-child(2) {
-      width: 27px !important; height: 27px !important; margin: 0 !important; left: 2px !important;
-      background-color: #FFFDF8 !important; box-shadow: none !important;
-    }
-    ${SWITCH} > div${ACTIVE_THUMB} { left: 22px !important; }
+    /* A cover's initial is part of a drawing, painted by its fill. Without a text colour, axe does
+       not take it for the label of the button around it. */
+    [aria-hidden='true'] svg text { color: transparent; }
   `;
   document.head.append(style);
 }

@@ -22,6 +22,7 @@ import { previewPrinting } from './preview-printing';
 import { previewScanner } from './preview-scanner';
 import { previewSharing } from './preview-sharing';
 import { PreviewSheetFrame } from './preview-sheet-frame';
+import { PreviewSwitch } from './preview-switch';
 import { PreviewTabs } from './preview-tabs';
 import { previewSecureStorage } from './secure-storage';
 
@@ -31,6 +32,7 @@ const previewServices: Services = {
     Tabs: PreviewTabs,
     Menu: PreviewMenu,
     DatePicker: PreviewDatePicker,
+    Switch: PreviewSwitch,
     SheetFrame: PreviewSheetFrame,
     stackOptions: { header: (props) => <PreviewHeader {...props} /> },
     sheetOptions: { presentation: 'transparentModal' },

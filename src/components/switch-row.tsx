@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-import { useColors } from '@/hooks/use-theme';
+import { useServices } from '@/hooks/use-services';
 
 import { ListRow, type ListRowProps } from './list-row';
 
@@ -13,18 +13,10 @@ interface SwitchRowProps extends Pick<ListRowProps, 'subtitle' | 'leading'> {
 }
 
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
-  const colors = useColors();
+  const { Switch } = useServices().controls;
   const control = (
     <View style={{ paddingRight: spacing.sm }}>
-      <Switch
-        // `Switch` does not read `aria-label` on a device.
-        accessibilityLabel={rowProps.title}
-        value={isOn}
-        trackColor={{ true: colors.switchOn, false: colors.switchOff }}
-        ios_backgroundColor={colors.switchOff}
-        thumbColor={colors.onPhoto}
-        onValueChange={onChange}
-      />
+      <Switch label={rowProps.title} isOn={isOn} onChange={onChange} />
     </View>
   );
   return <ListRow {...rowProps} control={control} />;

@@ -30,6 +30,12 @@ export interface DatePickerProps {
   onChange(value: Date): void;
 }
 
+export interface SwitchProps {
+  label: string;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
 export interface SheetFrameProps {
   /** For content that does not size itself, such as a virtualized list. */
   isFullHeight: boolean;
@@ -43,6 +49,7 @@ export interface Controls {
   Tabs: ComponentType<{ isBarHidden: boolean }>;
   Menu: ComponentType<MenuProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  Switch: ComponentType<SwitchProps>;
   SheetFrame: ComponentType<SheetFrameProps>;
   stackOptions: NativeStackNavigationOptions;
   sheetOptions: NativeStackNavigationOptions;

@@ -4,6 +4,7 @@ import type { Controls } from '../controls';
 import { AndroidDatePicker, IosDatePicker } from './native-date-picker';
 import { NativeMenu } from './native-menu';
 import { NativeSheetFrame } from './native-sheet-frame';
+import { NativeSwitch } from './native-switch';
 import { NativeTabBar } from './native-tab-bar';
 
 const isIos = Platform.OS === 'ios';
@@ -12,6 +13,7 @@ export const deviceControls: Controls = {
   Tabs: NativeTabBar,
   Menu: NativeMenu,
   DatePicker: isIos ? IosDatePicker : AndroidDatePicker,
+  Switch: NativeSwitch,
   SheetFrame: NativeSheetFrame,
   stackOptions: {},
   // Android shows a form as a full-screen dialog, which leaves room for the keyboard.
