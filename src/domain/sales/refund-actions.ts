@@ -7,7 +7,7 @@ import { createId } from '@/utils/id';
 
 import { RuleError } from '../rule-error';
 import { changeSale } from './change-sale';
-import { AmountError, normalizeAmount, ZERO } from './money';
+import { AmountError, normalizeAmount, ZERO, type Amount } from './money';
 import { getSoldLines, type Sale, type SaleLine } from './sale-queries';
 
 export function getMaxRefund(sale: Sale, refund?: Row<'refund'>): BigNumber {
@@ -20,6 +20,17 @@ export function getReturnableLines(sale: Sale, refund?: Row<'refund'>): SaleLine
     ({ animalId }) => animalId !== null && animalId === refund?.returnedAnimalId,
   );
   return [...returnedLines, ...getSoldLines(sale)];
+}
+
+/** The returned animal's price, if it is below `maximum`, and then `maximum`. */
+export function listRefundSuggestions(
+  { lines }: Sale,
+  maximum: BigNumber,
+  returnedAnimalId: string | null,
+): Amount[] {
+  const line = lines.find(({ animalId }) => animalId !== null && animalId === returnedAnimalId);
+  const amounts = line && maximum.gt(line.price) ? [line.price, maximum] : [maximum];
+  return amounts.filter((amount) => ZERO.lt(amount));
 }
 
 export function canRefund(sale: Sale): boolean {

@@ -5,12 +5,12 @@ import { useWrite } from '@/hooks/use-write';
 import { localizeAmountError } from './sale-text';
 
 /**
- * Runs a sales action and offers Undo. It bypasses the free limit on purpose: an animal that
+ * Runs a sales action, with Undo when it has a message. It bypasses the free limit on purpose: an animal that
  * comes back from a sale is never blocked.
  */
 export function useSaleWrite(): <Result>(
   action: Action<Result>,
-  undoMessage: string,
+  undoMessage?: string,
 ) => Promise<Result> {
   const write = useWrite();
   const formatters = useFormatters();

@@ -1,4 +1,5 @@
 import { deletePayment } from '../payment-actions';
+import { listRefundSuggestions } from '../refund-actions';
 import { cancelSale, updateSale } from '../sale-actions';
 import { buildLine, expectRefusal, openSalesStore } from './sale-fixture';
 
@@ -70,6 +71,15 @@ describe('refunds', () => {
   test('refunds that reach the total make the sale refunded', async () => {
     await store.refund(saleId, '200');
     expect(await store.loadSaleStatus(saleId)).toBe('refunded');
+  });
+
+  test('the price of a returned animal is suggested before the maximum', async () => {
+    const animalId = await store.addAnimal();
+    const id = await store.addSale([buildLine('250', animalId), buildLine('50')]);
+    await store.pay(id, '300');
+    const sale = await store.loadSale(id);
+    const suggestions = listRefundSuggestions(sale, sale.refundable, animalId);
+    expect(suggestions.map(Number)).toEqual([250, 300]);
   });
 
   test('a refund of 0 needs a returned animal', () =>

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -19,6 +20,7 @@ import {
   deleteRefund,
   getMaxRefund,
   getReturnableLines,
+  listRefundSuggestions,
   saveRefund,
   updateRefund,
 } from '@/domain/sales/refund-actions';
@@ -77,6 +79,9 @@ function RefundForm({ sale, refund }: RefundSubject): ReactNode {
       ),
   });
 
+  const returnedAnimalId = useWatch({ control: form.control, name: 'returnedAnimalId' });
+  const suggestions = listRefundSuggestions(sale, maximum, returnedAnimalId);
+
   const deletion = refund && {
     label: t('sales.refund.delete'),
     run: () =>
@@ -100,7 +105,7 @@ function RefundForm({ sale, refund }: RefundSubject): ReactNode {
           placeholder={formatAmountInput(ZERO, currency, formatters)}
           unit={currency}
           hint={t('sales.refund.maximum', { amount: formatters.formatMoney(maximum, currency) })}
-          suggestions={maximum.gt(0) ? [formatAmountInput(maximum, currency, formatters)] : []}
+          suggestions={suggestions.map((amount) => formatAmountInput(amount, currency, formatters))}
         />
         {animalOptions.length > 0 && (
           <MenuField

@@ -90,8 +90,11 @@ export function useSaleForm(sale: Sale | null, animal: AnimalSummary | null): Sa
       state: sale?.state ?? 'draft',
       lines: storedLines ?? (animal ? [createAnimalLine(animal)] : []),
     },
+    // A new sale opens next, so an Undo would delete the screen that shows it.
     save: (values) =>
-      write((writer) => saveSale(writer, values), t('sales.form.saved')).then(setSavedId),
+      write((writer) => saveSale(writer, values), sale ? t('sales.form.saved') : undefined).then(
+        setSavedId,
+      ),
   });
 
   function changeCurrency(code: string): void {
