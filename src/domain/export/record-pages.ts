@@ -23,15 +23,12 @@ export async function countRows(
   database: Database,
   selections: RowSelection<RecordType>[],
 ): Promise<RecordCounts> {
-  const counts: RecordCounts = {};
-  for (const { type, condition = 'true' } of selections) {
-    const { rows } = await sql<{ rowCount: number }>`
-      select count(*) as rowCount from ${sql.table(type)} where ${sql.raw(condition)}`.execute(
-      database,
-    );
-    counts[type] = rows[0]?.rowCount ?? 0;
-  }
-  return counts;
+  const columns = selections.map(
+    ({ type, condition = 'true' }) =>
+      sql`(select count(*) from ${sql.table(type)} where ${sql.raw(condition)}) as ${sql.ref(type)}`,
+  );
+  const { rows } = await sql<RecordCounts>`select ${sql.join(columns)}`.execute(database);
+  return rows[0] ?? {};
 }
 
 /**

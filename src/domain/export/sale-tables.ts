@@ -45,6 +45,8 @@ export const SALE_TABLES: CsvTables<'sale' | 'saleLine' | 'payment' | 'refund'> 
       Method: (row) => row.method,
       Amount: (row) => row.amount,
       ...SALE_COLUMNS,
+      // It differs from the sale's when another device changed that meanwhile.
+      Currency: (row, { getSale }) => row.currency ?? getSale(row.saleId)?.currency,
     },
   },
   refund: {

@@ -2,6 +2,7 @@ import { estimateTextWidth, wrapText } from './wrap-text';
 
 const MAX_CODE_WIDTH_SHARE = 0.42;
 const PADDING = 2;
+const MAX_DETAIL_SIZE = 4.2;
 const LINE_SPACING = 1.28;
 /** The name's font size, as multiples of the details' size. A long name shrinks before it wraps. */
 const MAX_NAME_SCALE = 1.9;
@@ -34,7 +35,7 @@ export function layOutLabel(
 ): LabelLayout {
   const codeSide = Math.min(height, width * MAX_CODE_WIDTH_SHARE);
   const textWidth = width - codeSide - PADDING;
-  const detailSize = Math.min(height / 10.5, 3.6);
+  const detailSize = Math.min(height / 10.5, MAX_DETAIL_SIZE);
   const nameSize = Math.max(
     detailSize * MIN_NAME_SCALE,
     // Rounded down, so that a name that was shrunk to fit is not wrapped by a rounding error.

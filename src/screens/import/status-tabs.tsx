@@ -12,6 +12,8 @@ import { useColors } from '@/hooks/use-theme';
 
 const STATUSES = ['new', 'existing', 'problem'] as const;
 const STATUS_TONES = { new: 'accent', existing: 'neutral', problem: 'danger' } as const;
+/** At full size, five digits do not fit a tab on a small phone. */
+const MIN_LONG_COUNT = 10_000;
 
 interface StatusTabsProps {
   counts: Record<RowStatus, number>;
@@ -25,6 +27,7 @@ export function StatusTabs({ counts, value, onChange }: StatusTabsProps): ReactN
   const { formatNumber } = useFormatters();
   const colors = useColors();
   const isLargeText = useIsLargeText();
+  const hasLongCount = Math.max(...Object.values(counts)) >= MIN_LONG_COUNT;
 
   return (
     <View
@@ -51,7 +54,7 @@ export function StatusTabs({ counts, value, onChange }: StatusTabsProps): ReactN
             style={[styles.tab, isLargeText ? styles.wideTab : styles.narrowTab, tint]}
             onPress={() => onChange(status)}
           >
-            <Text variant="figure" color={foreground}>
+            <Text variant={hasLongCount ? 'figureSmall' : 'figure'} color={foreground}>
               {count}
             </Text>
             <Text variant="captionStrong" color={foreground} style={styles.label}>

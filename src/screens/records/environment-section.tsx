@@ -32,6 +32,11 @@ export function EnvironmentSection(): ReactNode {
           title={t('enclosures.reading.add')}
           onPress={() => router.push('/log/reading')}
         />
+        <ListRow
+          leading={<CategoryIcon category="environment" icon="qrCode" />}
+          title={t('labels.title')}
+          onPress={() => router.push('/labels')}
+        />
       </RowGroup>
     </Section>
   );
