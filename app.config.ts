@@ -51,7 +51,8 @@ export function createAppConfig(rootPath: string, apiUrl: string | undefined): E
     },
     plugins: [
       'expo-router',
-      'expo-localization',
+      // The app is in English, so a right-to-left system language must not mirror it.
+      ['expo-localization', { supportsRTL: false }],
       'expo-sqlite',
       ['expo-secure-store', { faceIDPermission: false }],
       [
