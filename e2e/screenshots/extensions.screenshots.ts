@@ -1,9 +1,19 @@
 import { createId } from '@/utils/id';
 
-import { sendWeightCommand } from '../support/extensions';
+import { sendWeightCommand, waitForSnapshot } from '../support/extensions';
 import type { ScreenState } from '../support/screen-states';
 
 export const screens: ScreenState[] = [
+  {
+    name: 'today-saved-command',
+    account: 'demo',
+    async open(page) {
+      await page.goto('/');
+      const [animal] = (await waitForSnapshot(page)).animals;
+      await sendWeightCommand(page, String(animal?.id));
+      await page.getByText('1 entry from your watch or Siri saved').waitFor();
+    },
+  },
   {
     name: 'today-rejected-command',
     account: 'demo',
@@ -11,6 +21,16 @@ export const screens: ScreenState[] = [
       await page.goto('/');
       await sendWeightCommand(page, createId());
       await page.getByRole('button', { name: 'Dismiss' }).waitFor();
+    },
+  },
+  {
+    name: 'today-rejected-commands',
+    account: 'empty',
+    async open(page) {
+      await page.goto('/');
+      await sendWeightCommand(page, createId());
+      await sendWeightCommand(page, createId());
+      await page.getByRole('button', { name: 'Next (1 more)' }).waitFor();
     },
   },
 ];
