@@ -1,4 +1,4 @@
-import { DatabaseSync } from 'node:sqlite';
+import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
 
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
@@ -10,10 +10,21 @@ jest.mock('expo-sqlite', () => ({ deleteDatabaseAsync: jest.fn(), openDatabaseAs
 
 let database: DatabaseSync;
 
+async function prepareAsync(sql: string) {
+  const statement = database.prepare(sql);
+  return {
+    async executeAsync(parameters: SQLInputValue[]) {
+      const rows = statement.all(...parameters);
+      return { getAllAsync: async () => rows };
+    },
+    finalizeAsync: async () => {},
+  };
+}
+
 beforeEach(() => {
   database = new DatabaseSync(':memory:');
   openDatabaseAsync.mockResolvedValue({
-    getAllAsync: async (sql, parameters) => database.prepare(sql).all(...parameters),
+    prepareAsync,
     closeAsync: async () => database.close(),
   });
 });
