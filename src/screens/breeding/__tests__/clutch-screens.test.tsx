@@ -89,7 +89,7 @@ test('a litter corrected to eggs that have not hatched incubates them for 60 day
   await renderScreen(EditClutchScreen, { store, params: { id: clutchId } });
 
   await userEvent.press(await screen.findByRole('radio', { name: 'Eggs' }));
-  await fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  await fireEvent(screen.getByLabelText('The eggs haven’t hatched yet'), 'valueChange', true);
   await userEvent.press(screen.getByRole('button', { name: 'Save clutch' }));
 
   await screen.findByText('Clutch saved');
