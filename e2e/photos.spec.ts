@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { chooseFromLibrary, chooseMenuItem } from './support/animals';
 import { expect, test } from './support/fixtures';
 import { dragFingers } from './support/touch';
+import { waitUntilSettled } from './support/wait-until-settled';
 
 const LOCATION_TEXT = 'GPSLatitude=51.4778';
 
@@ -100,6 +101,15 @@ test.describe('the gallery', () => {
     await dragFingers(page, [{ x: 60, y: 400, deltaX: 280, deltaY: 0 }]);
 
     await expect(page.getByText('1 of 2')).toBeVisible();
+  });
+
+  test('a rotation keeps the photo', async ({ page }) => {
+    await openSecondOfTwoPhotos(page);
+
+    await page.setViewportSize({ width: 844, height: 390 });
+    await waitUntilSettled(page);
+
+    await expect(page.getByText('2 of 2')).toBeVisible();
   });
 
   test('a pinch enlarges the photo', async ({ page }) => {

@@ -61,6 +61,12 @@ test('Archive hides the selected animals, and Undo brings them back', async ({ p
   await expect(getCard(page, 'Olive')).toBeVisible();
 });
 
+test('Cancel ends the selection', async ({ page }) => {
+  await tapButton(page, 'Cancel');
+
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
+});
+
 test('Select all takes only the animals that the search shows', async ({ page }) => {
   await page.getByRole('searchbox').fill('clove');
   await expect(page.getByRole('checkbox')).toHaveCount(1);

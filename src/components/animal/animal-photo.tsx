@@ -30,7 +30,7 @@ const LONG_INITIAL_SCALE = 0.76;
 interface AnimalPhotoProps {
   animal: AnimalCover;
   size?: keyof typeof COVER_STYLES;
-  /** Turn it off where a caption would cover the initial. */
+  /** Turn it off where the initial would be covered or cropped. */
   hasInitial?: boolean;
   style?: StyleProp<ViewStyle>;
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -97,7 +97,7 @@ export function LineChart(props: LineChartProps): ReactNode {
           />
         )}
         {point && (
-          <View style={[styles.readout, point.left < width / 2 ? { right: 0 } : { left: 0 }]}>
+          <View style={[styles.readout, getReadoutPosition(point.left, width)]}>
             <Text variant="figureSmall" color="background">
               {formatValue(point.y)}
             </Text>
@@ -114,11 +114,17 @@ export function LineChart(props: LineChartProps): ReactNode {
   );
 }
 
+/** Beside the selected point, on the side with more room. */
+function getReadoutPosition(pointLeft: number, width: number): ViewStyle {
+  const offset = Math.min(pointLeft, width - pointLeft) + spacing.md;
+  const maxWidth = width - offset;
+  return pointLeft < width / 2 ? { left: offset, maxWidth } : { right: offset, maxWidth };
+}
+
 const useStyles = createThemedStyles((colors) => ({
   readout: {
     position: 'absolute',
     top: 0,
-    maxWidth: '70%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radius.control,

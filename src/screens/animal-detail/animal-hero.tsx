@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AnimalPhoto } from '@/components/animal/animal-photo';
 import { SexIcon } from '@/components/animal/sex-icon';
+import { usePaneWidth } from '@/components/pane-context';
 import { Text } from '@/components/text';
 import { lightColors, photoScrimGradient, spacing } from '@/constants/theme';
 import { getAnimalEnclosure } from '@/domain/animals/animal-caption';
@@ -25,6 +26,8 @@ const FADE_IN_SCRIM = [photoScrimGradient[0], lightColors.scrim] as const;
 /** Dark from its first line, so that a caption of any length keeps its contrast. */
 const CAPTION_SCRIM = [lightColors.scrim, photoScrimGradient[1]] as const;
 const LONG_NAME_LENGTH = 24;
+/** The initial grows with the width, and a wider hero would crop it. */
+const MAX_WIDTH_FOR_INITIAL = 600;
 
 interface AnimalHeroProps {
   animal: AnimalDetail;
@@ -37,6 +40,7 @@ export function AnimalHero({ animal, gutter }: AnimalHeroProps): ReactNode {
   const formatters = useFormatters();
   const fullCoverUri = useMediaUri(animal.fullCoverAssetId);
   const isNameCompact = useIsLargeText() || animal.name.length > LONG_NAME_LENGTH;
+  const hasInitial = usePaneWidth() <= MAX_WIDTH_FOR_INITIAL && !isNameCompact;
   const description = joinCaption(animal.morph, animal.speciesName);
   const scientificName = animal.scientificName !== animal.speciesName && animal.scientificName;
   const facts = joinCaption(
@@ -46,7 +50,7 @@ export function AnimalHero({ animal, gutter }: AnimalHeroProps): ReactNode {
 
   return (
     <View style={[styles.hero, { minHeight: MIN_HEIGHT + top / 2, marginHorizontal: -gutter }]}>
-      <AnimalPhoto animal={animal} hasInitial={!isNameCompact} style={StyleSheet.absoluteFill} />
+      <AnimalPhoto animal={animal} hasInitial={hasInitial} style={StyleSheet.absoluteFill} />
       {fullCoverUri && <Image source={fullCoverUri} alt="" style={StyleSheet.absoluteFill} />}
       <LinearGradient colors={STATUS_BAR_SCRIM} style={[styles.topScrim, { height: 2 * top }]} />
       <LinearGradient colors={FADE_IN_SCRIM} style={styles.fade} />

@@ -36,7 +36,12 @@ export function PhotoField({ control, animalId }: PhotoFieldProps): ReactNode {
   const { data: animal } = useRecordQuery(loadAnimalSummary, animalId);
   const coverUri = useMediaUri(animal?.coverAssetId ?? null);
   const uri = photo?.thumbnailUri ?? coverUri;
-  const buttonProps = { variant: 'secondary', isCompact: true, isDisabled: picker.isBusy } as const;
+  const buttonProps = {
+    variant: 'secondary',
+    isCompact: true,
+    isDisabled: picker.isBusy,
+    style: styles.button,
+  } as const;
 
   return (
     <>
@@ -97,6 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceInset,
   },
   remove: { position: 'absolute', top: 2, right: 2 },
+  button: { paddingHorizontal: spacing.sm },
   buttons: { gap: spacing.sm },
   fill: { flex: 1 },
 }));

@@ -6,21 +6,31 @@ import { FirstAnimalState } from '@/components/animal/first-animal-state';
 import { CategoryIcon } from '@/components/category-icon';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
+import { QueryView } from '@/components/query-view';
 import { RowGroup } from '@/components/row-group';
-import { Sheet } from '@/components/sheet';
+import { Sheet, StateSheet } from '@/components/sheet';
 import { SheetBody } from '@/components/sheet-body';
 import { filterByScope, getRackScopes, type BatchScope } from '@/domain/care/batch-scope';
-import type { WeighingAnimal } from '@/domain/care/batch-weighing';
+import { loadWeighingAnimals, type WeighingAnimal } from '@/domain/care/batch-weighing';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useRecordQuery } from '@/hooks/use-record-query';
 
 import { describeScope } from '../care/describe-scope';
 
 interface ScopeChooserProps {
-  animals: WeighingAnimal[];
   onChoose(scope: BatchScope): void;
 }
 
-export function ScopeChooser({ animals, onChoose }: ScopeChooserProps): ReactNode {
+export function ScopeChooser({ onChoose }: ScopeChooserProps): ReactNode {
+  return (
+    <QueryView query={useRecordQuery(loadWeighingAnimals)} Frame={StateSheet}>
+      {(animals) => <ScopeSheet animals={animals} onChoose={onChoose} />}
+    </QueryView>
+  );
+}
+
+function ScopeSheet(props: ScopeChooserProps & { animals: WeighingAnimal[] }): ReactNode {
+  const { animals, onChoose } = props;
   const { t } = useTranslation();
   const { today } = useFormatters();
   const [isPicking, setIsPicking] = useState(false);

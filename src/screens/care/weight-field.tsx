@@ -7,7 +7,7 @@ import { Card } from '@/components/card';
 import { FieldMessage, type FieldProps } from '@/components/form/field-row';
 import { Text } from '@/components/text';
 import { TextInput } from '@/components/text-input';
-import { spacing, typography } from '@/constants/theme';
+import { fonts, MAX_FONT_SCALE, spacing, typography } from '@/constants/theme';
 import type { WeightPoint } from '@/domain/care/weight-change';
 import { useFontScale } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -17,11 +17,10 @@ import { WeightChangeBadge } from './weight-change-badge';
 import { WeightUnitControl } from './weight-unit-control';
 import { changeWeightUnit, readGrams, type WeightValues } from './weight-values';
 
-const { fontFamily, fontSize } = typography.figureHero;
 /** The figure is already large, and six digits must fit a small phone. */
 const MAX_FIGURE_SCALE = 1.25;
-/** The advance of one Space Mono character. */
-const CHARACTER_WIDTH = fontSize * 0.62;
+/** The advance of one Space Mono character, as a fraction of the font size. */
+const CHARACTER_WIDTH = 0.62;
 const MAX_TEXT_LENGTH = 16;
 
 interface WeightFieldProps<Values extends FieldValues> extends Pick<
@@ -40,14 +39,15 @@ export function WeightField<Values extends FieldValues>(
   const { control, name, previous, autoFocus } = props;
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const scale = Math.min(useFontScale(), MAX_FIGURE_SCALE);
+  const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
+  const scaledFontSize = typography.figureHero.fontSize * Math.min(fontScale, MAX_FIGURE_SCALE);
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
   const values: WeightValues = value;
   const { text, unit } = values;
-  const width = Math.max(text.length, 1) * CHARACTER_WIDTH * scale + spacing.sm;
+  const width = Math.max(text.length, 1) * CHARACTER_WIDTH * scaledFontSize + spacing.sm;
 
   return (
     <Card>
@@ -58,11 +58,10 @@ export function WeightField<Values extends FieldValues>(
             aria-label={t('care.kinds.weight')}
             autoFocus={autoFocus}
             keyboardType="decimal-pad"
-            maxFontSizeMultiplier={MAX_FIGURE_SCALE}
             maxLength={MAX_TEXT_LENGTH}
             placeholder={formatters.formatNumber(0)}
             value={text}
-            style={[styles.input, { width }]}
+            style={[styles.input, { width, fontSize: scaledFontSize / fontScale }]}
             onChangeText={(typed) => onChange({ text: typed, unit, exactGrams: null })}
           />
           <Text aria-hidden variant="figure" color="textSecondary" style={styles.unit}>
@@ -90,6 +89,6 @@ const styles = StyleSheet.create({
   reading: { alignItems: 'center', gap: spacing.sm },
   figure: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   // The input takes all the room left of the unit, so that it is easy to tap.
-  input: { flexGrow: 1, flexShrink: 1, fontFamily, fontSize, textAlign: 'right' },
+  input: { flexGrow: 1, flexShrink: 1, fontFamily: fonts.figure, textAlign: 'right' },
   unit: { flexGrow: 1 },
 });

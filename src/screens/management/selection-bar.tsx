@@ -20,7 +20,7 @@ interface SelectionBarProps {
   selectedAnimals: AnimalSummary[];
   isAllSelected: boolean;
   onToggleAll(): void;
-  /** Called once an action has taken the selection. */
+  /** Ends the selection, also once an action has taken it. */
   onDone(): void;
 }
 
@@ -48,16 +48,15 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
   return (
     <>
       <View style={styles.summary}>
-        <View style={styles.summaryText}>
-          <Text variant="rowTitle" aria-live="polite">
-            {t('animals.selection.count', { count: ids.length })}
-          </Text>
-          {isOverCompareLimit && (
-            <Text variant="caption" color="textSecondary" aria-live="polite">
-              {t('detail.compare.limit')}
-            </Text>
-          )}
-        </View>
+        <IconButton
+          icon="close"
+          variant="plain"
+          label={t('common.actions.cancel')}
+          onPress={onDone}
+        />
+        <Text variant="rowTitle" aria-live="polite" style={styles.count}>
+          {t('animals.selection.count', { count: ids.length })}
+        </Text>
         <IconButton
           icon="qrCode"
           variant="plain"
@@ -72,6 +71,11 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
           onPress={onToggleAll}
         />
       </View>
+      {isOverCompareLimit && (
+        <Text variant="caption" color="textSecondary" align="center" aria-live="polite">
+          {t('detail.compare.limit')}
+        </Text>
+      )}
       <CategoryButtonRow>
         <CategoryButton
           category="shed"
@@ -131,9 +135,11 @@ export function SelectionBar(props: SelectionBarProps): ReactNode {
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     marginTop: -spacing.sm,
-    marginRight: -spacing.md,
+    marginHorizontal: -spacing.md,
   },
-  summaryText: { flex: 1 },
+  count: { flexGrow: 1 },
 });

@@ -52,6 +52,8 @@ export function PhotoPager(props: PhotoPagerProps): ReactNode {
         offset: width * itemIndex,
       })}
       onScroll={({ nativeEvent }) => {
+        // A rotation resizes the list, and so scrolls it, before `width` follows.
+        if (Math.abs(nativeEvent.layoutMeasurement.width - width) > 1) return;
         scrolledIndex.current = Math.round(nativeEvent.contentOffset.x / width);
         onIndexChange(scrolledIndex.current);
       }}

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { loadAll, toInstant } from '@/domain/care/__tests__/care-fixture';
 import { renderScreen } from '@dev/testing/render-screen';
@@ -47,4 +47,15 @@ test('without a selection, the keeper chooses the animals', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Weigh 1 animal' }));
 
   expect(await screen.findByRole('heading', { name: 'Olive' })).toBeOnTheScreen();
+});
+
+test('an animal added from the empty state can be weighed', async () => {
+  store = await openTestStore();
+  await renderScreen(BatchWeighingScreen, { store });
+  await screen.findByText('Add your first animal');
+  await act(() => store.addAnimal({ name: 'Fern' }));
+
+  await userEvent.press(await screen.findByRole('button', { name: /All animals/ }));
+
+  expect(await screen.findByRole('heading', { name: 'Fern' })).toBeOnTheScreen();
 });
