@@ -6,6 +6,7 @@ import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
 
 import type { TestAccount } from './support/account';
 import { expect, goOffline, goOnline, test } from './support/fixtures';
+import { addRackCleanings } from './support/tasks';
 
 function getDueAt(dayCount: number): string {
   return toDueAt(addCalendarDays(toCalendarDate(new Date()), dayCount));
@@ -239,4 +240,29 @@ test('with notifications denied, a card explains and tasks still show', async ({
   await page.goBack();
   await expect(getTick(page, 'Feed Juniper')).toBeVisible();
   await expect(getButton(page, 'Turn on')).toBeHidden();
+});
+
+test('one tick logs the cleaning of a whole rack', async ({ page, account }) => {
+  await addRackCleanings(account, 6);
+  await page.goto('/');
+
+  await getTick(page, 'Clean Rack A · 6 tasks').tap();
+
+  await expect
+    .poll(() => account.loadRecords('note'))
+    .toMatchObject(Array(6).fill({ kind: 'cleaning' }));
+});
+
+test('selecting all after a search plans tasks only for the matches', async ({ page, account }) => {
+  const animalId = await account.addAnimal({ name: 'Atlas' });
+  await account.addAnimal({ name: 'Olive' });
+  await page.goto('/tasks/new');
+  await getButton(page, /^Animals/).tap();
+  await page.getByRole('searchbox').fill('atl');
+
+  await getButton(page, 'Select 1').tap();
+  await getButton(page, 'Done').tap();
+  await getButton(page, 'Save task').tap();
+
+  await expect.poll(() => account.loadRecords('task')).toMatchObject([{ animalId }]);
 });

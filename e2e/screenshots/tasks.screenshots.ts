@@ -5,6 +5,7 @@ import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
 
 import { goOffline } from '../support/device';
 import type { ScreenState } from '../support/screen-states';
+import { addRackCleanings } from '../support/tasks';
 
 async function openToday(page: Page): Promise<void> {
   await page.goto('/');
@@ -39,6 +40,16 @@ export const screens: ScreenState[] = [
       await page.getByText('Waiting to sync').waitFor();
       await page.getByText('Show each feeding').click();
       await page.getByText('Hide feedings').waitFor();
+    },
+  },
+  {
+    name: 'today-rack',
+    account: 'empty',
+    async open(page, account) {
+      await addRackCleanings(account, 6);
+      await page.goto('/');
+      await page.getByText('6 tasks').click();
+      await page.getByText('Clean Rack A, Tub 1').waitFor();
     },
   },
   createRouteState('today-empty', 'empty', '/', 'Add your first animal'),
@@ -86,7 +97,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page) {
       await page.goto('/tasks/new');
-      await page.getByRole('radio', { name: 'Weekdays' }).click();
+      await page.getByRole('radio', { name: 'Set days' }).click();
       await page.getByRole('button', { name: 'Save task' }).click();
       await page.getByText('Choose at least one.').first().waitFor();
     },

@@ -13,6 +13,7 @@ type PressProps = Pick<
   | 'onLongPress'
   | 'role'
   | 'aria-checked'
+  | 'aria-expanded'
   | 'aria-label'
   | 'accessibilityActions'
   | 'onAccessibilityAction'

@@ -29,7 +29,8 @@ export interface OptionListProps<Value> {
   isMultiple?: boolean;
   /** Shown when there are no options at all. */
   emptyState?: ReactNode;
-  footer?: ReactNode;
+  /** As a function, it receives the values that match the search. */
+  footer?: ReactNode | ((matchingValues: Value[]) => ReactNode);
   /** Receives the pressed value. The caller closes the sheet, or toggles the value. */
   onSelect(value: Value): void;
 }
@@ -82,7 +83,7 @@ export function OptionList<Value extends string | null>(props: OptionListProps<V
       renderItem={renderOption}
       header={options?.length ? <SearchField value={query} onChange={setQuery} /> : null}
       ListEmptyComponent={<>{options && (options.length > 0 ? noMatchesState : emptyState)}</>}
-      footer={footer}
+      footer={typeof footer === 'function' ? footer(matches.map(({ value }) => value)) : footer}
     />
   );
 }

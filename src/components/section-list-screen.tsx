@@ -11,6 +11,8 @@ export interface ListSection {
   title: string;
   /** Each row needs a key that is unique in its section. A section without rows is left out. */
   rows: ReactElement[];
+  /** Shown beside the title. The default is the number of rows. */
+  count?: number;
 }
 
 type ListItem =
@@ -61,9 +63,10 @@ function toListItems(section: ListSection): ListItem[] {
 
 function renderItem({ item }: { item: ListItem }): ReactElement {
   if (item.type === 'header') {
+    const { title, rows, count = rows.length } = item.section;
     return (
       <View style={{ paddingTop: spacing.sm }}>
-        <SectionHeader title={item.section.title} detail={item.section.rows.length} />
+        <SectionHeader title={title} detail={count} />
       </View>
     );
   }

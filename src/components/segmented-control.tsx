@@ -48,7 +48,9 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
             style={[styles.segment, isEqualWidth && styles.equalWidth]}
             onPress={() => onChange(option.value)}
           >
-            <View style={[styles.face, isSelected && styles.selected]}>
+            <View
+              style={[styles.face, isEqualWidth && styles.equalFace, isSelected && styles.selected]}
+            >
               <Text variant="control" color={isSelected ? 'text' : 'textSecondary'} align="center">
                 {option.label}
               </Text>
@@ -75,5 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.xs,
     borderRadius: radius.control - 3,
   },
+  equalFace: { paddingHorizontal: 0 },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)' },
 }));

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { skipTasks, snoozeTasks } from '@/domain/tasks/task-actions';
 import type { TaskSummary } from '@/domain/tasks/task-queries';
-import { describeTask } from '@/i18n/describe-task';
 import { addCalendarDays, type CalendarDate } from '@/utils/calendar-date';
 
 import { useFormatters } from './use-formatters';
@@ -15,16 +14,17 @@ export interface TaskActions {
 }
 
 /** Each action confirms with a toast that offers Undo, and rejects on failure. */
-export function useTaskActions(task: TaskSummary): TaskActions {
+export function useTaskActions(tasks: readonly TaskSummary[], title: string): TaskActions {
   const { t } = useTranslation();
   const { today, formatDate } = useFormatters();
   const write = useWrite();
+  const taskIds = tasks.map((task) => task.id);
   const tomorrow = addCalendarDays(today, 1);
 
   return {
     snooze: (chosenDay) => {
       const dueOn = chosenDay ?? tomorrow;
-      return write((writer) => snoozeTasks(writer, [task.id], dueOn), {
+      return write((writer) => snoozeTasks(writer, taskIds, dueOn), {
         undoMessage:
           dueOn === tomorrow
             ? t('tasks.toasts.snoozedDay')
@@ -32,8 +32,8 @@ export function useTaskActions(task: TaskSummary): TaskActions {
       });
     },
     skip: () =>
-      write((writer) => skipTasks(writer, [task.id]), {
-        undoMessage: t('tasks.toasts.skipped', { title: describeTask(task).title }),
+      write((writer) => skipTasks(writer, taskIds), {
+        undoMessage: t('tasks.toasts.skipped', { title }),
       }),
   };
 }

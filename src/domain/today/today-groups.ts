@@ -2,8 +2,8 @@ import type { CalendarDate } from '@/utils/calendar-date';
 
 import { isFeedingTask, type TodayTask } from './today-query';
 
-/** From this many feedings, one round is faster than a tick for each. */
-const BATCH_THRESHOLD = 4;
+/** From this many tasks, one step for all is faster than a tick for each. */
+export const BATCH_THRESHOLD = 4;
 
 export interface TodayGroups {
   /** One feed task for each animal of the feeding round. Empty below the threshold. */

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { Chip, ChipRow } from '@/components/chip';
 import { DayPicker } from '@/components/form/date-field';
 import { FieldRow } from '@/components/form/field-row';
 import { useFieldAlignment } from '@/components/form/use-field-alignment';
@@ -12,6 +11,7 @@ import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { RowGroup } from '@/components/row-group';
+import { SegmentedControl } from '@/components/segmented-control';
 import { Sheet, StateSheet } from '@/components/sheet';
 import { SheetBody } from '@/components/sheet-body';
 import { TaskIcon } from '@/components/task/task-icon';
@@ -40,13 +40,13 @@ export function SnoozeScreen(): ReactNode {
 function SnoozeSheet({ task }: { task: TaskSummary }): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { today, formatDate, formatRelativeDay } = formatters;
+  const { today, formatDate } = formatters;
   const { rowStyle } = useFieldAlignment();
-  const { snooze, skip } = useTaskActions(task);
   const [dueOn, setDueOn] = useState(addCalendarDays(today, 1));
   const [errorMessage, setErrorMessage] = useState<string>();
   const isLocked = useRef(false);
   const { title, detail } = describeTask(task);
+  const { snooze, skip } = useTaskActions([task], title);
   const nextDueOn = getNextDueOn(task, getLaterDay(task.dueOn, today));
 
   function runOnce(action: () => Promise<void>): void {
@@ -58,16 +58,10 @@ function SnoozeSheet({ task }: { task: TaskSummary }): ReactNode {
     });
   }
 
-  const suggestions = SUGGESTED_DAY_COUNTS.map((count) => addCalendarDays(today, count)).map(
-    (day) => (
-      <Chip
-        key={day}
-        label={formatRelativeDay(day)}
-        isSelected={day === dueOn}
-        onPress={() => setDueOn(day)}
-      />
-    ),
-  );
+  const durations = SUGGESTED_DAY_COUNTS.map((count) => ({
+    value: addCalendarDays(today, count),
+    label: t('tasks.snooze.days', { count }),
+  }));
 
   return (
     <Sheet
@@ -81,11 +75,15 @@ function SnoozeSheet({ task }: { task: TaskSummary }): ReactNode {
         }
       >
         <RowGroup>
-          <FieldRow
-            label={t('tasks.snooze.until')}
-            error={errorMessage}
-            footer={<ChipRow>{suggestions}</ChipRow>}
-          >
+          <FieldRow label={t('tasks.snooze.duration')} isStacked>
+            <SegmentedControl
+              label={t('tasks.snooze.duration')}
+              options={durations}
+              value={dueOn}
+              onChange={setDueOn}
+            />
+          </FieldRow>
+          <FieldRow label={t('tasks.snooze.until')} error={errorMessage}>
             <View style={rowStyle}>
               <DayPicker label={t('tasks.snooze.until')} value={dueOn} onChange={setDueOn} />
             </View>

@@ -17,8 +17,7 @@ import { loadEnclosures } from '@/domain/enclosures/enclosure-queries';
 import { useRecordQuery } from '@/hooks/use-record-query';
 import { toggleItem } from '@/utils/toggle-item';
 
-import type { TaskFieldProps } from './task-fields';
-import { SUBJECT_KINDS } from './task-form-schema';
+import { SUBJECT_KINDS, type TaskFieldProps } from './task-form-schema';
 
 /** What a new task is for: any number of animals or enclosures, or nothing in particular. */
 export function SubjectFields({ control }: TaskFieldProps): ReactNode {
@@ -85,27 +84,36 @@ function SubjectPicker(props: SubjectPickerProps): ReactNode {
     fieldState,
   } = useController({ control, name: `subject.${kind}` });
   const label = t(`tasks.form.subjects.${kind}`);
-  const allIds = options?.map((option) => option.value) ?? [];
-  const isAllSelected = ids.length >= allIds.length;
   const valueLabel =
     ids.length > 1
       ? t('tasks.form.selectedCount', { count: ids.length })
       : options?.find((option) => option.value === ids[0])?.label;
 
-  const footer = allIds.length > 0 && (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        label={t(isAllSelected ? 'tasks.form.selectNone' : 'tasks.form.selectAll')}
-        onPress={() => onChange(isAllSelected ? [] : allIds)}
-      />
-      <Button
-        label={t('common.actions.done')}
-        style={{ flexGrow: 1 }}
-        onPress={() => setIsOpen(false)}
-      />
-    </ButtonRow>
-  );
+  /** After a search for "Rack A", one press selects that rack and nothing else. */
+  function renderFooter(matchingIds: string[]): ReactNode {
+    if (!options?.length) return null;
+    const selectedIds = new Set(ids);
+    const addedIds = matchingIds.filter((id) => !selectedIds.has(id));
+    const selectLabel =
+      matchingIds.length < options.length
+        ? t('tasks.form.selectMatches', { count: addedIds.length })
+        : t('tasks.form.selectAll');
+
+    return (
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={addedIds.length > 0 ? selectLabel : t('tasks.form.selectNone')}
+          onPress={() => onChange(addedIds.length > 0 ? [...ids, ...addedIds] : [])}
+        />
+        <Button
+          label={t('common.actions.done')}
+          style={{ flexGrow: 1 }}
+          onPress={() => setIsOpen(false)}
+        />
+      </ButtonRow>
+    );
+  }
 
   return (
     <>
@@ -123,7 +131,7 @@ function SubjectPicker(props: SubjectPickerProps): ReactNode {
           selectedValues={ids}
           isMultiple
           emptyState={emptyState}
-          footer={footer}
+          footer={renderFooter}
           onSelect={(id) => onChange(toggleItem(ids, id))}
           onClose={() => setIsOpen(false)}
         />

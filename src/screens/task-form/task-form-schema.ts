@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createNumberSchema, createTextSchema } from '@/components/form/field-schemas';
@@ -40,6 +41,10 @@ export interface TaskFormValues extends Pick<TaskInput, 'type' | 'title' | 'dueO
 export interface TaskFormOutput extends Omit<TaskFormValues, 'subject' | 'repeat'> {
   subject: TaskSubject[];
   repeat: Recurrence;
+}
+
+export interface TaskFieldProps {
+  control: Control<TaskFormValues, unknown, TaskFormOutput>;
 }
 
 const subjectSchema = subjectFields.transform(({ kind, ...idsByKind }, context): TaskSubject[] => {

@@ -66,7 +66,7 @@ function NextDueSection({ day, taskCount }: FirstDueDay): ReactNode {
           leading={<CategoryIcon category="note" icon="schedule" size={42} />}
           title={formatRelativeDay(day)}
           subtitle={joinCaption(
-            t('tasks.today.clear.taskCount', { count: taskCount }),
+            t('tasks.today.taskCount', { count: taskCount }),
             formatWeekdayDate(day),
           )}
           onPress={() => router.navigate({ pathname: '/schedule', params: { day } })}

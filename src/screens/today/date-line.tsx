@@ -12,7 +12,7 @@ export function DateLine(): ReactNode {
   // The sidebar has its own indicator.
   const hasSidebar = useHomeLayout() === 'split';
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, !hasSidebar && styles.withIndicator]}>
       <Text variant="label" color="textSecondary" style={styles.date}>
         {formatWeekdayDate(today)}
       </Text>
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
     rowGap: spacing.xs,
-    marginBottom: -spacing.sm,
   },
+  withIndicator: { marginBottom: -spacing.sm },
   date: { flexShrink: 1 },
 });

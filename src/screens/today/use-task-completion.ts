@@ -1,18 +1,11 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { appendShortages } from '@/components/inventory/stock-text';
 import { loadOverdrawnItems } from '@/domain/inventory/feeding-stock';
 import { completeTask } from '@/domain/tasks/complete-task';
-import { isFeedingTask, type TodayTask } from '@/domain/today/today-query';
-import { useFormatters } from '@/hooks/use-formatters';
+import type { TodayTask } from '@/domain/today/today-query';
 import { useWrite } from '@/hooks/use-write';
-import { describeMeal } from '@/i18n/describe-meal';
-import { describeTask } from '@/i18n/describe-task';
 import { showErrorToast } from '@/state/toast';
-
-import { getTaskHref } from './task-href';
 
 /** The row stays for this long, so the second press of a double tap cannot hit the next row. */
 export const TICK_DURATION_MS = 280;
@@ -22,21 +15,17 @@ export interface TaskCompletion {
   tick(): void;
 }
 
-export function useTaskCompletion(task: TodayTask): TaskCompletion {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+/** Completes `tasks` in one write, and confirms it with `message` and Undo. */
+export function useTaskCompletion(tasks: readonly TodayTask[], message: string): TaskCompletion {
   const write = useWrite();
   const [isTicked, setIsTicked] = useState(false);
 
   async function saveCompletion(): Promise<void> {
-    const meal = task.meal ? describeMeal(task.meal, formatters) : '';
-    const message = meal
-      ? t('tasks.toasts.fed', { name: task.animalName, meal })
-      : t('tasks.toasts.completed', { title: describeTask(task).title });
+    const meals = tasks.flatMap((task) => task.meal ?? []);
     await write(
       async (writer) => {
-        await completeTask(writer, task.id);
-        return loadOverdrawnItems(writer.database, task.meal ? [task.meal] : []);
+        for (const task of tasks) await completeTask(writer, task.id);
+        return loadOverdrawnItems(writer.database, meals);
       },
       {
         undoMessage: (overdrawnItems) => appendShortages(message, overdrawnItems),
@@ -53,7 +42,6 @@ export function useTaskCompletion(task: TodayTask): TaskCompletion {
 
   function tick(): void {
     if (isTicked) return;
-    if (isFeedingTask(task) && !task.meal) return router.push(getTaskHref(task));
     setIsTicked(true);
     setTimeout(() => void saveCompletion().catch(showFailure), TICK_DURATION_MS);
   }
