@@ -3,13 +3,16 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getEnclosureLabel } from '@/domain/enclosures/enclosure-label';
-import { loadEnclosures } from '@/domain/enclosures/enclosure-queries';
+import { loadEnclosureOverviews } from '@/domain/enclosures/enclosure-overview';
+import { loadEnclosure } from '@/domain/enclosures/enclosure-queries';
 import { useRecordQuery } from '@/hooks/use-record-query';
+import { useSettings } from '@/hooks/use-settings';
 
 import { Button } from '../button';
 import type { FieldProps } from '../form/field-row';
 import { PickerRow } from '../form/picker-row';
 import { PickerSheet } from '../picker-sheet';
+import { describeOccupants, EnclosureIcon } from './enclosure-row';
 import { NewEnclosureSheet } from './new-enclosure-sheet';
 
 interface EnclosurePickerProps {
@@ -28,14 +31,15 @@ export function EnclosurePicker({
   onClose,
 }: EnclosurePickerProps): ReactNode {
   const { t } = useTranslation();
-  const { data: enclosures } = useRecordQuery(loadEnclosures);
+  const { data: enclosures } = useRecordQuery(loadEnclosureOverviews, useSettings().tempUnit);
   const [isCreating, setIsCreating] = useState(false);
   const options = enclosures && [
     { value: null, label: t('animals.enclosure.none') },
     ...enclosures.map((enclosure) => ({
       value: enclosure.id,
       label: getEnclosureLabel(enclosure),
-      caption: t(`animals.enclosure.kinds.${enclosure.kind}`),
+      caption: describeOccupants(enclosure),
+      leading: <EnclosureIcon enclosure={enclosure} />,
     })),
   ];
 
@@ -76,7 +80,7 @@ export function EnclosureField<Values extends FieldValues>(
     field: { value, onChange },
     fieldState,
   } = useController({ control, name });
-  const enclosure = useRecordQuery(loadEnclosures).data?.find(({ id }) => id === value);
+  const enclosure = useRecordQuery(loadEnclosure, value ?? '').data ?? undefined;
   const [isOpen, setIsOpen] = useState(false);
 
   return (

@@ -26,6 +26,14 @@ export function describeOccupants({ animals, kind }: EnclosureOverview): string 
   return t('enclosures.list.moreAnimals', { name: animal.name, count: animals.length - 1 });
 }
 
+/** The photo of the first occupant, or else the icon of the enclosure's kind. */
+export function EnclosureIcon({ enclosure }: { enclosure: EnclosureOverview }): ReactNode {
+  const [animal] = enclosure.animals;
+  if (animal) return <AnimalAvatar animal={animal} />;
+  const icon = enclosure.kind === 'incubator' ? 'breeding' : 'enclosure';
+  return <CategoryIcon category="environment" icon={icon} size={42} />;
+}
+
 interface EnclosureRowProps extends Partial<ListControls> {
   enclosure: EnclosureOverview;
 }
@@ -37,20 +45,12 @@ export function EnclosureRow({
 }: EnclosureRowProps): ReactNode {
   const formatters = useFormatters();
   const nowMs = useCurrentTime();
-  const { id, name, kind, animals, measurements } = enclosure;
-  const [animal] = animals;
+  const { id, name, measurements } = enclosure;
   const [oldestAt] = measurements.map(({ at }) => at).sort();
-  const icon = kind === 'incubator' ? 'breeding' : 'enclosure';
 
   return (
     <ListRow
-      leading={
-        animal ? (
-          <AnimalAvatar animal={animal} />
-        ) : (
-          <CategoryIcon category="environment" icon={icon} size={42} />
-        )
-      }
+      leading={<EnclosureIcon enclosure={enclosure} />}
       title={name}
       titleColor={id === openId ? 'accent' : undefined}
       subtitle={joinCaption(

@@ -66,7 +66,7 @@ export function ItemRow({ item, isAlert = false }: ItemRowProps): ReactNode {
 
   return (
     <ListRow
-      leading={<ItemIcon category={item.category} />}
+      leading={<ItemIcon category={item.category} size={42} />}
       title={item.name}
       titleColor={flag === 'expired' ? 'danger' : undefined}
       subtitle={

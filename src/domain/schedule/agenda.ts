@@ -2,7 +2,7 @@ import type { Database } from '@/database/tables';
 import { getDayBounds, type CalendarDate } from '@/utils/calendar-date';
 
 import { loadBreedingDates, type BreedingDates } from '../breeding/breeding-dates';
-import { listDueDays } from '../tasks/recurrence';
+import { isRecurring, listDueDays } from '../tasks/recurrence';
 import {
   compareTasks,
   hasActiveSubject,
@@ -18,6 +18,11 @@ export interface Agenda extends BreedingDates {
   plannedTasks: TaskSummary[];
   /** Done or skipped on the day. */
   closedTasks: TaskSummary[];
+}
+
+/** A vet's follow-up must not come after a hundred routine feedings. */
+function compareOneOffFirst(left: TaskSummary, right: TaskSummary): number {
+  return Number(isRecurring(left)) - Number(isRecurring(right)) || compareTasks(left, right);
 }
 
 export async function loadAgenda(
@@ -40,7 +45,7 @@ export async function loadAgenda(
     ...(await loadBreedingDates(database, { firstDay: day, lastDay: day })),
     plannedTasks: openTasks
       .filter((task) => listDueDays(task, today, { firstDay: day, lastDay: day }).length > 0)
-      .sort(compareTasks),
+      .sort(compareOneOffFirst),
     closedTasks: closedTasks.sort(compareTasks),
   };
 }

@@ -65,9 +65,12 @@ export interface AnimalFormProps {
   /** `null` for a new animal. */
   animal: Row<'animal'> | null;
   feedSchedule: Recurrence | null;
+  /** The initial enclosure of a new animal. */
+  enclosureId?: string;
 }
 
-export function toAnimalFormValues({ animal, feedSchedule }: AnimalFormProps): AnimalFormValues {
+export function toAnimalFormValues(props: AnimalFormProps): AnimalFormValues {
+  const { animal, feedSchedule, enclosureId } = props;
   return {
     photo: null,
     name: animal?.name ?? '',
@@ -81,7 +84,7 @@ export function toAnimalFormValues({ animal, feedSchedule }: AnimalFormProps): A
     hatchDate: animal?.hatchDate ?? null,
     hatchDatePrecision: animal?.hatchDatePrecision ?? 'day',
     acquiredDate: animal?.acquiredDate ?? null,
-    enclosureId: animal?.enclosureId ?? null,
+    enclosureId: animal?.enclosureId ?? enclosureId ?? null,
     referenceCode: animal?.referenceCode ?? '',
     notes: animal?.notes ?? '',
     feedingInterval: String(feedSchedule?.repeatDays ?? ''),

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { z } from 'zod';
 
 import { QueryView } from '@/components/query-view';
 import { StateSheet } from '@/components/sheet';
@@ -19,8 +20,10 @@ async function loadFormProps(
   return animal && { animal, feedSchedule: await loadFeedSchedule(database, animalId) };
 }
 
+/** The optional param `enclosureId` fills in the enclosure. */
 export function NewAnimalScreen(): ReactNode {
-  return <AnimalForm animal={null} feedSchedule={null} />;
+  const enclosureId = z.uuid().safeParse(useLocalSearchParams().enclosureId).data;
+  return <AnimalForm animal={null} feedSchedule={null} enclosureId={enclosureId} />;
 }
 
 export function EditAnimalScreen(): ReactNode {

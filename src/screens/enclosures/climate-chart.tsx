@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/card';
 import { createTimeAxis } from '@/components/chart/chart-axes';
 import { LineChart } from '@/components/chart/line-chart';
-import { Chip, ChipGroup } from '@/components/chip';
 import { formatMeasurement } from '@/components/enclosure/climate-text';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
+import { spacing } from '@/constants/theme';
 import { getTargetRange, METRICS, toDisplayValue } from '@/domain/enclosures/climate';
 import type { EnclosureStatus } from '@/domain/enclosures/enclosure-status';
 import {
@@ -22,7 +22,7 @@ import { useRecordQuery } from '@/hooks/use-record-query';
 
 const CHART_HEIGHT = 170;
 
-/** For an enclosure that has a reading. */
+/** For an enclosure that has readings. */
 export function ClimateChart({ enclosure }: { enclosure: EnclosureStatus }): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -62,24 +62,20 @@ export function ClimateChart({ enclosure }: { enclosure: EnclosureStatus }): Rea
           </Text>
         </View>
       )}
-      <View role="radiogroup" aria-label={t('enclosures.chart.period')}>
-        <ChipGroup>
-          {CHART_PERIODS.map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={t(`enclosures.chart.periods.${option}`)}
-              isSelected={option === period}
-              onPress={() => setPeriod(option)}
-            />
-          ))}
-        </ChipGroup>
-      </View>
+      <SegmentedControl
+        label={t('enclosures.chart.period')}
+        options={CHART_PERIODS.map((value) => ({
+          value,
+          label: t(`enclosures.chart.periods.${value}`),
+        }))}
+        value={period}
+        onChange={setPeriod}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, padding: 14, paddingBottom: 10 },
+  card: { gap: spacing.sm, padding: spacing.md },
   placeholder: { minHeight: CHART_HEIGHT, justifyContent: 'center' },
 });

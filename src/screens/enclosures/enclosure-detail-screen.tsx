@@ -88,13 +88,14 @@ function EnclosureDetail({ enclosure }: { enclosure: EnclosureOverview }): React
   const [logKind, setLogKind] = useState<(typeof LOG_KINDS)[number]>('readings');
   const hasNotes = Boolean(notes.data?.length);
   const hasReadings = enclosure.measurements.length > 0;
+  const hasTrend = (readings.data?.length ?? 0) >= 2;
   const log = hasNotes && logKind === 'notes' ? notes : readings;
   const entries: LogEntry[] = log.data ?? [];
 
   const header = (
     <>
       <ClimateTiles enclosure={enclosure} />
-      {hasReadings && <ClimateChart enclosure={enclosure} />}
+      {hasTrend && <ClimateChart enclosure={enclosure} />}
       <ResidentsSection enclosure={enclosure} />
       <TaskSection owner={{ enclosureId: enclosure.id }} />
       <ListTitle title={t(hasNotes ? 'enclosures.detail.log' : 'enclosures.detail.readings')} />

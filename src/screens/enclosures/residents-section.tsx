@@ -62,9 +62,19 @@ export function ResidentsSection({ enclosure }: { enclosure: EnclosureOverview }
         <ListRow
           title={t('enclosures.detail.moveIn')}
           titleColor="accent"
-          indicator={<Icon name="add" color="accent" />}
+          indicator={<Icon name="move" color="accent" />}
           onPress={() => setIsMovingIn(true)}
         />
+        {enclosure.animals.length === 0 && (
+          <ListRow
+            title={t('enclosures.detail.addAnimal')}
+            titleColor="accent"
+            indicator={<Icon name="add" color="accent" />}
+            onPress={() =>
+              router.push({ pathname: '/animals/new', params: { enclosureId: enclosure.id } })
+            }
+          />
+        )}
       </RowGroup>
       {isMovingIn && (
         <AnimalSelectionSheet

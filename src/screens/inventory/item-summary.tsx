@@ -23,6 +23,7 @@ export function ItemSummary({ item }: { item: StockItem }): ReactNode {
   const { data: shoppingList } = useRecordQuery(loadShoppingList, today);
   const forecast = shoppingList?.foods.find((food) => food.item?.id === item.id);
   const [flag] = getItemFlags(item, today);
+  const shortageKey = item.quantity > 0 ? 'runsOut' : 'neededBy';
   const format = (quantity: number): string => formatQuantity(quantity, item.unit, formatters);
 
   return (
@@ -54,7 +55,7 @@ export function ItemSummary({ item }: { item: StockItem }): ReactNode {
         <FigureGrid>
           {forecast && (
             <FigureTile
-              label={t(forecast.runsOutOn ? 'inventory.detail.runsOut' : 'inventory.detail.lasts')}
+              label={t(`inventory.detail.${forecast.runsOutOn ? shortageKey : 'lasts'}`)}
               value={
                 forecast.runsOutOn ? formatDay(forecast.runsOutOn) : t('inventory.detail.lastsLong')
               }

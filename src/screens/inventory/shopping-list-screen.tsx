@@ -134,7 +134,8 @@ function FoodRow({ food }: { food: FoodForecast }): ReactNode {
     if (!item) return t('inventory.shopping.untracked');
     if (runsOutOn === null) return t('inventory.shopping.lastsLong');
     if (runsOutOn === formatters.today) return t('inventory.shopping.runsOutToday');
-    return t('inventory.shopping.runsOut', { date: formatters.formatDate(runsOutOn) });
+    const key = item.quantity > 0 ? 'runsOut' : 'neededBy';
+    return t(`inventory.shopping.${key}`, { date: formatters.formatDate(runsOutOn) });
   }
   const quantities = joinCaption(
     t('inventory.shopping.needed', { quantity: formatQuantity(neededQuantity, unit, formatters) }),
@@ -143,7 +144,7 @@ function FoodRow({ food }: { food: FoodForecast }): ReactNode {
 
   return (
     <ListRow
-      leading={<ItemIcon category="food" />}
+      leading={<ItemIcon category="food" size={42} />}
       title={name}
       subtitle={`${quantities}\n${describeSupply()}`}
       detail={

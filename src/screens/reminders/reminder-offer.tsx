@@ -31,7 +31,7 @@ export function ReminderOffer(): ReactNode {
   return (
     <Card>
       <View style={styles.summary}>
-        <CategoryIcon category="environment" icon="reminder" />
+        <CategoryIcon category="environment" icon="reminder" size={42} />
         <View accessible style={styles.texts}>
           <Text variant="rowTitle">{t('tasks.reminders.offerTitle')}</Text>
           <Text variant="caption" color="textSecondary">

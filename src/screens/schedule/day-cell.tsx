@@ -6,6 +6,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { categoryColors, radius, TOUCH_TARGET, type Category } from '@/constants/theme';
 import { MARK_KINDS, type DayMarks, type MarkKind } from '@/domain/schedule/schedule-marks';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { CalendarDate } from '@/utils/calendar-date';
@@ -21,7 +22,8 @@ const MARK_CATEGORIES: Record<MarkKind, Category> = {
 };
 
 /** Seven columns of two digits must fit a 320 pt screen. */
-const MAX_DIGIT_SCALE = 1.5;
+const MAX_DIGIT_SCALE = 1.3;
+const CIRCLE_SIZE = 36;
 
 interface DayCellProps {
   day: CalendarDate;
@@ -34,6 +36,7 @@ export function DayCell({ day, marks = {}, isSelected, onSelect }: DayCellProps)
   const { t } = useTranslation();
   const { today, formatWeekdayDate, formatNumber } = useFormatters();
   const styles = useStyles();
+  const circleSize = CIRCLE_SIZE * Math.min(useFontScale(), MAX_DIGIT_SCALE);
   const isToday = day === today;
   const isPast = day < today;
   const kinds = MARK_KINDS.filter((kind) => marks[kind]);
@@ -52,7 +55,14 @@ export function DayCell({ day, marks = {}, isSelected, onSelect }: DayCellProps)
       style={styles.cell}
       onPress={() => onSelect(day)}
     >
-      <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.circle,
+          { maxWidth: circleSize },
+          isToday && styles.today,
+          isSelected && styles.selected,
+        ]}
+      >
         <Text
           variant="figureSmall"
           color={isSelected ? 'onAccent' : unselectedColor}
@@ -76,9 +86,8 @@ export function DayCell({ day, marks = {}, isSelected, onSelect }: DayCellProps)
 const useStyles = createThemedStyles((colors) => ({
   cell: { minHeight: TOUCH_TARGET, alignItems: 'center', gap: 2, paddingVertical: 2 },
   circle: {
-    minWidth: 36,
-    minHeight: 36,
-    paddingHorizontal: 2,
+    width: '100%',
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
+import { PaneWidthContext, usePaneWidth } from '@/components/pane-context';
 import { QueryView } from '@/components/query-view';
 import { ScreenHeader } from '@/components/screen-header';
+import { ScrollScreen } from '@/components/scroll-screen';
 import { Section } from '@/components/section';
 import { SectionListScreen } from '@/components/section-list-screen';
 import { Text } from '@/components/text';
@@ -19,6 +22,8 @@ import { ClosedTaskRow, PlannedTaskRow } from './agenda-rows';
 import { ExpectedHatchRow, PairingRow } from './breeding-rows';
 import { MonthCalendar } from './month-calendar';
 import { useSchedule, type ScheduleModel } from './use-schedule';
+
+const CALENDAR_WIDTH = 420;
 
 function openNewTask(dueOn: CalendarDate): void {
   router.push({ pathname: '/tasks/new', params: { dueOn } });
@@ -65,6 +70,7 @@ function ScheduleList({
   agenda: Agenda;
 }): ReactNode {
   const { formatWeekdayDate } = useFormatters();
+  const width = usePaneWidth();
   const { day, hatches, pairings, plannedTasks, closedTasks } = agenda;
   const rows = [
     ...hatches.map((clutch) => <ExpectedHatchRow key={clutch.id} clutch={clutch} />),
@@ -73,12 +79,26 @@ function ScheduleList({
     ...closedTasks.map((task) => <ClosedTaskRow key={task.id} task={task} />),
   ];
 
+  const calendar = <MonthCalendar {...schedule} />;
+  const isSideBySide = width >= 2 * CALENDAR_WIDTH;
+
   return (
-    <SectionListScreen
-      header={<MonthCalendar {...schedule} />}
-      sections={[{ title: formatWeekdayDate(day), rows }]}
-      trailer={rows.length === 0 && <EmptyAgenda day={day} />}
-    />
+    <View style={styles.columns}>
+      {isSideBySide && (
+        <PaneWidthContext value={CALENDAR_WIDTH}>
+          <View style={styles.calendar}>
+            <ScrollScreen>{calendar}</ScrollScreen>
+          </View>
+        </PaneWidthContext>
+      )}
+      <PaneWidthContext value={isSideBySide ? width - CALENDAR_WIDTH : width}>
+        <SectionListScreen
+          header={!isSideBySide && calendar}
+          sections={[{ title: formatWeekdayDate(day), rows }]}
+          trailer={rows.length === 0 && <EmptyAgenda day={day} />}
+        />
+      </PaneWidthContext>
+    </View>
   );
 }
 
@@ -105,3 +125,8 @@ function EmptyAgenda({ day }: { day: CalendarDate }): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  calendar: { width: CALENDAR_WIDTH },
+});

@@ -52,3 +52,10 @@ test('a task done late in the evening belongs to that local day', async () => {
   expect(await loadMarkedDays(TODAY)).toEqual(['2027-05-03']);
   expect((await loadAgenda(store.database, '2027-05-03', TODAY)).closedTasks).toHaveLength(1);
 });
+
+test('the agenda lists one-off tasks before repeats', async () => {
+  await addTask(store, { title: 'Change water', repeatDays: 7 });
+  await addTask(store, { title: 'Vet visit' });
+  const { plannedTasks } = await loadAgenda(store.database, TODAY, TODAY);
+  expect(plannedTasks.map(({ title }) => title)).toEqual(['Vet visit', 'Change water']);
+});
