@@ -71,6 +71,11 @@ export const screens: ScreenState[] = [
   openScreen('clutch-selection', findClutch(0), 'Day 52 of 60', (page) =>
     page.getByRole('checkbox', { name: 'Egg 2' }).tap(),
   ),
+  openScreen('clutch-egg-label', findClutch(0), 'Day 52 of 60', async (page) => {
+    await page.getByRole('checkbox', { name: 'Egg 2' }).tap();
+    await chooseMenuItem(page, 'More for the selection', 'Change label');
+    await getField(page, 'Label').waitFor();
+  }),
   openScreen('clutch-hatched', findClutch(1), 'Hatchlings'),
   openScreen('clutch-dam', '/clutches/new', 'Juniper'),
   openScreen('clutch-form', findPlan('laid', '/clutches/new?planId='), 'Save clutch'),
@@ -92,7 +97,7 @@ export const screens: ScreenState[] = [
       await recordLitter(page, account);
       await chooseMenuItem(page, 'More', 'Edit litter');
       await page.getByRole('radio', { name: 'Eggs' }).tap();
-      await page.getByText('The eggs haven’t hatched yet').waitFor();
+      await page.getByText('Delete its 2 young').waitFor();
     },
   },
 ];

@@ -16,10 +16,23 @@ interface NamedPair {
   sire: { name: string } | null;
 }
 
+/** Both names then fit the two lines of a row's title. */
+const MAX_PAIR_NAME_LENGTH = 20;
+
+function truncateName(name: string): string {
+  const characters = [...name];
+  if (characters.length <= MAX_PAIR_NAME_LENGTH) return name;
+  return `${characters
+    .slice(0, MAX_PAIR_NAME_LENGTH - 1)
+    .join('')
+    .trimEnd()}…`;
+}
+
 /** "Juniper × Atlas", or "Juniper" when the sire is unknown. */
 export function describePair({ dam, sire }: NamedPair): string {
   const damName = dam?.name ?? t('breeding.unknownParent');
-  return sire ? t('breeding.pair', { dam: damName, sire: sire.name }) : damName;
+  if (!sire) return damName;
+  return t('breeding.pair', { dam: truncateName(damName), sire: truncateName(sire.name) });
 }
 
 /** "6 good · 2 slugs · 1 infertile" */

@@ -24,7 +24,7 @@ export function PairAvatars(props: PairAvatarsProps): ReactNode {
   return (
     <View aria-hidden style={styles.pair}>
       {[parents.dam, parents.sire].map((animal, index) => (
-        <View key={index} style={[styles.ring, { borderColor, marginLeft: -index * size * 0.34 }]}>
+        <View key={index} style={[styles.ring, { borderColor, marginLeft: -index * size * 0.24 }]}>
           {animal ? (
             <AnimalAvatar animal={animal} size={size} isRound />
           ) : (

@@ -122,6 +122,11 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     padding: spacing.md,
   },
-  genes: { flexGrow: 1, borderTopWidth: 1, borderTopColor: colors.border },
+  genes: {
+    flexGrow: 1,
+    alignItems: 'flex-start',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   texts: { flex: 1 },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { CategoryIcon } from '@/components/category-icon';
-import { ChoiceField, MenuField } from '@/components/form/choice-field';
+import { MenuField } from '@/components/form/choice-field';
 import { createTextSchema } from '@/components/form/field-schemas';
 import { ModalFormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-field';
@@ -75,7 +75,7 @@ export function CustomGeneSheet({
           autoCapitalize="words"
           autoCorrect={false}
         />
-        <ChoiceField
+        <MenuField
           control={control}
           name="inheritance"
           label={t('genetics.custom.inheritance')}

@@ -25,7 +25,11 @@ export function OffspringScreen(): ReactNode {
           <ListScreen
             data={offspring}
             keyExtractor={(animal) => animal.id}
-            header={<SectionHeader title={parent.name} detail={offspring.length} />}
+            header={
+              offspring.length > 0 && (
+                <SectionHeader title={parent.name} detail={offspring.length} />
+              )
+            }
             renderItem={({ item, index }) => (
               <GroupedRow isFirst={index === 0} isLast={index === offspring.length - 1}>
                 <OffspringRow animal={item} />

@@ -4,12 +4,13 @@ import { renderScreen } from '@dev/testing/render-screen';
 
 import { loadHatchlings, openBreedingStore } from '@/domain/breeding/__tests__/breeding-fixture';
 import { loadClutchDetail } from '@/domain/breeding/clutch-queries';
-import { createPlan } from '@/domain/breeding/plan-actions';
+import { createPlan, setPlanState } from '@/domain/breeding/plan-actions';
 import { loadTaskSeries } from '@/domain/tasks/task-queries';
 
 import { ClutchDetailScreen } from '../clutches/clutch-detail-screen';
 import { EditClutchScreen } from '../clutches/edit-clutch-screen';
 import { HatchScreen } from '../clutches/hatch-screen';
+import { NewClutchScreen } from '../clutches/new-clutch-screen';
 
 test('a selected egg can be marked as fertile', async () => {
   const { store, addClutch } = await openBreedingStore();
@@ -20,6 +21,17 @@ test('a selected egg can be marked as fertile', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Mark as fertile' }));
 
   expect(await screen.findByRole('checkbox', { name: 'Egg 1 · Fertile' })).toBeOnTheScreen();
+});
+
+test('the choice of a mother lists a gravid female first', async () => {
+  const { store, planId } = await openBreedingStore();
+  await store.addAnimal({ name: 'Amber', sex: 'female' });
+  await store.run((writer) => setPlanState(writer, planId, 'gravid'));
+  await renderScreen(NewClutchScreen, { store });
+
+  const [firstRow] = await screen.findAllByRole('button', { name: /Amber|Juniper/ });
+
+  expect(firstRow).toHaveTextContent(/Juniper.*Gravid/);
 });
 
 test('finishing a due egg check schedules the next one', async () => {
@@ -89,7 +101,7 @@ test('a litter corrected to eggs that have not hatched incubates them for 60 day
   await renderScreen(EditClutchScreen, { store, params: { id: clutchId } });
 
   await userEvent.press(await screen.findByRole('radio', { name: 'Eggs' }));
-  await fireEvent(screen.getByLabelText('The eggs haven’t hatched yet'), 'valueChange', true);
+  await fireEvent(screen.getByLabelText('Delete its 2 young'), 'valueChange', true);
   await userEvent.press(screen.getByRole('button', { name: 'Save clutch' }));
 
   await screen.findByText('Clutch saved');

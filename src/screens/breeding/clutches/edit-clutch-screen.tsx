@@ -84,10 +84,8 @@ function ClutchForm({ clutch }: { clutch: ClutchDetail }): ReactNode {
         />
         {kind === 'clutch' && isLitter(clutch) && hatchedCount > 0 && (
           <SwitchRow
-            title={t('breeding.clutches.notHatched')}
-            subtitle={t(`breeding.clutches.${isDeletingYoung ? 'deletesYoung' : 'keepsYoung'}`, {
-              count: hatchedCount,
-            })}
+            title={t('breeding.clutches.deleteYoung', { count: hatchedCount })}
+            subtitle={t('breeding.clutches.deleteYoungHint')}
             isOn={isDeletingYoung}
             onChange={setIsDeletingYoung}
           />

@@ -48,6 +48,7 @@ export function EggGrid({ eggs, wording, selection }: EggGridProps): ReactNode {
           <EggTile
             egg={egg}
             wording={wording}
+            isRow={columnCount === 1}
             isSelected={selection.eggs.includes(egg)}
             onToggle={() => selection.toggle(egg.id)}
           />
@@ -60,12 +61,14 @@ export function EggGrid({ eggs, wording, selection }: EggGridProps): ReactNode {
 interface EggTileProps {
   egg: Egg;
   wording: ClutchWording;
+  /** A tile that fills the width has its badge beside the egg. */
+  isRow: boolean;
   isSelected: boolean;
   onToggle(): void;
 }
 
 /** A hatched egg opens its animal. Any other egg toggles its selection. */
-function EggTile({ egg, wording, isSelected, onToggle }: EggTileProps): ReactNode {
+function EggTile({ egg, wording, isRow, isSelected, onToggle }: EggTileProps): ReactNode {
   const { label, state, hatchling } = egg;
   const { t } = useTranslation();
   const { accent } = useColors();
@@ -78,7 +81,7 @@ function EggTile({ egg, wording, isSelected, onToggle }: EggTileProps): ReactNod
       aria-label={joinCaption(t(`breeding.${wording}.egg`, { label }), stateLabel, hatchling?.name)}
       onPress={() => (hatchling ? router.push(`/animals/${hatchling.id}`) : onToggle())}
     >
-      <Card style={[styles.tile, isSelected && { borderColor: accent }]}>
+      <Card style={[styles.tile, isRow && styles.row, isSelected && { borderColor: accent }]}>
         <EggFigure label={label} state={state} hasShell={wording === 'clutch'} />
         <Badge label={stateLabel} tone={STATE_TONES[state]} />
         {isSelected && (
@@ -100,5 +103,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: spacing.md,
   },
+  row: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.lg },
   check: { position: 'absolute', top: 6, right: 6 },
 });

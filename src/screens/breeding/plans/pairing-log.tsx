@@ -14,7 +14,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import type { CalendarDate } from '@/utils/calendar-date';
 
 const EVENT_ICONS: Record<EventKind, IconName> = {
-  introduced: 'move',
+  introduced: 'animal',
   lock: 'pairing',
   separated: 'pause',
   ovulation: 'breeding',

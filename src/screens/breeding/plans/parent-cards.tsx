@@ -25,6 +25,7 @@ export function ParentCards({ parents }: { parents: Parents }): ReactNode {
 
 function ParentCard({ label, animal }: { label: string; animal: AnimalSummary | null }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const name = animal?.name ?? t('breeding.unknownParent');
   const caption = animal?.morph || animal?.speciesName;
 
@@ -32,12 +33,14 @@ function ParentCard({ label, animal }: { label: string; animal: AnimalSummary | 
     <Touchable
       aria-label={joinCaption(label, name, caption)}
       disabled={!animal}
-      style={!useIsLargeText() && styles.column}
+      style={!isLargeText && styles.column}
       onPress={() => animal && router.push(`/animals/${animal.id}`)}
     >
-      <Card style={styles.card}>
-        {animal && <AnimalPhoto animal={animal} style={styles.photo} />}
-        <View style={styles.texts}>
+      <Card style={[styles.card, isLargeText && styles.sideBySide]}>
+        {animal && (
+          <AnimalPhoto animal={animal} style={isLargeText ? styles.thumbnail : styles.photo} />
+        )}
+        <View style={[styles.texts, isLargeText && styles.column]}>
           <Text variant="label" color="textSecondary">
             {label}
           </Text>
@@ -61,5 +64,6 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   card: { flexGrow: 1, padding: 0, gap: 0, overflow: 'hidden' },
   photo: { width: '100%', aspectRatio: 1.35, maxHeight: 200 },
+  thumbnail: { width: '30%' },
   texts: { gap: 2, padding: spacing.md },
 });
