@@ -182,7 +182,7 @@ test('a great-grandparent opens from the pedigree', async ({ page, account }) =>
   await page.goto(`/animals/${sireId}`);
   await openGeneticsTab(page);
 
-  await tapButton(page, 'Sire of Titan · Goliath');
+  await tapButton(page, 'Titan’s sire · Goliath');
 
   await expect(page).toHaveURL(new RegExp(greatGrandsireId));
   await page.getByRole('heading', { name: 'Goliath' }).waitFor();
@@ -206,7 +206,7 @@ test('a descendant is refused as a parent, and another is accepted', async ({ pa
   await page.getByRole('radio', { name: /Titan/ }).tap();
   await tapButton(page, 'Save parents');
 
-  await expect(page.getByRole('button', { name: 'Sire of Atlas · Titan' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Atlas’s sire · Titan' })).toBeVisible();
 });
 
 test('a loop that arrived by sync is shown with a way to fix it', async ({ page, account }) => {

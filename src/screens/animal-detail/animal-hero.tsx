@@ -51,7 +51,9 @@ export function AnimalHero({ animal, gutter }: AnimalHeroProps): ReactNode {
   return (
     <View style={[styles.hero, { minHeight: MIN_HEIGHT + top / 2, marginHorizontal: -gutter }]}>
       <AnimalPhoto animal={animal} hasInitial={hasInitial} style={StyleSheet.absoluteFill} />
-      {fullCoverUri && <Image source={fullCoverUri} alt="" style={StyleSheet.absoluteFill} />}
+      {fullCoverUri && (
+        <Image source={fullCoverUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      )}
       <LinearGradient colors={STATUS_BAR_SCRIM} style={[styles.topScrim, { height: 2 * top }]} />
       <LinearGradient colors={FADE_IN_SCRIM} style={styles.fade} />
       <LinearGradient

@@ -47,6 +47,7 @@ export function CalculatorParentCard({
   const genesText =
     animal || isEdited ? describeGenes(findGeneTable(species), genes) : t('genetics.editor.add');
   const source = animal && (isEdited ? 'edited' : getGeneSource(animal));
+  const sourceText = source && source !== 'recorded' && t(`genetics.source.${source}`);
 
   return (
     <Card style={[styles.card, !isLargeText && styles.column]}>
@@ -70,7 +71,7 @@ export function CalculatorParentCard({
         </View>
       </Touchable>
       <Touchable
-        aria-label={`${t(`genetics.calculator.genesOf.${sex}`)}, ${genesText}`}
+        aria-label={`${t(`genetics.calculator.genesOf.${sex}`)}, ${joinCaption(genesText, sourceText)}`}
         style={[styles.row, styles.genes]}
         onPress={() => setOpenSheet('genes')}
       >
@@ -78,9 +79,9 @@ export function CalculatorParentCard({
           <Text variant="control" color="accent">
             {genesText}
           </Text>
-          {source && source !== 'recorded' && (
+          {sourceText && (
             <Text variant="caption" color="textSecondary">
-              {t(`genetics.source.${source}`)}
+              {sourceText}
             </Text>
           )}
         </View>

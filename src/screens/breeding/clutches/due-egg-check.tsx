@@ -7,6 +7,7 @@ import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { completeTask } from '@/domain/tasks/complete-task';
 import { loadTaskSeries } from '@/domain/tasks/task-queries';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
 import { useWrite } from '@/hooks/use-write';
@@ -16,6 +17,7 @@ import { showErrorToast } from '@/state/toast';
 export function DueEggCheck({ clutchId }: { clutchId: string }): ReactNode {
   const { t } = useTranslation();
   const { today } = useFormatters();
+  const isLargeText = useIsLargeText();
   const write = useWrite();
   const { data: tasks = [] } = useRecordQuery(loadTaskSeries, { clutchId });
   const dueTask = tasks.find(
@@ -33,7 +35,7 @@ export function DueEggCheck({ clutchId }: { clutchId: string }): ReactNode {
       <ListRow
         leading={<CategoryIcon category="breeding" />}
         title={t('breeding.eggs.checkDue')}
-        subtitle={t('breeding.eggs.checkHint')}
+        subtitle={!isLargeText && t('breeding.eggs.checkHint')}
         control={
           <Button
             variant="plain"
