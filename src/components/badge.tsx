@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
   const { foreground, background } = toneColors[tone];
   return (
     <View style={[styles.badge, { backgroundColor: useColors()[background] }]}>
-      {icon && <Icon name={icon} size={14} color={foreground} />}
+      {icon && <Icon name={icon} size={14} color={foreground} isInline />}
       <Text variant="captionStrong" color={foreground} style={styles.label}>
         {label}
       </Text>

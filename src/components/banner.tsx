@@ -28,7 +28,7 @@ export function Banner({ message, tone = 'neutral', icon, action }: BannerProps)
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[background] }]}>
       <View style={styles.content}>
-        <Icon name={icon ?? TONE_ICONS[tone]} size={18} color={foreground} />
+        <Icon name={icon ?? TONE_ICONS[tone]} size={18} color={foreground} isInline />
         <Text
           role={tone === 'danger' ? 'alert' : undefined}
           aria-live="polite"

@@ -47,7 +47,7 @@ export function Button(props: ButtonProps): ReactNode {
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={foreground} />}
+      {icon && !isBusy && <Icon name={icon} size={20} color={foreground} isInline />}
       <Text variant="rowTitle" color={foreground} align="center" style={styles.label}>
         {label}
       </Text>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { radius, spacing, TOUCH_TARGET } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useIsScreenReaderOn } from '@/hooks/use-screen-reader';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { hideToast, toast$, type Toast } from '@/state/toast';
@@ -49,6 +50,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
   const { message, isError, action } = toast;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
 
   function runAction(): void {
     // A second press of a double tap finds the toast gone.
@@ -60,12 +62,17 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
   return (
     <View style={[styles.area, { bottom: bottom + BOTTOM_OFFSET }]}>
       <Animated.View role="status" entering={FadeInDown.duration(160)} style={styles.toast}>
-        <Icon name={isError ? 'error' : 'checkCircle'} size={20} color="background" />
-        <Text color="background" style={styles.message}>
-          {message}
-        </Text>
+        <View style={[styles.content, isLargeText && styles.fullWidth]}>
+          <Icon name={isError ? 'error' : 'checkCircle'} size={20} color="background" isInline />
+          <Text color="background" style={styles.message}>
+            {message}
+          </Text>
+        </View>
         {action && (
-          <Touchable style={styles.action} onPress={runAction}>
+          <Touchable
+            style={[styles.action, isLargeText && styles.stackedAction]}
+            onPress={runAction}
+          >
             <Text variant="rowTitle" color="accentSurface">
               {action.label}
             </Text>
@@ -88,13 +95,16 @@ const useStyles = createThemedStyles((colors) => ({
     width: '100%',
     maxWidth: 480,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    justifyContent: 'flex-end',
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.text,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
   },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fullWidth: { minWidth: '100%' },
   message: { flex: 1, paddingVertical: spacing.lg },
   action: {
     minHeight: TOUCH_TARGET,
@@ -102,4 +112,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     marginRight: -spacing.sm,
   },
+  stackedAction: { marginTop: -spacing.md, marginBottom: spacing.sm },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PaneWidthContext } from '@/components/pane-context';
 import { useHomeLayout } from '@/hooks/use-home-layout';
 import { Sidebar, useSidebarWidth } from '@/screens/home/sidebar';
+import { useCurrentSection } from '@/screens/home/use-current-section';
 import { useHomeCounts } from '@/screens/home/use-home-counts';
 
 import { TouchBlocker } from './touch-blocker';
@@ -15,10 +16,12 @@ export function LayoutShell({ children }: { children: ReactNode }): ReactNode {
   const paneWidth = useWindowDimensions().width - (hasSidebar ? sidebarWidth : 0);
   // Observed in every layout, so that changing the layout reads no record.
   const counts = useHomeCounts();
+  // Tracked in every layout, so that the sidebar marks the right area after a rotation.
+  const currentSection = useCurrentSection();
 
   return (
     <View style={styles.shell}>
-      {hasSidebar && <Sidebar dueCount={counts?.dueCount} />}
+      {hasSidebar && <Sidebar currentSection={currentSection} dueCount={counts?.dueCount} />}
       <View style={styles.pane}>
         <PaneWidthContext value={paneWidth}>{children}</PaneWidthContext>
       </View>

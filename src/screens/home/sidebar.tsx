@@ -1,5 +1,5 @@
 import { router, useSegments } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,20 +16,11 @@ import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useFormatters } from '@/hooks/use-formatters';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-type SectionName = Area['name'] | 'settings';
+import type { SectionName } from './use-current-section';
 
 export function useSidebarWidth(): number {
   const { left } = useSafeAreaInsets();
   return left + (useIsLargeText() ? 300 : 220);
-}
-
-/** A detail screen or a sheet belongs to the area, or to Settings, that it was opened from. */
-function useCurrentSection(segments: readonly string[]): SectionName | null {
-  const [lastSection, setLastSection] = useState<SectionName | null>(null);
-  const area = AREAS.find(({ routeName }) => segments.includes(routeName));
-  const section = segments.includes('settings') ? 'settings' : (area?.name ?? lastSection);
-  if (section !== lastSection) setLastSection(section);
-  return section;
 }
 
 function openArea({ href }: Area): void {
@@ -37,13 +28,17 @@ function openArea({ href }: Area): void {
   router.navigate(href);
 }
 
-export function Sidebar({ dueCount = 0 }: { dueCount?: number }): ReactNode {
+interface SidebarProps {
+  currentSection: SectionName | null;
+  dueCount?: number;
+}
+
+export function Sidebar({ currentSection, dueCount = 0 }: SidebarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const width = useSidebarWidth();
   const segments: readonly string[] = useSegments();
-  const currentSection = useCurrentSection(segments);
   // On Android a sheet fills only the pane. It is modal, so the sidebar must not lead past it.
   const isBehindSheet = segments.includes('(sheets)');
   const padding = {

@@ -12,7 +12,7 @@ import { brandGradient, radius, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-font-scale';
 import { useColors } from '@/hooks/use-theme';
 
-const SCALE_PATH = createScalePath(480, 1100, 48);
+const SCALE_PATH = createScalePath(720, 1400, 48);
 const COMPACT_HEIGHT = 700;
 const CATEGORIES = ['feeding', 'weight', 'shed', 'breeding', 'sales'] as const;
 

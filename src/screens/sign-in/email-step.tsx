@@ -9,7 +9,6 @@ import { BoxedTextInput } from '@/components/text-input';
 import { spacing } from '@/constants/theme';
 import { LegalLinks } from '@/screens/legal/legal-links';
 
-import { BrandPanel } from './brand-panel';
 import type { SignInModel } from './use-sign-in';
 
 export function EmailStep({ model }: { model: SignInModel }): ReactNode {
@@ -18,7 +17,6 @@ export function EmailStep({ model }: { model: SignInModel }): ReactNode {
 
   return (
     <>
-      <BrandPanel />
       {model.hasSessionEnded ? (
         <Banner tone="warning" icon="info" message={t('signIn.sessionEnded')} />
       ) : (
