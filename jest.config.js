@@ -41,6 +41,8 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which is half of a small CI machine.
   maxWorkers: '100%',
+  // A worker with no open handle still needs longer than the default 500 ms to free its memory.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       ...sharedOptions,
