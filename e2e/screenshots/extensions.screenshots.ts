@@ -1,16 +1,16 @@
 import { createId } from '@/utils/id';
 
-import { sendWeightCommand, waitForSnapshot } from '../support/extensions';
+import { sendWeightCommand } from '../support/extensions';
 import type { ScreenState } from '../support/screen-states';
 
 export const screens: ScreenState[] = [
   {
     name: 'today-saved-command',
-    account: 'demo',
-    async open(page) {
+    account: 'empty',
+    async open(page, account) {
+      const animalId = await account.addAnimal();
       await page.goto('/');
-      const [animal] = (await waitForSnapshot(page)).animals;
-      await sendWeightCommand(page, String(animal?.id));
+      await sendWeightCommand(page, animalId);
       await page.getByText('1 entry from your watch or Siri saved').waitFor();
     },
   },
