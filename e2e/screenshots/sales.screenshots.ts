@@ -79,7 +79,7 @@ export const screens: ScreenState[] = [
   },
   showSale('sale-draft', 'Gecko club member', '', 'Confirm sale'),
   showSale('sale-returned', 'First-time keeper', '', 'Kiwi returned'),
-  showSale('sale-cancelled', 'Forum enquiry', '', 'Nothing is owed'),
+  showSale('sale-cancelled', 'Forum enquiry', '', 'You can reopen it'),
   {
     name: 'sale-not-found',
     account: 'empty',

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { ButtonRow } from '@/components/action-bar';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -26,8 +28,15 @@ export function DoneStep({ run, model, onImportMore }: DoneStepProps): ReactNode
   ) : (
     <>
       {errorMessage && <Banner tone="danger" message={errorMessage} />}
-      <Button label={t('common.actions.done')} onPress={goBack} />
-      <Button label={t('import.done.more')} variant="secondary" onPress={onImportMore} />
+      <ButtonRow>
+        <Button
+          label={t('import.done.more')}
+          variant="secondary"
+          style={styles.button}
+          onPress={onImportMore}
+        />
+        <Button label={t('common.actions.done')} style={styles.button} onPress={goBack} />
+      </ButtonRow>
     </>
   );
 
@@ -48,3 +57,5 @@ export function DoneStep({ run, model, onImportMore }: DoneStepProps): ReactNode
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

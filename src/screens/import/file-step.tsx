@@ -11,6 +11,8 @@ import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { IMPORT_KINDS } from '@/domain/import/fields';
+import { MAX_ANIMAL_ROW_COUNT } from '@/domain/import/import-setup';
+import { MAX_ROW_COUNT } from '@/domain/import/sheet';
 
 import { KindIcon } from './kind-icon';
 import { SheetIllustration } from './sheet-illustration';
@@ -37,7 +39,13 @@ export function FileStep({ model }: { model: ImportFileModel }): ReactNode {
           {t('import.choose.hint')}
         </Text>
       </View>
-      <Section title={t('import.choose.section')} footer={t('import.choose.footer')}>
+      <Section
+        title={t('import.choose.section')}
+        footer={t('import.choose.footer', {
+          animalLimit: MAX_ANIMAL_ROW_COUNT,
+          rowLimit: MAX_ROW_COUNT,
+        })}
+      >
         <RowGroup>
           {IMPORT_KINDS.map((kind) => (
             <ListRow

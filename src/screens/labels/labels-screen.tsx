@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -31,6 +32,8 @@ const PAPERS = ['a4', 'letter'] as const;
 export function LabelsScreen(): ReactNode {
   const { t } = useTranslation();
   const { animalIds, rackName } = useCareParams();
+  const backAction = { label: t('common.actions.back'), onPress: goBack };
+  const addAction = { label: t('animals.add'), onPress: () => router.push('/animals/new') };
 
   return (
     <>
@@ -45,7 +48,7 @@ export function LabelsScreen(): ReactNode {
                 icon="qrCode"
                 title={t('labels.emptyTitle')}
                 hint={t(rackName ? 'labels.emptyRackHint' : 'labels.emptyHint')}
-                action={{ label: t('common.actions.back'), onPress: goBack }}
+                action={rackName ? backAction : addAction}
               />
             </ScrollScreen>
           )

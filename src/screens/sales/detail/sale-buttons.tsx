@@ -8,7 +8,6 @@ import { Button, type ButtonProps } from '@/components/button';
 import { canRefund } from '@/domain/sales/refund-actions';
 import { confirmSale } from '@/domain/sales/sale-actions';
 import type { Sale } from '@/domain/sales/sale-queries';
-import { useIsLargeText } from '@/hooks/use-font-scale';
 import { showErrorToast } from '@/state/toast';
 
 import { useSaleReport } from '../../reports/use-sale-report';
@@ -17,7 +16,6 @@ import { useSaleWrite } from '../use-sale-write';
 /** The next step of the sale, with the likeliest alternative before it. */
 export function SaleButtons({ sale }: { sale: Sale }): ReactNode {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const write = useSaleWrite();
   const { shareSale, isBusy } = useSaleReport();
   const { id, state, balance } = sale;
@@ -51,12 +49,10 @@ export function SaleButtons({ sale }: { sale: Sale }): ReactNode {
 
   return (
     <ButtonRow>
-      {secondary && (
-        <Button {...secondary} variant="secondary" style={isLargeText && styles.wide} />
-      )}
-      <Button {...primary} style={styles.wide} />
+      {secondary && <Button {...secondary} variant="secondary" style={styles.secondary} />}
+      <Button {...primary} style={styles.primary} />
     </ButtonRow>
   );
 }
 
-const styles = StyleSheet.create({ wide: { flexGrow: 1 } });
+const styles = StyleSheet.create({ secondary: { flexGrow: 1 }, primary: { flexGrow: 6 } });

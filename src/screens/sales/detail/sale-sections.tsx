@@ -60,6 +60,7 @@ export function TransactionsSection({ sale }: { sale: Sale }): ReactNode {
   const formatters = useFormatters();
   const transactions = describeTransactions(sale, formatters);
   const footer = transactions.length === 0 ? t('sales.detail.noTransactions') : undefined;
+  if (transactions.length === 0 && sale.state === 'cancelled') return null;
 
   return (
     <Section title={t('sales.detail.transactions')} footer={footer}>
