@@ -43,6 +43,7 @@ export function useAnimalOptions(
     value: animal.id,
     label: animal.name,
     caption: joinCaption(
+      !isActive(animal) && t(`animals.status.${animal.status}`),
       isOppositeSex(animal) && t(`animals.sex.${animal.sex}`),
       describeAnimal(animal),
     ),
