@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { TestAccount } from '../support/account';
 import { findAnimalIds } from '../support/animals';
-import type { ScreenState } from '../support/screen-states';
+import { createRouteState, type ScreenState } from '../support/screen-states';
 
 async function openForm(page: Page, account: TestAccount, kind: string) {
   await page.goto(`/log/${kind}?animalId=${await findAnimalIds(account, 'Juniper')}`);
@@ -15,19 +15,8 @@ async function showAllAnimals(page: Page) {
   await page.getByText(/^All animals · /).tap();
 }
 
-function openRoute(name: string, account: ScreenState['account'], path: string, text: string) {
-  return {
-    name,
-    account,
-    async open(page: Page) {
-      await page.goto(path);
-      await page.getByText(text).filter({ visible: true }).first().waitFor();
-    },
-  };
-}
-
 export const screens: ScreenState[] = [
-  openRoute('add-record', 'demo', '/log', 'Add a record'),
+  createRouteState('add-record', 'demo', '/log', 'Add a record'),
   {
     name: 'add-record-for-animal',
     account: 'demo',
@@ -76,9 +65,9 @@ export const screens: ScreenState[] = [
       await page.getByText('Enter the weight.').waitFor();
     },
   },
-  openRoute('animal-choice', 'demo', '/log/feeding', 'Atlas'),
-  openRoute('no-animals', 'empty', '/log/feeding', 'Who was fed?'),
-  openRoute('record-not-found', 'empty', '/log/feeding?id=deleted', 'Nothing here'),
+  createRouteState('animal-choice', 'demo', '/log/feeding', 'Atlas'),
+  createRouteState('no-animals', 'empty', '/log/feeding', 'Who was fed?'),
+  createRouteState('record-not-found', 'empty', '/log/feeding?id=deleted', 'Nothing here'),
   {
     name: 'batch-feeding',
     account: 'demo',
@@ -127,7 +116,7 @@ export const screens: ScreenState[] = [
       await page.getByText('Nobody is due').waitFor();
     },
   },
-  openRoute('batch-weighing-choice', 'demo', '/batch-weighing', 'Choose animals'),
+  createRouteState('batch-weighing-choice', 'demo', '/batch-weighing', 'Choose animals'),
   {
     name: 'batch-weighing',
     account: 'demo',

@@ -4,28 +4,12 @@ import { toDueAt } from '@/domain/tasks/open-task';
 import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
 
 import { goOffline } from '../support/device';
-import type { ScreenState } from '../support/screen-states';
+import { createRouteState, type ScreenState } from '../support/screen-states';
 import { addRackCleanings } from '../support/tasks';
 
 async function openToday(page: Page): Promise<void> {
   await page.goto('/');
   await page.getByText('Mist Mango').waitFor();
-}
-
-function createRouteState(
-  name: string,
-  account: ScreenState['account'],
-  path: string,
-  text: string,
-): ScreenState {
-  return {
-    name,
-    account,
-    async open(page) {
-      await page.goto(path);
-      await page.getByText(text).filter({ visible: true }).first().waitFor();
-    },
-  };
 }
 
 export const screens: ScreenState[] = [

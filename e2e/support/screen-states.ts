@@ -17,6 +17,23 @@ export interface ScreenState {
   open(page: Page, account: TestAccount): Promise<unknown>;
 }
 
+/** A state that only opens `route` and waits for `text`. */
+export function createRouteState(
+  name: string,
+  account: ScreenState['account'],
+  route: string,
+  text: string,
+): ScreenState {
+  return {
+    name,
+    account,
+    async open(page) {
+      await page.goto(route);
+      await page.getByText(text).filter({ visible: true }).first().waitFor();
+    },
+  };
+}
+
 /** All states, or those that the comma-separated `AREA` and `SCREEN` variables name. */
 export function loadScreenStates(): (ScreenState & { area: string })[] {
   const directory = path.join(__dirname, '../screenshots');

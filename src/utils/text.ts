@@ -25,3 +25,9 @@ export function createSearchMatcher(query: string): (...fields: (string | null)[
 export function joinCaption(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Cuts `text` after `maxLength` code points, and marks a cut with an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const characters = [...text];
+  return characters.length > maxLength ? `${characters.slice(0, maxLength).join('')}…` : text;
+}

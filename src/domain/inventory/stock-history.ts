@@ -5,6 +5,7 @@ import type { Page } from '@/database/page';
 import type { Row } from '@/database/record-types';
 import type { Database } from '@/database/tables';
 
+import { coverAssetId } from '../animals/animal-queries';
 import { loadStockItem, type StockItem } from './inventory-queries';
 
 const PAGE_SIZE = 50;
@@ -12,6 +13,8 @@ const PAGE_SIZE = 50;
 export interface StockHistoryEntry extends Row<'stockAdjustment'> {
   /** The animal that was fed. `null` without a feeding, and after the animal was deleted. */
   animalName: string | null;
+  animalId: string | null;
+  coverAssetId: string | null;
 }
 
 type HistoryCursor = Pick<StockHistoryEntry, 'adjustedAt' | 'id'>;
@@ -27,7 +30,7 @@ export async function loadStockHistoryPage(
     .leftJoin('feeding', 'feeding.id', 'stockAdjustment.feedingId')
     .leftJoin('animal', 'animal.id', 'feeding.animalId')
     .selectAll('stockAdjustment')
-    .select('animal.name as animalName')
+    .select(['animal.name as animalName', 'animal.id as animalId', coverAssetId.as('coverAssetId')])
     .where('stockAdjustment.inventoryItemId', '=', itemId);
   if (cursor) {
     query = query.where(

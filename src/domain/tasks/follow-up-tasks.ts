@@ -1,6 +1,7 @@
 import type { RecordInput } from '@/database/record-types';
 import type { RecordWriter } from '@/database/record-writer';
 import { deriveId } from '@/utils/id';
+import { truncateText } from '@/utils/text';
 
 import { toDueAt } from './open-task';
 
@@ -15,9 +16,7 @@ const MAX_TITLE_LENGTH = 56;
 export const FOLLOW_UP_TITLE = 'Follow-up';
 
 function toTitle(description: string): string {
-  const characters = [...description.trim().replace(/\s+/g, ' ')];
-  const ellipsis = characters.length > MAX_TITLE_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_TITLE_LENGTH).join('') + ellipsis || FOLLOW_UP_TITLE;
+  return truncateText(description.trim().replace(/\s+/g, ' '), MAX_TITLE_LENGTH) || FOLLOW_UP_TITLE;
 }
 
 function buildFollowUpTask(event: HealthEvent, followUpDate: string): RecordInput<'task'> {

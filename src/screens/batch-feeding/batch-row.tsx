@@ -22,7 +22,10 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useColors } from '@/hooks/use-theme';
 import { describeMeal } from '@/i18n/describe-meal';
 import { toCalendarDate } from '@/utils/calendar-date';
-import { joinCaption } from '@/utils/text';
+import { joinCaption, truncateText } from '@/utils/text';
+
+/** A longer name would push the meal and the warning out of the row. */
+const MAX_ENCLOSURE_NAME_LENGTH = 24;
 
 const RESULT_TONES: Record<BatchResult, Tone> = {
   eaten: 'accent',
@@ -49,7 +52,7 @@ export function BatchRow({ animal, entries$, onChange, onEditMeal }: BatchRowPro
   const { lastFedAt, refusalCount } = animal;
 
   const caption = joinCaption(
-    animal.enclosureName,
+    truncateText(animal.enclosureName ?? '', MAX_ENCLOSURE_NAME_LENGTH),
     describeMeal(meal, formatters) || t('care.batchFeeding.noFood'),
   );
   const warning = joinCaption(

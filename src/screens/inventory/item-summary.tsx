@@ -60,6 +60,7 @@ export function ItemSummary({ item }: { item: StockItem }): ReactNode {
                 forecast.runsOutOn ? formatDay(forecast.runsOutOn) : t('inventory.detail.lastsLong')
               }
               caption={t('inventory.detail.needed', { quantity: format(forecast.neededQuantity) })}
+              tone={forecast.purchaseQuantity > 0 ? 'warning' : undefined}
             />
           )}
           {item.expiresOn && (

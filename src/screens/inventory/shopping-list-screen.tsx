@@ -149,9 +149,14 @@ function FoodRow({ food }: { food: FoodForecast }): ReactNode {
       subtitle={`${quantities}\n${describeSupply()}`}
       detail={
         purchaseQuantity > 0 && (
-          <Text variant="figure" color="accent">
-            {formatQuantity(purchaseQuantity, unit, formatters)}
-          </Text>
+          <>
+            <Text variant="label" color="textSecondary">
+              {t('inventory.shopping.buy')}
+            </Text>
+            <Text variant="figure" color="accent">
+              {formatQuantity(purchaseQuantity, unit, formatters)}
+            </Text>
+          </>
         )
       }
       onPress={() =>

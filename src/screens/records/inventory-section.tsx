@@ -12,8 +12,7 @@ import { loadStockItems } from '@/domain/inventory/inventory-queries';
 import { getItemFlags, ITEM_FLAGS } from '@/domain/inventory/item-flags';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useRecordQuery } from '@/hooks/use-record-query';
-
-import { BadgeColumn } from './badge-column';
+import { joinCaption } from '@/utils/text';
 
 export function InventorySection(): ReactNode {
   const { t } = useTranslation();
@@ -21,10 +20,10 @@ export function InventorySection(): ReactNode {
   const { data: items = [] } = useRecordQuery(loadStockItems);
   const flags = items.flatMap((item) => getItemFlags(item, today));
 
-  const badges = ITEM_FLAGS.map((flag) => {
+  // The most urgent flag is the badge. Three stacked badges would triple the row's height.
+  const [urgent, ...others] = ITEM_FLAGS.flatMap((flag) => {
     const count = flags.filter((other) => other === flag).length;
-    const label = t(`inventory.flagCounts.${flag}`, { count });
-    return count > 0 && <Badge key={flag} tone={FLAG_TONES[flag]} label={label} />;
+    return count > 0 ? { flag, label: t(`inventory.flagCounts.${flag}`, { count }) } : [];
   });
 
   return (
@@ -33,7 +32,8 @@ export function InventorySection(): ReactNode {
         <ListRow
           leading={<CategoryIcon category="inventory" />}
           title={t('inventory.supplies')}
-          detail={<BadgeColumn>{badges}</BadgeColumn>}
+          subtitle={joinCaption(...others.map(({ label }) => label))}
+          detail={urgent && <Badge tone={FLAG_TONES[urgent.flag]} label={urgent.label} />}
           onPress={() => router.push('/inventory')}
         />
         <ListRow
