@@ -20,7 +20,7 @@ import {
 } from './contract';
 
 /** For this long, extensions stay correct without the app being opened. */
-export const SNAPSHOT_DAY_COUNT = 14;
+const SNAPSHOT_DAY_COUNT = 14;
 
 /** The watch, which lists the most, has room for about this many. Describing a task is slow. */
 const MAX_TASK_COUNT = 250;
