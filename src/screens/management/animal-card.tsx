@@ -41,7 +41,8 @@ export function AnimalCard({
 
   return (
     <Touchable
-      aria-label={[animal.name, sexLabel, description, status?.spokenLabel]
+      // Voice control finds a card by its visible words, so they come first and in order.
+      aria-label={[animal.name, description, status?.spokenLabel, sexLabel]
         .filter(Boolean)
         .join(', ')}
       role={isSelecting ? 'checkbox' : 'button'}
@@ -52,6 +53,19 @@ export function AnimalCard({
       onLongPress={() => onLongPress(animal.id)}
     >
       <AnimalPhoto animal={animal} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={photoScrimGradient} locations={[0, 0.75]} style={styles.caption}>
+        <View style={styles.nameRow}>
+          <Text variant="heading" color="onPhoto" numberOfLines={2} style={styles.text}>
+            {animal.name}
+          </Text>
+          <SexIcon sex={animal.sex} color="onPhoto" />
+        </View>
+        {description ? (
+          <Text variant="caption" color="onPhoto" numberOfLines={1}>
+            {description}
+          </Text>
+        ) : null}
+      </LinearGradient>
       {status && (
         <View
           style={[
@@ -66,19 +80,6 @@ export function AnimalCard({
           </Text>
         </View>
       )}
-      <LinearGradient colors={photoScrimGradient} locations={[0, 0.75]} style={styles.caption}>
-        <View style={styles.nameRow}>
-          <Text variant="heading" color="onPhoto" numberOfLines={2} style={styles.text}>
-            {animal.name}
-          </Text>
-          <SexIcon sex={animal.sex} color="onPhoto" />
-        </View>
-        {description ? (
-          <Text variant="caption" color="onPhoto" numberOfLines={1}>
-            {description}
-          </Text>
-        ) : null}
-      </LinearGradient>
       {isOpen && (
         <View style={[styles.selectionFrame, styles.openFrame, { borderColor: accent }]}>
           <View style={[styles.openGap, { borderColor: background }]} />
@@ -96,12 +97,13 @@ export function AnimalCard({
 const styles = StyleSheet.create({
   card: { aspectRatio: 0.84, overflow: 'hidden', borderRadius: radius.card },
   status: {
-    alignSelf: 'flex-start',
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
     maxWidth: '90%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    margin: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radius.pill,

@@ -40,7 +40,7 @@ export function PhotoTile({
       />
       {isCover && (
         <View style={styles.badge}>
-          <Badge tone="accent" icon="star" label={t('detail.photos.coverBadge')} />
+          <Badge tone="accent" icon="star" label={t('detail.photos.cover')} />
         </View>
       )}
       <LinearGradient colors={photoScrimGradient} style={styles.caption}>

@@ -50,7 +50,7 @@ test('the animal grid loads no image for a card far below the screen', async () 
 
 test('the gallery loads thumbnails only', async () => {
   await renderScreen(GalleryScreen, { store, params: { id: animalId } });
-  await screen.findByText('Cover');
+  await screen.findByText('Cover photo');
 
   expect(getRequestedIds()).toEqual([thumbnailIds.at(-1)]);
 });
