@@ -32,12 +32,15 @@ interface CsvJob {
   advanceProgress: AdvanceProgress;
 }
 
+/** As a comparison, it makes SQLite scan once instead of looking up each row through an index. */
+const HAS_VISIBLE_OWNER = '(animalId is null or animalId in (select id from animal)) = 1';
+
 /** Leaves out what screens hide: the records of an animal that another device deleted. */
 function selectVisibleRows<Type extends RecordType>(type: Type): RowSelection<Type> {
   const isOwned = OWNED_TYPES.some((ownedType) => ownedType === type);
   return {
     type,
-    condition: isOwned ? 'animalId is null or animalId in (select id from animal)' : undefined,
+    condition: isOwned ? HAS_VISIBLE_OWNER : undefined,
     order: `"${CSV_TABLES[type].sortField}" collate nocase, id`,
   };
 }
