@@ -117,6 +117,7 @@ export default function createReleaseConfig(): ExpoConfig {
       ...(config.plugins ?? []),
       './plugins/with-android-colors.ts',
       './plugins/with-android-permissions.ts',
+      './plugins/with-android-telemetry-removed.ts',
       './plugins/with-privacy-manifests.ts',
       './plugins/with-extensions.ts',
     ],

@@ -53,6 +53,14 @@ test('the Android app keeps only the permissions that it uses', () => {
   );
 });
 
+test('the Android app removes the uploader of ML Kit metrics', () => {
+  const pattern = /<service android:name="[\w.]+\.(\w+)" tools:node="remove"/g;
+  assert.deepEqual(
+    findInFiles(`${ANDROID_DIRECTORY}/AndroidManifest.xml`, pattern),
+    new Set(['TransportBackendDiscovery']),
+  );
+});
+
 test('the iOS app describes only the permissions that it uses', () => {
   assert.deepEqual(
     findInFiles('ios/Scutebook/Info.plist', /<key>(\w+UsageDescription)</g),
