@@ -40,6 +40,7 @@ export function PhotoPager(props: PhotoPagerProps): ReactNode {
       data={photos}
       horizontal
       pagingEnabled
+      tabIndex={0}
       scrollEnabled={!zoomedIds.some((id) => id === photos[index]?.id)}
       showsHorizontalScrollIndicator={false}
       contentInsetAdjustmentBehavior="never"
