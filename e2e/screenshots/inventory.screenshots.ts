@@ -1,9 +1,17 @@
+import type { Page } from '@playwright/test';
+
 import type { TestAccount } from '../support/account';
+import { findAnimalIds } from '../support/animals';
 import type { ScreenState } from '../support/screen-states';
 
 async function findItemPath(account: TestAccount, name: string): Promise<string> {
   const items = await account.loadRecords('inventoryItem');
   return `/inventory/${items.find((item) => item.name === name)?.id}`;
+}
+
+/** Biscuit's last meal is another food, so the form starts without a stock item. */
+async function openFeedingForm(page: Page, account: TestAccount, query: string): Promise<void> {
+  await page.goto(`/log/feeding?animalId=${await findAnimalIds(account, 'Biscuit')}&${query}`);
 }
 
 export const screens: ScreenState[] = [
@@ -67,16 +75,16 @@ export const screens: ScreenState[] = [
   {
     name: 'feeding-offer',
     account: 'demo',
-    async open(page) {
-      await page.goto('/log/feeding?food=small rat');
+    async open(page, account) {
+      await openFeedingForm(page, account, 'food=small rat');
       await page.getByText('Take from Small rats').waitFor();
     },
   },
   {
     name: 'feeding-shortage',
     account: 'demo',
-    async open(page) {
-      await page.goto('/log/feeding?food=Adult mouse&quantity=3&accepted=refused');
+    async open(page, account) {
+      await openFeedingForm(page, account, 'food=Adult mouse&quantity=3&accepted=refused');
       await page.getByText('Take from Adult mice').click();
       await page.getByText(/stock stops at 0/).waitFor();
     },
