@@ -5,7 +5,7 @@ import { recordSchemas, type Row } from '@/database/record-types';
 export type EggState = Row<'egg'>['state'];
 export type EggCounts = Record<EggState, number>;
 
-export const EGG_STATES = recordSchemas.egg.shape.state.options;
+const EGG_STATES = recordSchemas.egg.shape.state.options;
 
 /** The most eggs or young that one clutch holds. */
 export const MAX_EGG_COUNT = 200;
