@@ -19,9 +19,13 @@ const DURATION_MS = 7_000;
 /** Reaching Undo takes several gestures with a screen reader. */
 const SCREEN_READER_DURATION_MS = 20_000;
 /** Clears a tab bar or an action bar. */
-const BOTTOM_OFFSET = 92;
+const DEFAULT_BOTTOM_OFFSET = 92;
 
-export function ToastHost(): ReactNode {
+export function ToastHost({
+  bottomOffset = DEFAULT_BOTTOM_OFFSET,
+}: {
+  bottomOffset?: number;
+}): ReactNode {
   const toast = useValue(toast$);
   const isScreenReaderOn = useIsScreenReaderOn();
   const durationMs = isScreenReaderOn ? SCREEN_READER_DURATION_MS : DURATION_MS;
@@ -35,18 +39,19 @@ export function ToastHost(): ReactNode {
   }, [toast, durationMs]);
 
   if (!toast) return null;
+  const card = <ToastCard toast={toast} bottomOffset={bottomOffset} />;
   // The overlay takes VoiceOver's focus when it mounts, which would lose the position in a list.
-  if (Platform.OS !== 'ios' || isScreenReaderOn) return <ToastCard toast={toast} />;
+  if (Platform.OS !== 'ios' || isScreenReaderOn) return card;
 
   // An iOS sheet covers the root view. The overlay covers the sheets that are open when it mounts.
   return (
     <FullWindowOverlay key={toast.id} unstable_accessibilityContainerViewIsModal={false}>
-      <ToastCard toast={toast} />
+      {card}
     </FullWindowOverlay>
   );
 }
 
-function ToastCard({ toast }: { toast: Toast }): ReactNode {
+function ToastCard({ toast, bottomOffset }: { toast: Toast; bottomOffset: number }): ReactNode {
   const { message, isError, action } = toast;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -60,7 +65,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
   }
 
   return (
-    <View style={[styles.area, { bottom: bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.area, { bottom: bottom + bottomOffset }]}>
       <Animated.View role="status" entering={FadeInDown.duration(160)} style={styles.toast}>
         <View style={[styles.content, isLargeText && styles.fullWidth]}>
           <Icon name={isError ? 'error' : 'checkCircle'} size={20} color="background" isInline />

@@ -49,7 +49,7 @@ test('a deletion that the server confirms erases the database and the files', as
   account.client.instance.defaults.adapter = async () => ({ status: 204 });
   const deleteAllFiles = jest.spyOn(account.media.directory, 'deleteAll');
 
-  await actions.deleteAccount();
+  await act(actions.deleteAccount);
 
   expect(deleteDatabase).toHaveBeenCalledWith(account.accountId);
   expect(deleteAllFiles).toHaveBeenCalled();

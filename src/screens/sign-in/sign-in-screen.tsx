@@ -28,18 +28,19 @@ export function SignInScreen(): ReactNode {
           <BrandPanel />
         </View>
       )}
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        style={styles.formPane}
-        contentContainerStyle={styles.content}
-      >
-        <View style={[styles.column, hasTwoPanes && styles.centered]}>
-          {!hasTwoPanes && model.step === 'email' && <BrandPanel />}
-          {model.step === 'email' ? <EmailStep model={model} /> : <CodeStep model={model} />}
-        </View>
-      </KeyboardAwareScrollView>
-      <ToastHost />
+      <View style={styles.formPane}>
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <View style={[styles.column, hasTwoPanes && styles.centered]}>
+            {!hasTwoPanes && model.step === 'email' && <BrandPanel />}
+            {model.step === 'email' ? <EmailStep model={model} /> : <CodeStep model={model} />}
+          </View>
+        </KeyboardAwareScrollView>
+        <ToastHost bottomOffset={spacing.sm} />
+      </View>
     </SafeAreaView>
   );
 }
