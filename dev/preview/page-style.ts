@@ -13,9 +13,6 @@ export function installPageStyle(): void {
     /* A covered screen keeps its layout on a phone. Without one, a list would render all its rows. */
     [inert][style*='display: none'] { display: flex !important; visibility: hidden; opacity: 0; }
     input, textarea { outline: none; text-overflow: ellipsis; }
-    /* A cover's initial is part of a drawing, painted by its fill. Without a text colour, axe does
-       not take it for the label of the button around it. */
-    [aria-hidden='true'] svg text { color: transparent; }
   `;
   document.head.append(style);
 }
