@@ -22,11 +22,12 @@ async function loadScopeAnimals(
 }
 
 export function BatchWeighingScreen(): ReactNode {
-  const { today } = useFormatters();
+  // A new query at midnight would restart the weigh-in at its first animal.
+  const [openedOn] = useState(useFormatters().today);
   const [scope, setScope] = useState(toBatchScope(useCareParams()));
 
   return (
-    <QueryView query={useSnapshotQuery(loadScopeAnimals, scope, today)} Frame={StateSheet}>
+    <QueryView query={useSnapshotQuery(loadScopeAnimals, scope, openedOn)} Frame={StateSheet}>
       {(animals) =>
         animals.length > 0 ? (
           <WeighingSteps animals={animals} />

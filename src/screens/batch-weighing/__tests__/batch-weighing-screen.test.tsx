@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { loadAll, toInstant } from '@/domain/care/__tests__/care-fixture';
+import { today$ } from '@/state/today';
 import { renderScreen } from '@dev/testing/render-screen';
 import { openTestStore } from '@dev/testing/test-store';
 
@@ -23,6 +24,18 @@ test('the input stays mounted for the next animal, so the keyboard stays open', 
   await screen.findByRole('heading', { name: 'Olive' });
   expect(input).toBeOnTheScreen();
   expect(input).toHaveDisplayValue('');
+});
+
+test('a weigh-in keeps its animal and the typed weight at midnight', async () => {
+  await renderScreen(BatchWeighingScreen, { store, params: { animalIds: animalIds.join() } });
+  await userEvent.type(await screen.findByLabelText('Weight'), '120');
+  await userEvent.press(screen.getByRole('button', { name: 'Save and next' }));
+  await screen.findByRole('heading', { name: 'Olive' });
+  await userEvent.type(screen.getByLabelText('Weight'), '95');
+
+  await act(() => today$.set('2027-05-10'));
+
+  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('95');
 });
 
 test('declining the question about a large change stays on the animal', async () => {
