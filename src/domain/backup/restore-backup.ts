@@ -1,6 +1,7 @@
 import type { RecordStore } from '@/database/record-store';
 import type { RecordWriter } from '@/database/record-writer';
 import { toSqlList } from '@/database/sql-list';
+import type { Database } from '@/database/tables';
 import type { MediaLibrary } from '@/sync/media-library';
 
 import type { AdvanceProgress, ProgressOptions } from '../progress';
@@ -12,6 +13,10 @@ import { compareRows } from './merge-records';
 
 export interface RestoreOptions extends ProgressOptions {
   includesDeleted: boolean;
+}
+
+function getAssetIds({ manifest }: BackupArchive): string[] {
+  return manifest.files.map(({ assetId }) => assetId);
 }
 
 async function mergePages(
@@ -34,13 +39,21 @@ async function mergePages(
   return restoredCount;
 }
 
+/** The cleanup of unreferenced files can run before the records that refer to them commit. */
+async function resetOrphanRetention(database: Database, archive: BackupArchive): Promise<void> {
+  await database
+    .updateTable('mediaFile')
+    .set({ orphanedAt: null })
+    .where('assetId', 'in', toSqlList(getAssetIds(archive)))
+    .execute();
+}
+
 /** Also files that this device had uploaded, because a backup may be replacing lost ones. */
 async function queueUploads(writer: RecordWriter, archive: BackupArchive): Promise<void> {
-  const assetIds = archive.manifest.files.map(({ assetId }) => assetId);
   await writer.database
     .updateTable('mediaFile')
     .set({ isUploaded: 0, rejectionReason: null })
-    .where('assetId', 'in', toSqlList(assetIds))
+    .where('assetId', 'in', toSqlList(getAssetIds(archive)))
     .execute();
   writer.changedTables.add('mediaFile').add('photo').add('document');
 }
@@ -55,6 +68,7 @@ export async function restoreBackup(
   options: RestoreOptions,
 ): Promise<number> {
   const advanceProgress = archive.trackProgress(options);
+  await resetOrphanRetention(store.database, archive);
   const knownFiles = await store.database.selectFrom('mediaFile').selectAll().execute();
   const presentIds = new Set(
     knownFiles.filter((file) => isFileOnDevice(media, file)).map(({ assetId }) => assetId),

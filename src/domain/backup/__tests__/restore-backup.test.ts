@@ -142,6 +142,22 @@ describe('into an account that has the records', () => {
   });
 });
 
+test('a cleanup during a restore spares the file of a photo that returns', async () => {
+  const expired = await source.addPhoto();
+  const missing = await source.addPhoto();
+  const backup = await source.backUp();
+  await source.store.run((writer) => writer.remove('photo', [expired.photoId, missing.photoId]));
+  await source.media.discardFiles([missing.assetId]);
+  await source.media.deleteOrphans(new Date('2027-05-09T12:00'));
+  jest
+    .spyOn(source.media, 'storeFile')
+    .mockImplementation(() => source.media.deleteOrphans(new Date('2027-06-09T12:00')));
+
+  await source.restore(backup, { includesDeleted: true });
+
+  expect(source.media.getUri(expired.assetId)).not.toBeNull();
+});
+
 describe('a photo that was deleted after the backup', () => {
   let backup;
   let photo;
