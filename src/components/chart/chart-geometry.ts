@@ -58,6 +58,12 @@ export interface ChartGeometry {
   band: { top: number; height: number } | null;
 }
 
+interface AxisLabel {
+  label: string;
+  left: number;
+  halfWidth: number;
+}
+
 /** An upper estimate of a character's width, as a fraction of the font size. */
 const CHARACTER_WIDTH = 0.6;
 const MARKER_INSET = 7;
@@ -95,15 +101,12 @@ export function buildChartGeometry(options: ChartOptions): ChartGeometry {
   const [xStart, xEnd] = getExtent(allPoints.map(({ x }) => x));
   const xScale = scaleLinear([xStart, xEnd], [MARKER_INSET, right - MARKER_INSET]);
   const axisTicks = xAxis.createTicks(xStart, xEnd, Math.max(2, right / (6 * fontSize)));
-  const xTicks: ChartGeometry['xTicks'] = [];
-  let occupiedWidth = -Infinity;
-  for (const { value, label } of xStart < xEnd ? axisTicks : [createOnlyTick(xAxis, xStart)]) {
-    const halfWidth = measureLabel(label) / 2;
-    const left = Math.min(Math.max(xScale(value), halfWidth), width - halfWidth);
-    if (left - halfWidth < occupiedWidth + fontSize / 2) continue;
-    xTicks.push({ label, left });
-    occupiedWidth = left + halfWidth;
-  }
+  const xLabels = (xStart < xEnd ? axisTicks : [createOnlyTick(xAxis, xStart)]).map((tick) => {
+    const halfWidth = measureLabel(tick.label) / 2;
+    const left = Math.min(Math.max(xScale(tick.value), halfWidth), width - halfWidth);
+    return { label: tick.label, left, halfWidth };
+  });
+  const xTicks = selectSpacedLabels(xLabels, fontSize / 2);
 
   const series = seriesPoints.map((points, seriesIndex) => {
     const plottedPoints = points.map(({ x, y }) => {
@@ -137,6 +140,16 @@ export function findNearestPoint(
     if (!nearest || measureDistance(point) < measureDistance(nearest)) nearest = point;
   }
   return nearest;
+}
+
+/** Every `stride`th label, for the smallest stride at which none overlap, so the steps are even. */
+function selectSpacedLabels(labels: AxisLabel[], minimumGap: number, stride = 1): AxisLabel[] {
+  const selected = labels.filter((_, index) => index % stride === 0);
+  const hasOverlap = selected.some(({ left, halfWidth }, index) => {
+    const next = selected[index + 1];
+    return next !== undefined && next.left - next.halfWidth < left + halfWidth + minimumGap;
+  });
+  return hasOverlap ? selectSpacedLabels(labels, minimumGap, stride + 1) : selected;
 }
 
 function plotSeries(points: PlottedPoint[], baseline: number): PlottedSeries {

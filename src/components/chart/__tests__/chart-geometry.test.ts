@@ -95,6 +95,14 @@ test('large text gets fewer labels', () => {
   );
 });
 
+test('labels that would overlap are left out at an even step', () => {
+  const series = [createSeries({ '2026-12-12': 100, '2027-01-10': 120 })];
+
+  const { xTicks } = buildGeometry(series, { width: 620 });
+
+  expect(getLabels(xTicks).slice(-4)).toEqual(['Dec 29', 'Jan 1', 'Jan 5', 'Jan 9']);
+});
+
 test('an age axis counts months for a young animal', () => {
   const ticks = createAgeAxis(formatters).createTicks(0, 330, 2);
 
