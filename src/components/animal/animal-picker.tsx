@@ -24,7 +24,7 @@ const isActive: AnimalPredicate = (animal) => animal.status === 'active';
 
 /**
  * The animals to choose from, by name. Only active ones, unless `isEligible` says otherwise.
- * With `expectedSex`, those of the opposite sex come last, and their captions say so.
+ * Inactive ones follow the active ones. With `expectedSex`, those of the opposite sex come last.
  */
 export function useAnimalOptions(
   isEligible = isActive,
@@ -36,8 +36,10 @@ export function useAnimalOptions(
 
   const isOppositeSex: AnimalPredicate = ({ sex }) =>
     expectedSex !== undefined && sex !== expectedSex && sex !== 'unknown';
+  const likelyAnimals = animals.filter((animal) => !isOppositeSex(animal));
   return [
-    ...animals.filter((animal) => !isOppositeSex(animal)),
+    ...likelyAnimals.filter(isActive),
+    ...likelyAnimals.filter((animal) => !isActive(animal)),
     ...animals.filter(isOppositeSex),
   ].map((animal) => ({
     value: animal.id,
