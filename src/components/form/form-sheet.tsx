@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { useDiscardConfirmation } from '@/hooks/use-discard-confirmation';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -6,7 +6,6 @@ import { useRunWhen } from '@/hooks/use-run-when';
 import type { FormStatus } from '@/hooks/use-validated-form';
 import { goBack } from '@/navigation/go-back';
 import { describeError } from '@/i18n/describe-error';
-import { hideToast } from '@/state/toast';
 
 import { Banner } from '../banner';
 import { Button } from '../button';
@@ -30,8 +29,6 @@ export function FormSheet(props: FormSheetProps): ReactNode {
   // A second deletion would replace the toast with one whose Undo restores nothing.
   const isDeleting = useRef(false);
   useRunWhen(form.isSaved, onSaved);
-  // An earlier toast would cover the fields, and its Undo could remove the form's subject.
-  useEffect(hideToast, []);
 
   async function runDeletion(): Promise<void> {
     if (isDeleting.current) return;
