@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAnimalOptions } from '@/components/animal/animal-picker';
+import { CategoryIcon } from '@/components/category-icon';
 import { EmptyState } from '@/components/empty-state';
 import { OptionList, type PickerOption } from '@/components/option-list';
 import { Sheet } from '@/components/sheet';
@@ -50,6 +51,7 @@ export function DamChooser({ onSelect }: { onSelect(damId: string): void }): Rea
     <Sheet
       title={t('breeding.clutches.add')}
       subtitle={t('breeding.clutches.chooseDam')}
+      leading={<CategoryIcon category="breeding" />}
       isFullHeight
     >
       <OptionList options={options} emptyState={emptyState} onSelect={onSelect} />
