@@ -54,16 +54,36 @@ async function getRowPoint(page: Page, title: string): Promise<{ x: number; y: n
   return { x: x + 150, y: y + 10 };
 }
 
+/** The press and the first move are sent together. A stall between them would be a long press. */
+async function swipeLeft(page: Page, title: string): Promise<void> {
+  const { x, y } = await getRowPoint(page, title);
+  const session = await page.context().newCDPSession(page);
+  const sendEvent = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', distance: number) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      x: x - distance,
+      y,
+      button: 'left',
+      clickCount: 1,
+    });
+
+  await Promise.all([sendEvent('mousePressed', 0), sendEvent('mouseMoved', 16)]);
+  for (let distance = 32; distance <= 160; distance += 16) await sendEvent('mouseMoved', distance);
+  await sendEvent('mouseReleased', 160);
+}
+
 /** Playwright's touchscreen can only tap, so a finger's drag goes through Chromium's protocol. */
 async function dragFinger(page: Page, title: string, stepX: number, stepY: number): Promise<void> {
   const { x, y } = await getRowPoint(page, title);
   const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= 16; step++) {
-    await session.send('Input.dispatchTouchEvent', {
+  const sendStep = (step: number) =>
+    session.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
       touchPoints: [{ x: x + step * stepX, y: y + step * stepY }],
     });
-  }
+
+  await Promise.all([sendStep(0), sendStep(2)]);
+  for (let step = 3; step <= 16; step++) await sendStep(step);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
@@ -128,11 +148,8 @@ test('Undo brings a ticked task back unticked', async ({ page, account }) => {
 test('a swipe snoozes a task for one day', async ({ page, account }) => {
   await addDueAnimal(account, 'Juniper');
   await page.goto('/');
-  const { x, y } = await getRowPoint(page, 'Feed Juniper');
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x - 160, y, { steps: 15 });
-  await page.mouse.up();
+
+  await swipeLeft(page, 'Feed Juniper');
 
   await expect(page.getByText('Nothing due today')).toBeVisible();
   await expect(page).toHaveURL('/');
