@@ -62,7 +62,7 @@ export function ResidentsSection({ enclosure }: { enclosure: EnclosureOverview }
         <ListRow
           title={t('enclosures.detail.moveIn')}
           titleColor="accent"
-          indicator={<Icon name="move" color="accent" />}
+          indicator={<Icon name="next" color="accent" />}
           onPress={() => setIsMovingIn(true)}
         />
         {enclosure.animals.length === 0 && (

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { CategoryIcon } from '@/components/category-icon';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { TaskCaption } from '@/components/task/task-caption';
-import { TaskTypeIcon } from '@/components/task/task-icon';
 import type { RackGroup } from '@/domain/today/rack-groups';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTaskActions } from '@/hooks/use-task-actions';
@@ -48,7 +48,7 @@ export function RackTaskRow({
     <SnoozeSwipe offsetX={offsetX} onSnooze={snooze}>
       <ListRow
         aria-expanded={isExpanded}
-        leading={<TaskTypeIcon type={earliestTask.type} />}
+        leading={<CategoryIcon category="environment" icon="rack" size={42} />}
         title={title}
         titleColor={completion.isTicked ? 'textSecondary' : 'text'}
         subtitle={
