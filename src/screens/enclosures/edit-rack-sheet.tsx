@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -22,7 +22,7 @@ import { rackNameSchema } from './use-rack-form';
 
 interface EditRackSheetProps {
   currentName: string;
-  /** The form starts from its targets. */
+  /** As it was when the sheet opened. The form starts from its targets. */
   firstSlot: Row<'enclosure'>;
   onClose(): void;
 }
@@ -32,12 +32,11 @@ export function EditRackSheet({ currentName, firstSlot, onClose }: EditRackSheet
   const { t } = useTranslation();
   const write = useWrite();
   const formatters = useFormatters();
-  const [initialSlot] = useState(firstSlot);
 
   async function saveRack(values: { rackName: string; targets: Targets }): Promise<void> {
     const { rackName, targets } = values;
     // Untouched targets leave each slot its own. A single bound could invert a slot's range.
-    const hasNewTargets = Object.keys(pickChangedFields(initialSlot, targets)).length > 0;
+    const hasNewTargets = Object.keys(pickChangedFields(firstSlot, targets)).length > 0;
     const changes = { rackName, ...(hasNewTargets && targets) };
     const isRenamed = rackName !== currentName;
 
@@ -53,11 +52,11 @@ export function EditRackSheet({ currentName, firstSlot, onClose }: EditRackSheet
   const form = useValidatedForm({
     schema: z.object({
       rackName: rackNameSchema,
-      targets: createTargetsSchema(initialSlot, formatters),
+      targets: createTargetsSchema(firstSlot, formatters),
     }),
     defaultValues: {
       rackName: currentName,
-      targets: toSetupValues(initialSlot, formatters).targets,
+      targets: toSetupValues(firstSlot, formatters).targets,
     },
     save: saveRack,
   });

@@ -25,11 +25,15 @@ export function RackScreen(): ReactNode {
   const { rackName = '' } = useLocalSearchParams<{ rackName?: string }>();
   const query = useRecordQuery(loadRack, useSettings().tempUnit, rackName);
   const requestDeletion = useEnclosureDeletion();
-  const [isEditing, setIsEditing] = useState(false);
-  const firstSlot = query.data?.[0];
+  // Held in state, because `query` can briefly find no slots during a rename.
+  const [firstSlot, setFirstSlot] = useState<EnclosureOverview>();
 
   const menuItems: MenuItem[] = [
-    { label: t('enclosures.rack.edit'), icon: 'edit', onPress: () => setIsEditing(true) },
+    {
+      label: t('enclosures.rack.edit'),
+      icon: 'edit',
+      onPress: () => setFirstSlot(query.data?.[0]),
+    },
     {
       label: t('enclosures.rack.extend'),
       icon: 'add',
@@ -57,11 +61,11 @@ export function RackScreen(): ReactNode {
       <QueryView query={query}>
         {(slots) => <RackSlots rackName={rackName} slots={slots} />}
       </QueryView>
-      {isEditing && firstSlot && (
+      {firstSlot && (
         <EditRackSheet
           currentName={rackName}
           firstSlot={firstSlot}
-          onClose={() => setIsEditing(false)}
+          onClose={() => setFirstSlot(undefined)}
         />
       )}
     </>
