@@ -57,7 +57,6 @@ function ParentsSheet({ animal }: { animal: Row<'animal'> }): ReactNode {
         <AnimalField
           control={control}
           name="sireId"
-
           label={t('lineage.sire')}
           noneLabel={t('lineage.unknown')}
           isEligible={({ id, sex }) => id !== animal.id && sex !== 'female'}
@@ -65,7 +64,6 @@ function ParentsSheet({ animal }: { animal: Row<'animal'> }): ReactNode {
         <AnimalField
           control={control}
           name="damId"
-
           label={t('lineage.dam')}
           noneLabel={t('lineage.unknown')}
           isEligible={({ id, sex }) => id !== animal.id && sex !== 'male'}

@@ -5,8 +5,8 @@ import { useWrite } from '@/hooks/use-write';
 import { localizeAmountError } from './sale-text';
 
 /**
- * Runs a sales action, with Undo when it has a message. It bypasses the free limit on purpose: an animal that
- * comes back from a sale is never blocked.
+ * Runs a sales action, with Undo when it has a message. It bypasses the free limit on purpose:
+ * an animal that comes back from a sale is never blocked.
  */
 export function useSaleWrite(): <Result>(
   action: Action<Result>,

@@ -42,7 +42,6 @@ export function ParentFields({ form, plans, hasDamField, hint }: ParentFieldsPro
           <AnimalField
             control={control}
             name="damId"
-
             label={t('breeding.dam')}
             isEligible={({ sex }) => sex !== 'male'}
           />
