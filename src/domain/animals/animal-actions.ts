@@ -6,7 +6,6 @@ import { createId } from '@/utils/id';
 import { loadSoldAnimals } from '../sales/sold-animals';
 
 export type AnimalInput = Partial<RecordData<'animal'>> & { name: string };
-export type AnimalStatus = RecordData<'animal'>['status'];
 
 /** A complete record from the fields that are known. Only the name is required. */
 export function buildAnimal(id: string, input: AnimalInput, now: Date): RecordInput<'animal'> {

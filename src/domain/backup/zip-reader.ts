@@ -21,7 +21,7 @@ const ZIP64_MARKER = 0xffffffff;
 const STORED_METHOD = 0;
 
 /** An entry and the directory are each read whole, so this bounds the memory in use. */
-export const MAX_ENTRY_BYTE_COUNT = 64 * 1024 * 1024;
+const MAX_ENTRY_BYTE_COUNT = 64 * 1024 * 1024;
 
 export interface RandomAccessFile {
   byteCount: number;
@@ -36,7 +36,7 @@ interface ZipEntry {
   headerOffset: number;
 }
 
-export class InvalidZipError extends Error {}
+class InvalidZipError extends Error {}
 
 function toView(bytes: Bytes): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);

@@ -11,7 +11,7 @@ export const BYTE_ORDER_MARK = '\ufeff';
  * Text that a spreadsheet would run as a formula gets a leading apostrophe. So does such text that
  * already starts with apostrophes, which lets an import remove exactly one.
  */
-export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
 /** Each row ends with CRLF, so the results of several calls can be concatenated. */
 export function formatCsvRows(rows: CsvCell[][]): string {
