@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { type Account, AccountRepository } from '../accounts/account.repository.js';
 import { AccountService } from '../accounts/account.service.js';
 import { Settings } from '../config/settings.js';
 import { DatabaseService } from '../database/database.service.js';
 import { ApiError, createUnauthorizedError } from '../errors/api.error.js';
+import { summarizeError } from '../errors/error-cause.js';
 import { createPublishStatement } from '../events/account-event.js';
 import { mergeBatch, type StoredRecord } from './record-merge.js';
 import { validateBatch } from './record-validation.js';
@@ -31,6 +32,8 @@ function convertToSyncRecord({ id, type, updatedAtMs, isDeleted, data }: StoredR
 
 @Injectable()
 export class SyncService {
+  private readonly logger = new Logger(SyncService.name);
+
   constructor(
     private readonly database: DatabaseService,
     private readonly recordRepository: RecordRepository,
@@ -101,9 +104,13 @@ export class SyncService {
    * flushed, which would limit all accounts together to one push for each disk flush.
    */
   private async publishChange(accountId: string, cursor: number): Promise<void> {
-    await this.database.executor.execute(
-      createPublishStatement({ type: 'recordsChanged', accountId, cursor }),
-    );
+    const statement = createPublishStatement({ type: 'recordsChanged', accountId, cursor });
+    try {
+      await this.database.executor.execute(statement);
+    } catch (error) {
+      // The push is committed, and other devices get it at their next pull.
+      this.logger.warn({ msg: 'A change event was not published.', cause: summarizeError(error) });
+    }
   }
 
   /** A cursor that this epoch never issued proves a restore that `db:restored` did not follow. */
