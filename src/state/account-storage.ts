@@ -63,8 +63,9 @@ export async function deleteAccountStorage(
   accountId: string,
 ): Promise<void> {
   const storageId = findStoredAccount('accountId', accountId)?.storageId ?? accountId;
-  await deleteDatabase(storageId);
   await (await openMediaDirectory(storageId)).deleteAll();
+  // Last, because it cannot be repeated after an interruption.
+  await deleteDatabase(storageId);
   storage$.accounts.set((accounts) => accounts.filter((stored) => stored.accountId !== accountId));
   setBatchDraft(accountId, null);
   entitlements$[accountId]?.delete();
