@@ -89,11 +89,13 @@ function SubjectPicker(props: SubjectPickerProps): ReactNode {
       ? t('tasks.form.selectedCount', { count: ids.length })
       : options?.find((option) => option.value === ids[0])?.label;
 
-  /** After a search for "Rack A", one press selects that rack and nothing else. */
+  /** After a search for "Rack A", one press selects or clears that rack and nothing else. */
   function renderFooter(matchingIds: string[]): ReactNode {
     if (!options?.length) return null;
     const selectedIds = new Set(ids);
     const addedIds = matchingIds.filter((id) => !selectedIds.has(id));
+    const matches = new Set(matchingIds);
+    const otherIds = ids.filter((id) => !matches.has(id));
     const selectLabel =
       matchingIds.length < options.length
         ? t('tasks.form.selectMatches', { count: addedIds.length })
@@ -104,7 +106,7 @@ function SubjectPicker(props: SubjectPickerProps): ReactNode {
         <Button
           variant="secondary"
           label={addedIds.length > 0 ? selectLabel : t('tasks.form.selectNone')}
-          onPress={() => onChange(addedIds.length > 0 ? [...ids, ...addedIds] : [])}
+          onPress={() => onChange(addedIds.length > 0 ? [...ids, ...addedIds] : otherIds)}
         />
         <Button
           label={t('common.actions.done')}
