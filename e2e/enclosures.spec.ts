@@ -127,6 +127,19 @@ test('a renamed rack stays open and offers its feeding round', async ({ page, ac
   await expect(page.getByRole('button', { name: 'Save 1 eaten' })).toBeVisible();
 });
 
+test('Undo of a rename shows the rack under its earlier name', async ({ page, account }) => {
+  await account.addRecord('enclosure', { name: 'Tub 1', rackName: 'Rack A', kind: 'tub' });
+  await page.goto('/rack?rackName=Rack A');
+  await chooseMenuItem(page, 'More', 'Edit rack');
+  await getField(page, 'Rack name').fill('Adults');
+  await tapButton(page, 'Save rack');
+  await expect(page.getByRole('heading', { name: 'Adults' })).toBeVisible();
+
+  await tapButton(page, 'Undo');
+
+  await expect(page.getByRole('heading', { name: 'Rack A' })).toBeVisible();
+});
+
 test('an animal moves in and out', async ({ page, account }) => {
   await account.addAnimal({ name: 'Juniper' });
   await page.goto(`/enclosures/${await addTub(account)}`);

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -10,13 +10,12 @@ import { ModalFormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-field';
 import { RowGroup } from '@/components/row-group';
 import type { Row } from '@/database/record-types';
+import { pickChangedRanges } from '@/domain/enclosures/changed-targets';
 import type { Targets } from '@/domain/enclosures/climate';
 import { updateRack } from '@/domain/enclosures/enclosure-actions';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useValidatedForm } from '@/hooks/use-validated-form';
 import { useWrite } from '@/hooks/use-write';
-import { showToast } from '@/state/toast';
-import { pickChangedFields } from '@/utils/changed-fields';
 
 import { rackNameSchema } from './use-rack-form';
 
@@ -32,21 +31,19 @@ export function EditRackSheet({ currentName, firstSlot, onClose }: EditRackSheet
   const { t } = useTranslation();
   const write = useWrite();
   const formatters = useFormatters();
+  const navigation = useNavigation<{ setParams(params: { rackName: string }): void }>();
 
   async function saveRack(values: { rackName: string; targets: Targets }): Promise<void> {
     const { rackName, targets } = values;
-    // Untouched targets leave each slot its own. A single bound could invert a slot's range.
-    const hasNewTargets = Object.keys(pickChangedFields(firstSlot, targets)).length > 0;
-    const changes = { rackName, ...(hasNewTargets && targets) };
-    const isRenamed = rackName !== currentName;
-
-    // The Undo of a rename would leave the screen on a name that no longer exists.
+    const changes = { rackName, ...pickChangedRanges(firstSlot, targets) };
     await write((writer) => updateRack(writer, currentName, changes), {
-      undoMessage: isRenamed ? undefined : t('enclosures.form.saved', { name: rackName }),
+      undoMessage:
+        rackName === currentName
+          ? t('enclosures.form.saved', { name: rackName })
+          : t('enclosures.rack.renamed', { rackName }),
+      onUndo: () => navigation.setParams({ rackName: currentName }),
     });
-    if (!isRenamed) return;
-    router.setParams({ rackName });
-    showToast({ message: t('enclosures.rack.renamed', { rackName }) });
+    navigation.setParams({ rackName });
   }
 
   const form = useValidatedForm({
