@@ -9,7 +9,8 @@ export function PreviewHeader({ options, back, navigation }: NativeStackHeaderPr
   const { t } = useTranslation();
   const isLarge = options.headerLargeTitleEnabled;
   const smallVariant = options.headerTransparent ? 'overlay' : 'inline';
-  const backButton = back && !isLarge && (
+  const hasBackButton = back && !isLarge && options.headerBackVisible !== false;
+  const backButton = hasBackButton && (
     <IconButton icon="back" label={t('common.actions.back')} onPress={navigation.goBack} />
   );
 

@@ -1,16 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_FONT_SCALE, spacing, TOUCH_TARGET, typography } from '@/constants/theme';
 import { useFontScale } from '@/hooks/use-font-scale';
+import { useIsNarrowWindow } from '@/hooks/use-narrow-window';
 import { useColors } from '@/hooks/use-theme';
 
 import { Text } from './text';
 
 export interface HeaderProps {
   title: string;
-  /** `large` is for the first screen of an area, and `overlay` floats over a photo. */
-  variant?: 'large' | 'inline' | 'opaque' | 'overlay';
+  /** `large` and `centered` are for an area's first screen, and `overlay` floats over a photo. */
+  variant?: 'large' | 'centered' | 'inline' | 'opaque' | 'overlay';
   /** Replaces the back button. */
   leading?: ReactNode;
   /** Icon and menu buttons. */
@@ -18,12 +19,11 @@ export interface HeaderProps {
 }
 
 export const DRAWN_HEADER_HEIGHT = spacing.lg + TOUCH_TARGET + spacing.sm;
-const NARROW_WINDOW_WIDTH = 360;
 
 /** A header made of views, for a pane, which has no native one. */
 export function DrawnHeader({ title, variant, leading, actions }: HeaderProps): ReactNode {
   const { background } = useColors();
-  const largeTitleSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 26 : 30;
+  const largeTitleSize = useIsNarrowWindow() ? 26 : 30;
   const [actionsWidth, setActionsWidth] = useState(0);
   const isLarge = variant === 'large';
   const textVariant = isLarge ? 'display' : 'heading';

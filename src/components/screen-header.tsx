@@ -2,10 +2,10 @@ import { Stack, type NativeStackHeaderItem, type NativeStackNavigationOptions } 
 import { use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { fonts, spacing } from '@/constants/theme';
+import { CONTENT_MAX_WIDTH, fonts, spacing } from '@/constants/theme';
 
 import type { HeaderProps } from './drawn-header';
-import { HeaderLeadingContext, PaneHeaderContext } from './pane-context';
+import { HeaderLeadingContext, PaneHeaderContext, usePaneWidth } from './pane-context';
 
 /** iOS 26 blurs the content below a collapsed title by itself. Earlier versions show it as it is. */
 const needsHeaderBlur = Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 26;
@@ -14,6 +14,8 @@ const VARIANT_OPTIONS = {
   /** The first screen of an area. Android has no collapsing title, so its title is larger. */
   large: {
     headerLargeTitleEnabled: true,
+    // Resets `centered` after a rotation, because a screen's options are merged.
+    headerTitleAlign: undefined,
     ...(needsHeaderBlur && {
       headerBlurEffect: 'systemChromeMaterial',
       headerLargeStyle: { backgroundColor: 'transparent' },
@@ -22,12 +24,23 @@ const VARIANT_OPTIONS = {
       headerTitleStyle: { fontFamily: fonts.display, fontSize: 28 },
     }),
   },
+  /** The first screen of an area, above a centred column. */
+  centered: {
+    headerLargeTitleEnabled: false,
+    headerTitleAlign: 'center',
+    headerBackVisible: false,
+  },
   inline: { headerTransparent: undefined },
   /** Content starts below it, so a view can stay above the scrolling content. */
   opaque: { headerTransparent: false },
   /** Floats over a photo. */
   overlay: { headerTransparent: true },
 } satisfies Record<string, NativeStackNavigationOptions>;
+
+/** A large title starts at the pane's edge, so a pane wider than its content centres the title. */
+export function useColumnHeaderVariant(): 'large' | 'centered' {
+  return usePaneWidth() > CONTENT_MAX_WIDTH + 2 * spacing.lg ? 'centered' : 'large';
+}
 
 /** Configures the header of the screen that renders it: the native one, or that of its pane. */
 export function ScreenHeader(props: HeaderProps): ReactNode {

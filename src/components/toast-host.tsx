@@ -21,11 +21,13 @@ const SCREEN_READER_DURATION_MS = 20_000;
 /** Clears a tab bar or an action bar. */
 const DEFAULT_BOTTOM_OFFSET = 92;
 
-export function ToastHost({
-  bottomOffset = DEFAULT_BOTTOM_OFFSET,
-}: {
+interface ToastOffsets {
   bottomOffset?: number;
-}): ReactNode {
+  /** The width of a sidebar. The toast is centred on the rest of the window. */
+  leftOffset?: number;
+}
+
+export function ToastHost(offsets: ToastOffsets): ReactNode {
   const toast = useValue(toast$);
   const isScreenReaderOn = useIsScreenReaderOn();
   const durationMs = isScreenReaderOn ? SCREEN_READER_DURATION_MS : DURATION_MS;
@@ -39,7 +41,7 @@ export function ToastHost({
   }, [toast, durationMs]);
 
   if (!toast) return null;
-  const card = <ToastCard toast={toast} bottomOffset={bottomOffset} />;
+  const card = <ToastCard toast={toast} {...offsets} />;
   // The overlay takes VoiceOver's focus when it mounts, which would lose the position in a list.
   if (Platform.OS !== 'ios' || isScreenReaderOn) return card;
 
@@ -51,7 +53,8 @@ export function ToastHost({
   );
 }
 
-function ToastCard({ toast, bottomOffset }: { toast: Toast; bottomOffset: number }): ReactNode {
+function ToastCard(props: ToastOffsets & { toast: Toast }): ReactNode {
+  const { toast, bottomOffset = DEFAULT_BOTTOM_OFFSET, leftOffset = 0 } = props;
   const { message, isError, action } = toast;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -65,7 +68,7 @@ function ToastCard({ toast, bottomOffset }: { toast: Toast; bottomOffset: number
   }
 
   return (
-    <View style={[styles.area, { bottom: bottom + bottomOffset }]}>
+    <View style={[styles.area, { bottom: bottom + bottomOffset, left: leftOffset + spacing.lg }]}>
       <Animated.View role="status" entering={FadeInDown.duration(160)} style={styles.toast}>
         <View style={[styles.content, isLargeText && styles.fullWidth]}>
           <Icon name={isError ? 'error' : 'checkCircle'} size={20} color="background" isInline />
@@ -91,7 +94,6 @@ function ToastCard({ toast, bottomOffset }: { toast: Toast; bottomOffset: number
 const useStyles = createThemedStyles((colors) => ({
   area: {
     position: 'absolute',
-    left: spacing.lg,
     right: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',

@@ -3,14 +3,13 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { FirstSyncGate } from '@/components/sync/first-sync-gate';
-import { ToastHost } from '@/components/toast-host';
 import { useServices } from '@/hooks/use-services';
 import { session$ } from '@/state/session';
 
 import { AccountProvider } from './account-provider';
 import { DailyRequests } from './daily-requests';
 import { ExtensionMonitor } from './extension-monitor';
-import { LayoutShell } from './layout-shell';
+import { LayoutShell, PaneToastHost } from './layout-shell';
 import { SettingsProvider } from './settings-provider';
 import { TaskMonitor } from './task-monitor';
 import { useStackOptions } from './use-stack-options';
@@ -39,7 +38,7 @@ export function AccountLayout(): ReactNode {
           <ExtensionMonitor />
         </FirstSyncGate>
         <DailyRequests />
-        <ToastHost />
+        <PaneToastHost />
       </SettingsProvider>
     </AccountProvider>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PaneWidthContext } from '@/components/pane-context';
+import { ToastHost } from '@/components/toast-host';
 import { useHomeLayout } from '@/hooks/use-home-layout';
 import { Sidebar, useSidebarWidth } from '@/screens/home/sidebar';
 import { useCurrentSection } from '@/screens/home/use-current-section';
@@ -28,6 +29,13 @@ export function LayoutShell({ children }: { children: ReactNode }): ReactNode {
       <TouchBlocker />
     </View>
   );
+}
+
+/** Centres toasts on the pane beside the Split sidebar. */
+export function PaneToastHost(): ReactNode {
+  const hasSidebar = useHomeLayout() === 'split';
+  const sidebarWidth = useSidebarWidth();
+  return <ToastHost leftOffset={hasSidebar ? sidebarWidth : 0} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/icon-button';
-import { ScreenHeader } from '@/components/screen-header';
+import { ScreenHeader, useColumnHeaderVariant } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 
 import { BreedingSection } from './breeding-section';
@@ -15,11 +15,12 @@ import { SalesSection } from './sales-section';
 /** Tools by purpose. Each area has one section component, which loads its own summary. */
 export function RecordsScreen(): ReactNode {
   const { t } = useTranslation();
+  const headerVariant = useColumnHeaderVariant();
 
   return (
     <>
       <ScreenHeader
-        variant="large"
+        variant={headerVariant}
         title={t('common.areas.records')}
         actions={
           <IconButton

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FirstAnimalState } from '@/components/animal/first-animal-state';
 import { IconButton } from '@/components/icon-button';
 import { QueryView } from '@/components/query-view';
-import { ScreenHeader } from '@/components/screen-header';
+import { ScreenHeader, useColumnHeaderVariant } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 import { SectionListScreen } from '@/components/section-list-screen';
 import { Text } from '@/components/text';
@@ -25,13 +25,14 @@ import { useTodaySections } from './use-today-sections';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
+  const headerVariant = useColumnHeaderVariant();
   const query = useRecordQuery(loadToday, useFormatters().today);
   const isFreshInstall = query.data?.hasAnimals === false;
 
   return (
     <>
       <ScreenHeader
-        variant="large"
+        variant={headerVariant}
         title={t('common.areas.today')}
         actions={
           !isFreshInstall && (
