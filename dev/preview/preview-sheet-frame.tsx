@@ -41,6 +41,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
+    // In the dark theme the scrim alone does not mark the sheet's edge.
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   fullHeight: { height: '95%' },
   tabletSheet: { width: 600, borderRadius: radius.sheet },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { radius, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-font-scale';
+import { useIsNarrowWindow } from '@/hooks/use-narrow-window';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { Button, type ButtonProps } from './button';
@@ -26,6 +27,7 @@ export function EmptyState(props: EmptyStateProps): ReactNode {
   const { title, hint, icon, action, secondaryAction } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <View style={styles.state}>
@@ -34,7 +36,7 @@ export function EmptyState(props: EmptyStateProps): ReactNode {
           <Icon name={icon} size={32} color="textSecondary" />
         </View>
       ) : (
-        <EggMark width={isLargeText ? 96 : 156} />
+        <EggMark width={isLargeText || isNarrowWindow ? 96 : 156} />
       )}
       <View style={styles.texts}>
         <Text role="heading" variant="title" align="center">

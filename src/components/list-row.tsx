@@ -27,6 +27,8 @@ export interface ListRowProps extends PressProps {
   leading?: ReactNode;
   /** A figure or a badge. It moves below the title at large text sizes. */
   detail?: ReactNode;
+  /** Puts `detail` below the title at any text size. */
+  isStacked?: boolean;
   /** A mark at the end of the row. A pressable row has a chevron by default; `null` removes it. */
   indicator?: ReactNode;
   /** A control of its own, such as a tick, outside the row's press area. */
@@ -41,19 +43,21 @@ export function ListRow(props: ListRowProps): ReactNode {
     subtitle,
     leading,
     detail,
+    isStacked: isAlwaysStacked,
     indicator,
     control,
     onPress,
     ...pressProps
   } = props;
   const isLargeText = useIsLargeText();
+  const isStacked = isLargeText || isAlwaysStacked;
   const hasChevron = indicator === undefined && onPress && !control;
 
   const content = (
     <>
       {leading}
-      <View style={isLargeText ? styles.stackedBody : styles.body}>
-        <View style={!isLargeText && styles.titles}>
+      <View style={isStacked ? styles.stackedBody : styles.body}>
+        <View style={!isStacked && styles.titles}>
           <Text variant="rowTitle" color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
             {title}
           </Text>
@@ -64,7 +68,7 @@ export function ListRow(props: ListRowProps): ReactNode {
           ) : null}
         </View>
         {detail ? (
-          <View style={isLargeText ? styles.stackedDetail : styles.detail}>{detail}</View>
+          <View style={isStacked ? styles.stackedDetail : styles.detail}>{detail}</View>
         ) : null}
       </View>
       {hasChevron ? <Icon name="next" size={18} color="textSecondary" /> : indicator}

@@ -12,13 +12,16 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, detail }: SectionHeaderProps): ReactNode {
+  // A count stays beside a title that wraps. A summary moves below it.
+  const isCount = typeof detail === 'number';
+
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !isCount && styles.wrapped]}>
       <Text role="heading" variant="label" color="textSecondary" style={styles.text}>
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="label" color="textSecondary" style={styles.text}>
+        <Text variant="label" color="textSecondary" style={!isCount && styles.text}>
           {detail}
         </Text>
       )}
@@ -51,12 +54,12 @@ export function Section({ footer, children, ...header }: SectionProps): ReactNod
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  wrapped: { flexWrap: 'wrap' },
   text: { flexShrink: 1 },
   content: { gap: spacing.sm },
   footer: { paddingHorizontal: spacing.xs },

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { radius, spacing, TOUCH_TARGET } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-font-scale';
+import { useIsNarrowWindow } from '@/hooks/use-narrow-window';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { Text } from './text';
@@ -10,6 +11,7 @@ import { Touchable } from './touchable';
 
 /** What fits across a small phone. A label longer than its share would break inside a word. */
 const LINE_CHARACTER_COUNT = 33;
+const NARROW_LINE_CHARACTER_COUNT = 29;
 
 export interface Option<Value> {
   value: Value;
@@ -28,9 +30,10 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
   const { label, options, value, onChange } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const characterCount = useIsNarrowWindow() ? NARROW_LINE_CHARACTER_COUNT : LINE_CHARACTER_COUNT;
   const isEqualWidth =
     !isLargeText &&
-    options.every((option) => option.label.length * options.length <= LINE_CHARACTER_COUNT);
+    options.every((option) => option.label.length * options.length <= characterCount);
 
   return (
     <View

@@ -8,11 +8,13 @@ import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { loadLatestReadings } from '@/domain/enclosures/enclosure-status';
+import { useIsNarrowWindow } from '@/hooks/use-narrow-window';
 import { useRecordQuery } from '@/hooks/use-record-query';
 import { useSettings } from '@/hooks/use-settings';
 
 export function EnvironmentSection(): ReactNode {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const { data: statuses = [] } = useRecordQuery(loadLatestReadings, useSettings().tempUnit);
   const count = statuses.filter(({ isOutOfRange }) => isOutOfRange).length;
 
@@ -25,6 +27,7 @@ export function EnvironmentSection(): ReactNode {
           detail={
             count > 0 && <Badge tone="danger" label={t('enclosures.outOfRangeCount', { count })} />
           }
+          isStacked={isNarrowWindow}
           onPress={() => router.push('/enclosures')}
         />
         <ListRow

@@ -10,12 +10,14 @@ import { Section } from '@/components/section';
 import { ALL_TIME } from '@/domain/sales/sale-period';
 import { loadSaleTotals } from '@/domain/sales/sale-totals';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsNarrowWindow } from '@/hooks/use-narrow-window';
 import { useRecordQuery } from '@/hooks/use-record-query';
 
 import { BadgeColumn } from './badge-column';
 
 export function SalesSection(): ReactNode {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const { formatMoney } = useFormatters();
   const { data: allTotals = [] } = useRecordQuery(loadSaleTotals, ALL_TIME);
   const count = allTotals.reduce((sum, { saleCount }) => sum + saleCount, 0);
@@ -38,6 +40,7 @@ export function SalesSection(): ReactNode {
           title={t('sales.title')}
           subtitle={count > 0 && t('sales.hub.saleCount', { count })}
           detail={<BadgeColumn>{badges}</BadgeColumn>}
+          isStacked={isNarrowWindow}
           onPress={() => router.push('/sales')}
         />
         <ListRow

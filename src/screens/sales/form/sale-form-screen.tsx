@@ -17,6 +17,7 @@ import { QueryView } from '@/components/query-view';
 import { RowGroup } from '@/components/row-group';
 import { StateSheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { spacing } from '@/constants/theme';
 import { loadAnimalSummary, type AnimalSummary } from '@/domain/animals/animal-queries';
 import { findOtherCurrency } from '@/domain/sales/sale-conflicts';
 import { loadBuyerLabels, loadSale, type Sale } from '@/domain/sales/sale-queries';
@@ -127,7 +128,7 @@ function CurrencyRow({ currency, isLocked, onChange }: CurrencyRowProps): ReactN
   if (isLocked) {
     return (
       <FieldRow label={label} hint={t('sales.errors.currencyLocked', { currency })}>
-        <Text style={{ textAlign }}>{currency}</Text>
+        <Text style={{ textAlign, paddingVertical: spacing.md }}>{currency}</Text>
       </FieldRow>
     );
   }
