@@ -14,14 +14,34 @@ export type AnimalCover = Pick<AnimalSummary, 'id' | 'name' | 'coverAssetId'>;
 
 interface CoverStyle {
   scalePath: string;
+  strokeWidth: number;
   initialSize: number;
   initialBaseline: number;
 }
 
-/** In a view box of 100 by 100. A large cover leaves room for text below its initial. */
+const LARGE_COVER: CoverStyle = {
+  scalePath: createScalePath(100, 100, 16),
+  strokeWidth: 0.6,
+  initialSize: 30,
+  initialBaseline: 54,
+};
+
+/** In a view box of 100 by 100. `large` and `wide` leave room for text below the initial. */
 const COVER_STYLES = {
-  small: { scalePath: createScalePath(100, 100, 44), initialSize: 50, initialBaseline: 67 },
-  large: { scalePath: createScalePath(100, 100, 16), initialSize: 30, initialBaseline: 54 },
+  small: {
+    scalePath: createScalePath(100, 100, 44),
+    strokeWidth: 2,
+    initialSize: 50,
+    initialBaseline: 67,
+  },
+  medium: { ...LARGE_COVER, initialBaseline: 60 },
+  large: LARGE_COVER,
+  wide: {
+    scalePath: createScalePath(100, 100, 7),
+    strokeWidth: 0.26,
+    initialSize: 12,
+    initialBaseline: 50,
+  },
 } satisfies Record<string, CoverStyle>;
 
 /** Three digits fit the width at this fraction of `initialSize`. */
@@ -39,7 +59,7 @@ interface AnimalPhotoProps {
 export function AnimalPhoto(props: AnimalPhotoProps): ReactNode {
   const { animal, size = 'large', hasInitial = true, style } = props;
   const uri = useMediaUri(animal.coverAssetId);
-  const { scalePath, initialSize, initialBaseline } = COVER_STYLES[size];
+  const { scalePath, strokeWidth, initialSize, initialBaseline } = COVER_STYLES[size];
   const initial = hasInitial ? getAnimalInitial(animal.name) : '';
   const fontSize = initial.length > 2 ? initialSize * LONG_INITIAL_SCALE : initialSize;
   const colorIndex = parseInt(animal.id.slice(-4), 16) % coverColors.length;
@@ -54,7 +74,7 @@ export function AnimalPhoto(props: AnimalPhotoProps): ReactNode {
             d={scalePath}
             fill="none"
             stroke={lightColors.onPhoto}
-            strokeWidth={size === 'small' ? 2 : 0.6}
+            strokeWidth={strokeWidth}
             opacity={0.2}
           />
           <SvgText

@@ -26,8 +26,8 @@ const FADE_IN_SCRIM = [photoScrimGradient[0], lightColors.scrim] as const;
 /** Dark from its first line, so that a caption of any length keeps its contrast. */
 const CAPTION_SCRIM = [lightColors.scrim, photoScrimGradient[1]] as const;
 const LONG_NAME_LENGTH = 24;
-/** The initial grows with the width, and a wider hero would crop it. */
-const MAX_WIDTH_FOR_INITIAL = 600;
+/** The initial grows with the width, and a wider hero would crop that of a `large` cover. */
+const LARGE_COVER_MAX_WIDTH = 600;
 
 interface AnimalHeroProps {
   animal: AnimalDetail;
@@ -40,7 +40,7 @@ export function AnimalHero({ animal, gutter }: AnimalHeroProps): ReactNode {
   const formatters = useFormatters();
   const fullCoverUri = useMediaUri(animal.fullCoverAssetId);
   const isNameCompact = useIsLargeText() || animal.name.length > LONG_NAME_LENGTH;
-  const hasInitial = usePaneWidth() <= MAX_WIDTH_FOR_INITIAL && !isNameCompact;
+  const coverSize = usePaneWidth() > LARGE_COVER_MAX_WIDTH ? 'wide' : 'large';
   const description = joinCaption(animal.morph, animal.speciesName);
   const scientificName = animal.scientificName !== animal.speciesName && animal.scientificName;
   const facts = joinCaption(
@@ -50,7 +50,12 @@ export function AnimalHero({ animal, gutter }: AnimalHeroProps): ReactNode {
 
   return (
     <View style={[styles.hero, { minHeight: MIN_HEIGHT + top / 2, marginHorizontal: -gutter }]}>
-      <AnimalPhoto animal={animal} hasInitial={hasInitial} style={StyleSheet.absoluteFill} />
+      <AnimalPhoto
+        animal={animal}
+        size={coverSize}
+        hasInitial={!isNameCompact}
+        style={StyleSheet.absoluteFill}
+      />
       {fullCoverUri && (
         <Image source={fullCoverUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       )}

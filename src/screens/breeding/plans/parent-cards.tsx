@@ -38,7 +38,11 @@ function ParentCard({ label, animal }: { label: string; animal: AnimalSummary | 
     >
       <Card style={[styles.card, isLargeText && styles.sideBySide]}>
         {animal && (
-          <AnimalPhoto animal={animal} style={isLargeText ? styles.thumbnail : styles.photo} />
+          <AnimalPhoto
+            animal={animal}
+            size="medium"
+            style={isLargeText ? styles.thumbnail : styles.photo}
+          />
         )}
         <View style={[styles.texts, isLargeText && styles.column]}>
           <Text variant="label" color="textSecondary">
