@@ -23,6 +23,8 @@ export interface ListRowProps extends PressProps {
   title: ReactNode;
   titleColor?: ColorName;
   subtitle?: ReactNode;
+  /** Removes the subtitle's line limit. */
+  hasFullSubtitle?: boolean;
   /** An avatar or a category icon. */
   leading?: ReactNode;
   /** A figure or a badge. It moves below the title at large text sizes. */
@@ -41,6 +43,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     title,
     titleColor,
     subtitle,
+    hasFullSubtitle = false,
     leading,
     detail,
     isStacked: isAlwaysStacked,
@@ -51,6 +54,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   } = props;
   const isLargeText = useIsLargeText();
   const isStacked = isLargeText || isAlwaysStacked;
+  const subtitleLineLimit = isLargeText ? 5 : 3;
   const hasChevron = indicator === undefined && onPress && !control;
 
   const content = (
@@ -62,7 +66,11 @@ export function ListRow(props: ListRowProps): ReactNode {
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={isLargeText ? 5 : 3}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={hasFullSubtitle ? undefined : subtitleLineLimit}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -19,5 +19,5 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       <Switch label={rowProps.title} isOn={isOn} onChange={onChange} />
     </View>
   );
-  return <ListRow {...rowProps} control={control} />;
+  return <ListRow {...rowProps} hasFullSubtitle control={control} />;
 }
