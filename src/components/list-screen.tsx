@@ -15,13 +15,17 @@ export interface ListScreenProps<Item> extends FlashListProps<Item> {
   /** The content of the action bar. */
   footer?: ReactNode;
   maxWidth?: number;
+  /** Centres the empty state vertically. Not for search results, which the keyboard would cover. */
+  isEmptyStateCentered?: boolean;
 }
 
 /** The body of a screen or a full-height sheet whose list can be long. */
 export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
-  const { header, footer, maxWidth, contentContainerStyle, ...listProps } = props;
+  const { header, footer, maxWidth, isEmptyStateCentered, contentContainerStyle, ...listProps } =
+    props;
   const styles = useStyles();
   const { padding, onLayout } = useContentPadding(maxWidth);
+  const fillsHeight = isEmptyStateCentered && listProps.data?.length === 0;
 
   return (
     <View style={styles.screen} onLayout={onLayout}>
@@ -35,7 +39,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         // FlashList skips an item whose index alone changed, but corners and gaps depend on it.
         extraData={listProps.data}
-        contentContainerStyle={[padding, contentContainerStyle]}
+        contentContainerStyle={[padding, fillsHeight && styles.fullHeight, contentContainerStyle]}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         {...listProps}
       />
@@ -46,5 +50,6 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  fullHeight: { flexGrow: 1 },
   header: { gap: spacing.md, paddingBottom: spacing.sm },
 }));

@@ -82,6 +82,7 @@ export function OptionList<Value extends string | null>(props: OptionListProps<V
       keyExtractor={(option) => String(option.value)}
       renderItem={renderOption}
       header={options?.length ? <SearchField value={query} onChange={setQuery} /> : null}
+      isEmptyStateCentered={options?.length === 0}
       ListEmptyComponent={<>{options && (options.length > 0 ? noMatchesState : emptyState)}</>}
       footer={typeof footer === 'function' ? footer(matches.map(({ value }) => value)) : footer}
     />

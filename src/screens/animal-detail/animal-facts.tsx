@@ -64,7 +64,13 @@ export function AnimalFacts({ animal }: SectionProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, padding: 14 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    columnGap: spacing.xl,
+    padding: 14,
+  },
   fact: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   fullWidth: { width: '100%' },
 });

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FirstAnimalState } from '@/components/animal/first-animal-state';
 import { EmptyState } from '@/components/empty-state';
@@ -12,6 +13,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 import { SectionHeader } from '@/components/section';
 import { ModalSheet } from '@/components/sheet';
+import { spacing } from '@/constants/theme';
 import { loadBatchAnimals, type BatchAnimal } from '@/domain/care/batch-feeding';
 import { toBatchScope, type BatchScope } from '@/domain/care/batch-scope';
 import { useRecordQuery } from '@/hooks/use-record-query';
@@ -90,10 +92,14 @@ function BatchList(props: BatchListProps): ReactNode {
   const hasRacks = animals.some((animal) => animal.rackName !== null);
   const emptyKey = scope.type === 'due' ? 'noneDue' : 'noneLeft';
 
-  function renderItem({ item }: { item: BatchItem }): ReactElement {
+  function renderItem({ item, index }: { item: BatchItem; index: number }): ReactElement {
     if (item.type === 'header') {
       const title = t(hasRacks ? 'care.batchFeeding.noRack' : 'care.batchFeeding.animals');
-      return <SectionHeader title={item.rackName ?? title} detail={item.animalCount} />;
+      return (
+        <View style={index > 0 && styles.rackHeading}>
+          <SectionHeader title={item.rackName ?? title} detail={item.animalCount} />
+        </View>
+      );
     }
     return (
       <GroupedRow isFirst={item.isFirst} isLast={item.isLast}>
@@ -127,6 +133,7 @@ function BatchList(props: BatchListProps): ReactNode {
             />
           </>
         }
+        isEmptyStateCentered
         ListEmptyComponent={
           <EmptyState
             title={t(`care.batchFeeding.${emptyKey}.title`)}
@@ -155,3 +162,5 @@ function BatchList(props: BatchListProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ rackHeading: { paddingTop: spacing.sm } });

@@ -14,6 +14,7 @@ export function HistoryScreen(): ReactNode {
       <ScreenHeader title={t('detail.history.title')} />
       <TimelineList
         animalId={null}
+        isEmptyStateCentered
         emptyState={
           <EmptyState
             title={t('detail.timeline.emptyTitle')}

@@ -56,6 +56,7 @@ function Gallery({ gallery }: { gallery: PhotoGallery }): ReactNode {
         keyExtractor={(photo) => photo.id}
         renderItem={renderPhoto}
         header={photos.length > 0 && <SectionHeader title={name} detail={photos.length} />}
+        isEmptyStateCentered
         ListEmptyComponent={
           <EmptyState
             title={t('detail.photos.emptyTitle')}
