@@ -12,7 +12,7 @@ import { PickerSheet } from '@/components/picker-sheet';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { sumAmounts } from '@/domain/sales/money';
+import { findAmountError, sumAmounts } from '@/domain/sales/money';
 import type { LineInput } from '@/domain/sales/sale-actions';
 import type { Sale } from '@/domain/sales/sale-queries';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -98,7 +98,8 @@ function TotalRow({ control, currency }: Omit<LinesSectionProps, 'sale'>): React
   const { t } = useTranslation();
   const { formatMoney, separators } = useFormatters();
   const lines = useWatch({ control, name: 'lines' });
-  const total = sumAmounts(lines.map(({ price }) => parseDecimal(price, separators) ?? '0'));
+  const prices = lines.flatMap(({ price }) => parseDecimal(price, separators) ?? []);
+  const total = sumAmounts(prices.filter((price) => !findAmountError(price, currency)));
 
   return (
     <ListRow
