@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import type { TestAccount } from '../support/account';
 import { chooseFromLibrary, chooseMenuItem, denyCamera, findAnimalIds } from '../support/animals';
 import { goOffline } from '../support/device';
+import { waitForText } from '../support/locators';
 import type { ScreenState } from '../support/screen-states';
 
 const DEMO_PHOTO_DIRECTORY = process.env.DEMO_PHOTO_DIRECTORY;
@@ -27,8 +28,7 @@ function defineState(name: string, account: ScreenState['account'], ...steps: Op
 }
 
 const visit = (url: string) => (page: Page) => page.goto(url);
-const waitForText = (text: string | RegExp) => (page: Page) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
+const awaitText = (text: string | RegExp) => (page: Page) => waitForText(page, text);
 const tapButton = (name: string | RegExp) => (page: Page) =>
   page.getByRole('button', { name }).first().tap();
 const tapRadio = (name: string) => (page: Page) => page.getByRole('radio', { name }).tap();
@@ -64,9 +64,9 @@ async function openComparison(page: Page, account: TestAccount) {
   await page.getByText('Last shed').waitFor();
 }
 
-const openGrid = [visit('/management'), waitForText('Atlas')];
+const openGrid = [visit('/management'), awaitText('Atlas')];
 const openJuniper = openDemoAnimal('Juniper');
-const openGallery = [openNewAnimal, tapButton('Photos'), waitForText('No photos yet')];
+const openGallery = [openNewAnimal, tapButton('Photos'), awaitText('No photos yet')];
 
 export const screens: ScreenState[] = [
   defineState('grid', 'demo', ...openGrid),
@@ -74,16 +74,16 @@ export const screens: ScreenState[] = [
   defineState('grid-selection', 'demo', ...openGrid, tapButton('Select animals'), (page) =>
     page.getByRole('checkbox', { name: 'Atlas' }).tap(),
   ),
-  defineState('grid-empty', 'empty', visit('/management'), waitForText('Add your first animal')),
+  defineState('grid-empty', 'empty', visit('/management'), awaitText('Add your first animal')),
   defineState(
     'grid-no-matches',
     'demo',
     ...openGrid,
     (page) => page.getByPlaceholder('Name, morph, ID or tub').fill('axolotl'),
-    waitForText('No matches'),
+    awaitText('No matches'),
   ),
-  defineState('form', 'empty', visit('/animals/new'), waitForText('Save animal')),
-  defineState('form-edit', 'demo', openJuniper, chooseItem('More', 'Edit'), waitForText('Morph')),
+  defineState('form', 'empty', visit('/animals/new'), awaitText('Save animal')),
+  defineState('form-edit', 'demo', openJuniper, chooseItem('More', 'Edit'), awaitText('Morph')),
   defineState(
     'form-invalid',
     'empty',
@@ -91,7 +91,7 @@ export const screens: ScreenState[] = [
     (page) => chooseFromLibrary(page, PHOTO_PATHS.slice(0, 1)),
     (page) => page.getByRole('button', { name: 'Remove photo' }).waitFor(),
     tapButton('Save animal'),
-    waitForText('Fill this in.'),
+    awaitText('Fill this in.'),
   ),
   defineState(
     'form-camera-denied',
@@ -99,7 +99,7 @@ export const screens: ScreenState[] = [
     denyCamera,
     visit('/animals/new'),
     tapButton('Take photo'),
-    waitForText('Open settings'),
+    awaitText('Open settings'),
   ),
   defineState('form-species', 'demo', visit('/animals/new'), tapButton(/^Species/)),
   defineState(
@@ -109,7 +109,7 @@ export const screens: ScreenState[] = [
     tapButton(/^Species/),
     goOffline,
     (page) => page.getByPlaceholder('Common or scientific name').fill('Mourning gecko'),
-    waitForText('The species list needs a connection.'),
+    awaitText('The species list needs a connection.'),
   ),
   defineState('detail', 'demo', openJuniper),
   defineState('detail-chart', 'demo', openJuniper, scrollTo('Weight trend'), (page) =>
@@ -130,9 +130,9 @@ export const screens: ScreenState[] = [
     'demo',
     openDemoAnimal('Rusty'),
     chooseItem('More', 'Delete'),
-    waitForText('Delete Rusty?'),
+    awaitText('Delete Rusty?'),
   ),
-  defineState('detail-not-found', 'empty', visit('/animals/none'), waitForText('Nothing here')),
+  defineState('detail-not-found', 'empty', visit('/animals/none'), awaitText('Nothing here')),
   defineState('gallery-empty', 'empty', ...openGallery),
   defineState('gallery', 'empty', ...openGallery, fillGallery),
   defineState('viewer', 'empty', ...openGallery, fillGallery, tapButton(/^Cover photo/)),
@@ -144,18 +144,18 @@ export const screens: ScreenState[] = [
     openComparison,
     tapButton('Add or remove animals'),
     (page) => page.getByRole('checkbox', { name: 'Basil' }).tap(),
-    waitForText('Compare up to four animals.'),
+    awaitText('Compare up to four animals.'),
   ),
-  defineState('compare-empty', 'empty', visit('/compare'), waitForText('Add your first animal')),
-  defineState('compare-choice', 'demo', visit('/compare'), waitForText(/^Choose two to four/)),
-  defineState('records', 'demo', visit('/records'), waitForText(/open plans?$/)),
-  defineState('records-empty', 'empty', visit('/records'), waitForText('Compare')),
-  defineState('history', 'demo', visit('/history'), waitForText('Any time')),
+  defineState('compare-empty', 'empty', visit('/compare'), awaitText('Add your first animal')),
+  defineState('compare-choice', 'demo', visit('/compare'), awaitText(/^Choose two to four/)),
+  defineState('records', 'demo', visit('/records'), awaitText(/open plans?$/)),
+  defineState('records-empty', 'empty', visit('/records'), awaitText('Compare')),
+  defineState('history', 'demo', visit('/history'), awaitText('Any time')),
   defineState(
     'history-dates',
     'demo',
     visit('/history'),
     chooseItem('Dates, Any time', 'Choose dates…'),
   ),
-  defineState('history-empty', 'empty', visit('/history'), waitForText('No records yet')),
+  defineState('history-empty', 'empty', visit('/history'), awaitText('No records yet')),
 ];

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import type { TestAccount } from '../support/account';
 import { chooseMenuItem, findAnimalIds } from '../support/animals';
-import { getField, tapButton } from '../support/locators';
+import { getField, tapButton, waitForText } from '../support/locators';
 import type { ScreenState } from '../support/screen-states';
 
 type PathLoader = (account: TestAccount) => Promise<string>;
@@ -36,7 +36,7 @@ function openScreen(
     account: name.endsWith('-empty') ? 'empty' : 'demo',
     async open(page, account) {
       await page.goto(typeof path === 'string' ? path : await path(account));
-      await page.getByText(text).filter({ visible: true }).first().waitFor();
+      await waitForText(page, text);
       await interact?.(page);
     },
   };
@@ -53,7 +53,7 @@ async function recordLitter(page: Page, account: TestAccount) {
   await getField(page, 'Live young').fill('2');
   await getField(page, 'Stillborn').fill('1');
   await tapButton(page, 'Save litter');
-  await page.getByText('Born alive').waitFor();
+  await waitForText(page, 'Born alive');
 }
 
 export const screens: ScreenState[] = [
@@ -97,7 +97,7 @@ export const screens: ScreenState[] = [
       await recordLitter(page, account);
       await chooseMenuItem(page, 'More', 'Edit litter');
       await page.getByRole('radio', { name: 'Eggs' }).tap();
-      await page.getByText('Delete its 2 young').waitFor();
+      await waitForText(page, 'Delete its 2 young');
     },
   },
 ];

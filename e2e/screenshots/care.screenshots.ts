@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { TestAccount } from '../support/account';
 import { findAnimalIds } from '../support/animals';
+import { waitForText } from '../support/locators';
 import { createRouteState, type ScreenState } from '../support/screen-states';
 
 async function openForm(page: Page, account: TestAccount, kind: string) {
@@ -22,7 +23,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page, account) {
       await page.goto(`/log?animalId=${await findAnimalIds(account, 'Juniper')}`);
-      await page.getByText('Open profile').waitFor();
+      await waitForText(page, 'Open profile');
     },
   },
   {
@@ -44,7 +45,7 @@ export const screens: ScreenState[] = [
     async open(page, account) {
       const [feeding] = await account.loadRecords('feeding');
       await page.goto(`/log/feeding?id=${feeding?.id}`);
-      await page.getByText('Delete feeding').waitFor();
+      await waitForText(page, 'Delete feeding');
     },
   },
   {
@@ -53,7 +54,7 @@ export const screens: ScreenState[] = [
     async open(page, account) {
       await openForm(page, account, 'weight');
       await page.getByRole('textbox', { name: 'Weight' }).fill('1665');
-      await page.getByText(/ g since /).waitFor();
+      await waitForText(page, / g since /);
     },
   },
   {
@@ -62,7 +63,7 @@ export const screens: ScreenState[] = [
     async open(page, account) {
       await page.goto(`/log/weight?animalId=${await account.addAnimal()}`);
       await page.getByRole('button', { name: 'Save weight' }).tap();
-      await page.getByText('Enter the weight.').waitFor();
+      await waitForText(page, 'Enter the weight.');
     },
   },
   createRouteState('animal-choice', 'demo', '/log/feeding', 'Atlas'),
@@ -104,7 +105,7 @@ export const screens: ScreenState[] = [
       await page.getByRole('button', { name: 'Atlas, Ate' }).tap();
       await page.getByRole('button', { name: 'Atlas, Refused' }).waitFor();
       await page.reload();
-      await page.getByText('Start over').waitFor();
+      await waitForText(page, 'Start over');
     },
   },
   {
@@ -113,7 +114,7 @@ export const screens: ScreenState[] = [
     async open(page, account) {
       await account.addAnimal();
       await page.goto('/batch-feeding');
-      await page.getByText('Nobody is due').waitFor();
+      await waitForText(page, 'Nobody is due');
     },
   },
   createRouteState('batch-weighing-choice', 'demo', '/batch-weighing', 'Choose animals'),
@@ -124,7 +125,7 @@ export const screens: ScreenState[] = [
       await page.goto('/batch-weighing');
       await page.getByRole('button', { name: /^All animals/ }).tap();
       await page.getByRole('button', { name: 'Skip' }).tap();
-      await page.getByText('Skipped').waitFor();
+      await waitForText(page, 'Skipped');
     },
   },
   {
@@ -134,7 +135,7 @@ export const screens: ScreenState[] = [
       await page.goto(`/batch-weighing?animalIds=${await account.addAnimal()}`);
       await page.getByRole('textbox', { name: 'Weight' }).fill('1620');
       await page.getByRole('button', { name: 'Save and finish' }).tap();
-      await page.getByText('All done').waitFor();
+      await waitForText(page, 'All done');
     },
   },
 ];

@@ -3,7 +3,7 @@ import { createId } from '@/utils/id';
 
 import { denyCamera, findAnimalIds } from '../support/animals';
 import { chooseBackup, downloadFile } from '../support/data-transfer';
-import { tapButton } from '../support/locators';
+import { tapButton, waitForText } from '../support/locators';
 import type { ScreenState } from '../support/screen-states';
 import { showCodeToWebcam } from '../support/webcam';
 
@@ -13,7 +13,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page) {
       await page.goto('/settings/data');
-      await page.getByText('Everything').waitFor();
+      await waitForText(page, 'Everything');
     },
   },
   {
@@ -21,7 +21,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page) {
       await page.goto('/settings/data');
-      await page.getByText('Nothing to back up yet').waitFor();
+      await waitForText(page, 'Nothing to back up yet');
     },
   },
   {
@@ -32,7 +32,7 @@ export const screens: ScreenState[] = [
       await account.addRecord('weight', { animalId, date: new Date().toISOString(), grams: 1620 });
       await page.goto('/settings/data');
       await chooseBackup(page, await downloadFile(page, 'Create backup'));
-      await page.getByText('In this backup').waitFor();
+      await waitForText(page, 'In this backup');
     },
   },
   {
@@ -49,7 +49,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page) {
       await page.goto('/labels');
-      await page.getByText('Cutting lines').waitFor();
+      await waitForText(page, 'Cutting lines');
     },
   },
   {
@@ -70,7 +70,7 @@ export const screens: ScreenState[] = [
     variants: ['light'],
     async open(page) {
       await page.goto('/labels?rackName=Rack A');
-      await page.getByText('No animals to label').waitFor();
+      await waitForText(page, 'No animals to label');
     },
   },
   {
@@ -79,7 +79,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await showCodeToWebcam(page, getLabelLink(createId()));
       await page.goto('/scan');
-      await page.getByText(/isn’t in your collection/).waitFor();
+      await waitForText(page, /isn’t in your collection/);
     },
   },
   {
@@ -88,7 +88,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await denyCamera(page);
       await page.goto('/scan');
-      await page.getByText('Camera access is off').waitFor();
+      await waitForText(page, 'Camera access is off');
     },
   },
   {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { TestAccount } from '../support/account';
+import { waitForText } from '../support/locators';
 import type { ScreenState } from '../support/screen-states';
 
 async function findOverheatedTub(account: TestAccount): Promise<string | undefined> {
@@ -29,7 +30,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await page.goto('/enclosures');
       await page.getByRole('searchbox').fill('ma');
-      await page.getByText('Maple').waitFor();
+      await waitForText(page, 'Maple');
     },
   },
   {
@@ -37,7 +38,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page) {
       await page.goto('/enclosures');
-      await page.getByText('No enclosures yet').waitFor();
+      await waitForText(page, 'No enclosures yet');
     },
   },
   {
@@ -45,7 +46,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page) {
       await page.goto('/rack?rackName=Rack A');
-      await page.getByText('Feed this rack').waitFor();
+      await waitForText(page, 'Feed this rack');
     },
   },
   {
@@ -74,7 +75,7 @@ export const screens: ScreenState[] = [
     async open(page, account) {
       await openDetail(page, account);
       await page.getByText('Add task').evaluate((element) => element.scrollIntoView());
-      await page.getByText('Too warm').first().waitFor();
+      await waitForText(page, 'Too warm');
     },
   },
   {
@@ -83,7 +84,7 @@ export const screens: ScreenState[] = [
     async open(page, account) {
       const fields = { name: 'Quarantine', kind: 'tub', targetTempMinC: 28 } as const;
       await page.goto(`/enclosures/${await account.addRecord('enclosure', fields)}`);
-      await page.getByText('Lives here').waitFor();
+      await waitForText(page, 'Lives here');
     },
   },
   {
@@ -93,7 +94,7 @@ export const screens: ScreenState[] = [
       await page.goto(`/enclosures/${await findOverheatedTub(account)}/edit`);
       await page.getByLabel('Lowest humidity').fill('80');
       await page.getByRole('button', { name: 'Save enclosure' }).click();
-      await page.getByText('can’t be above the highest').waitFor();
+      await waitForText(page, 'can’t be above the highest');
     },
   },
   {

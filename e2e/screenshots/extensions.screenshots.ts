@@ -1,6 +1,7 @@
 import { createId } from '@/utils/id';
 
 import { sendWeightCommand } from '../support/extensions';
+import { waitForText } from '../support/locators';
 import type { ScreenState } from '../support/screen-states';
 
 export const screens: ScreenState[] = [
@@ -11,7 +12,7 @@ export const screens: ScreenState[] = [
       const animalId = await account.addAnimal();
       await page.goto('/');
       await sendWeightCommand(page, animalId);
-      await page.getByText('1 entry from your watch or Siri saved').waitFor();
+      await waitForText(page, '1 entry from your watch or Siri saved');
     },
   },
   {

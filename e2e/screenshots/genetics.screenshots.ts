@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { TestAccount } from '../support/account';
 import { findAnimalIds } from '../support/animals';
+import { waitForText } from '../support/locators';
 import type { ScreenState } from '../support/screen-states';
 
 async function findAnimalId(account: TestAccount, name: string) {
@@ -35,7 +36,7 @@ function openAnimalRoute(
     account: 'demo',
     async open(page, account) {
       await page.goto(`/animals/${await findAnimalId(account, animalName)}/${path}`);
-      await page.getByText(text).filter({ visible: true }).first().waitFor();
+      await waitForText(page, text);
     },
   };
 }
@@ -47,7 +48,7 @@ function openDetailSection(name: string, animalName: string, heading: string): S
     async open(page, account) {
       await page.goto(`/animals/${await findAnimalId(account, animalName)}`);
       await page.getByRole('radio', { name: 'Genetics' }).tap();
-      await page.getByText('Change parents').waitFor();
+      await waitForText(page, 'Change parents');
       await scrollToHeading(page, heading);
     },
   };
@@ -65,7 +66,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page, account) {
       await page.goto(`/animals/${await account.addAnimal()}/genes`);
-      await page.getByText('counts as a normal').waitFor();
+      await waitForText(page, 'counts as a normal');
     },
   },
   { name: 'gene-picker', account: 'demo', open: openGenePicker },
@@ -94,7 +95,7 @@ export const screens: ScreenState[] = [
       const egg = eggs.find(({ state }) => state === 'fertile');
       await page.goto(`/clutches/${egg?.clutchId}/hatch?eggIds=${egg?.id}`);
       await tapButton(page, /^Genes, /);
-      await page.getByText('Pastel Clown').waitFor();
+      await waitForText(page, 'Pastel Clown');
     },
   },
   {
@@ -104,7 +105,7 @@ export const screens: ScreenState[] = [
       const damId = await findAnimalId(account, 'Juniper');
       const sireId = await findAnimalId(account, 'Atlas');
       await page.goto(`/genetics?damId=${damId}&sireId=${sireId}`);
-      await page.getByText('4 outcomes').waitFor();
+      await waitForText(page, '4 outcomes');
     },
   },
   {
@@ -115,7 +116,7 @@ export const screens: ScreenState[] = [
       const damId = await account.addAnimal({ speciesName, morph: 'Banana Spider het Clown' });
       const sireId = await account.addAnimal({ speciesName, name: 'Atlas', morph: 'Champagne' });
       await page.goto(`/genetics?damId=${damId}&sireId=${sireId}`);
-      await page.getByText('not being viable').waitFor();
+      await waitForText(page, 'not being viable');
     },
   },
   {
@@ -123,7 +124,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page) {
       await page.goto('/genetics');
-      await page.getByText('What could they make?').waitFor();
+      await waitForText(page, 'What could they make?');
     },
   },
 ];

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createWorkbook } from '@dev/testing/workbook';
 
 import { openImportFile } from '../support/import';
-import { tapButton } from '../support/locators';
+import { tapButton, waitForText } from '../support/locators';
 import type { ScreenState } from '../support/screen-states';
 
 const COLLECTION = [
@@ -23,7 +23,7 @@ async function openPreview(page: Page): Promise<void> {
   await openImportFile(page, 'Snake room.csv', COLLECTION);
   await page.getByRole('radio', { name: /3 April|April 3/ }).tap();
   await tapButton(page, 'Preview');
-  await page.getByText('Row 8').waitFor();
+  await waitForText(page, 'Row 8');
 }
 
 export const screens: ScreenState[] = [
@@ -32,7 +32,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page) {
       await page.goto('/import');
-      await page.getByText('Bring your records along').waitFor();
+      await waitForText(page, 'Bring your records along');
     },
   },
   {
@@ -63,7 +63,7 @@ export const screens: ScreenState[] = [
         'Feeding log': [['Date', 'Animal', 'Prey', 'Ate?']],
       });
       await openImportFile(page, 'Snake room.xlsx', workbook);
-      await page.getByText('Which sheet?').waitFor();
+      await waitForText(page, 'Which sheet?');
     },
   },
   {
@@ -71,7 +71,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page) {
       await openImportFile(page, 'Snake room.csv', COLLECTION);
-      await page.getByText('Which date is 3/4/2022?').waitFor();
+      await waitForText(page, 'Which date is 3/4/2022?');
     },
   },
   { name: 'preview-problems', account: 'empty', open: openPreview },
@@ -81,7 +81,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await openPreview(page);
       await page.getByRole('radio', { name: 'New, 5' }).tap();
-      await page.getByText('Pepper').waitFor();
+      await waitForText(page, 'Pepper');
     },
   },
   {
@@ -90,7 +90,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await openPreview(page);
       await tapButton(page, 'Import 5 animals');
-      await page.getByText('5 animals imported').waitFor();
+      await waitForText(page, '5 animals imported');
     },
   },
 ];

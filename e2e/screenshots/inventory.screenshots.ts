@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { TestAccount } from '../support/account';
 import { findAnimalIds } from '../support/animals';
+import { waitForText } from '../support/locators';
 import type { ScreenState } from '../support/screen-states';
 
 async function findItemPath(account: TestAccount, name: string): Promise<string> {
@@ -20,7 +21,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page) {
       await page.goto('/inventory');
-      await page.getByText('Adult mice').waitFor();
+      await waitForText(page, 'Adult mice');
     },
   },
   {
@@ -28,7 +29,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page) {
       await page.goto('/inventory');
-      await page.getByText('Nothing in stock yet').waitFor();
+      await waitForText(page, 'Nothing in stock yet');
     },
   },
   {
@@ -36,7 +37,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page, account) {
       await page.goto(await findItemPath(account, 'Adult mice'));
-      await page.getByText('Runs out').waitFor();
+      await waitForText(page, 'Runs out');
     },
   },
   {
@@ -44,7 +45,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page) {
       await page.goto('/inventory/new');
-      await page.getByText('Save item').waitFor();
+      await waitForText(page, 'Save item');
     },
   },
   {
@@ -53,7 +54,7 @@ export const screens: ScreenState[] = [
     async open(page, account) {
       await page.goto(`${await findItemPath(account, 'Coconut husk')}/adjust?kind=use`);
       await page.getByRole('textbox', { name: 'Used' }).fill('4');
-      await page.getByText(/stock stops at 0/).waitFor();
+      await waitForText(page, /stock stops at 0/);
     },
   },
   {
@@ -61,7 +62,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page) {
       await page.goto('/inventory/shopping-list');
-      await page.getByText('Share list').waitFor();
+      await waitForText(page, 'Share list');
     },
   },
   {
@@ -69,7 +70,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page) {
       await page.goto('/inventory/shopping-list');
-      await page.getByText('Nothing to buy').waitFor();
+      await waitForText(page, 'Nothing to buy');
     },
   },
   {
@@ -77,7 +78,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page, account) {
       await openFeedingForm(page, account, 'food=small rat');
-      await page.getByText('Take from Small rats').waitFor();
+      await waitForText(page, 'Take from Small rats');
     },
   },
   {
@@ -86,7 +87,7 @@ export const screens: ScreenState[] = [
     async open(page, account) {
       await openFeedingForm(page, account, 'food=Adult mouse&quantity=3&accepted=refused');
       await page.getByText('Take from Adult mice').click();
-      await page.getByText(/stock stops at 0/).waitFor();
+      await waitForText(page, /stock stops at 0/);
     },
   },
   {
@@ -94,7 +95,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page) {
       await page.goto('/batch-feeding?rackName=Rack A');
-      await page.getByText('31 in stock').waitFor();
+      await waitForText(page, '31 in stock');
     },
   },
   {

@@ -4,7 +4,7 @@ import { createId } from '@/utils/id';
 
 import type { TestAccount } from '../support/account';
 import { chooseMenuItem, denyCamera, findAnimalIds } from '../support/animals';
-import { getField, tapButton } from '../support/locators';
+import { getField, tapButton, waitForText } from '../support/locators';
 import { addSale, attachFiles, createPdf } from '../support/sales';
 import type { ScreenState } from '../support/screen-states';
 
@@ -24,7 +24,7 @@ function showSale(name: string, buyer: string, subpath: string, text: string): S
     account: 'demo',
     async open(page, account) {
       await openSale(page, account, buyer, subpath);
-      await page.getByText(text).filter({ visible: true }).first().waitFor();
+      await waitForText(page, text);
     },
   };
 }
@@ -43,7 +43,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page) {
       await page.goto('/sales');
-      await page.getByText('No sales yet').waitFor();
+      await waitForText(page, 'No sales yet');
     },
   },
   {
@@ -52,7 +52,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await page.goto('/sales');
       await page.getByRole('searchbox').fill('tortoise');
-      await page.getByText('No matches').waitFor();
+      await waitForText(page, 'No matches');
     },
   },
   {
@@ -61,9 +61,9 @@ export const screens: ScreenState[] = [
     async open(page, account) {
       await openSale(page, account, 'Reptile expo buyer');
       await attachFiles(page, createPdf('Care sheet.pdf'));
-      await page.getByText('Document added').waitFor();
+      await waitForText(page, 'Document added');
       await page.reload();
-      await page.getByText('Care sheet').waitFor();
+      await waitForText(page, 'Care sheet');
     },
   },
   {
@@ -86,7 +86,7 @@ export const screens: ScreenState[] = [
     variants: ['light'],
     async open(page) {
       await page.goto(`/sales/${createId()}`);
-      await page.getByText('Nothing here').waitFor();
+      await waitForText(page, 'Nothing here');
     },
   },
   {
@@ -96,7 +96,7 @@ export const screens: ScreenState[] = [
       await denyCamera(page);
       await page.goto(`/sales/${await addSale(account)}`);
       await attachFiles(page, { ...createPdf('Contract.pdf'), buffer: Buffer.alloc(0) });
-      await page.getByText(/wasn’t added/).waitFor();
+      await waitForText(page, /wasn’t added/);
       await chooseMenuItem(page, 'Add document', 'Take photo');
       await page.getByRole('button', { name: /settings/i }).waitFor();
       await page.getByRole('button', { name: 'Add document' }).scrollIntoViewIfNeeded();
@@ -109,7 +109,7 @@ export const screens: ScreenState[] = [
       const animalId = await account.addAnimal({ status: 'sold' });
       await addSale(account, { animalId });
       await page.goto(`/sales/${await addSale(account, { animalId, payments: ['300', '300'] })}`);
-      await page.getByText('Open the other sale').waitFor();
+      await waitForText(page, 'Open the other sale');
     },
   },
   {
@@ -117,7 +117,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page) {
       await page.goto('/sales/new');
-      await page.getByText('Save sale').waitFor();
+      await waitForText(page, 'Save sale');
     },
   },
   {
@@ -126,7 +126,7 @@ export const screens: ScreenState[] = [
     async open(page, account) {
       const [animalId] = await findAnimalIds(account, 'Pebble');
       await page.goto(`/sales/new?animalId=${animalId}`);
-      await page.getByText(/already reserved/).waitFor();
+      await waitForText(page, /already reserved/);
     },
   },
   {
@@ -138,7 +138,7 @@ export const screens: ScreenState[] = [
       await getField(page, 'Price of Saffron').fill('350.555');
       await tapButton(page, 'Add item');
       await tapButton(page, 'Save sale');
-      await page.getByText(/too many decimals/).waitFor();
+      await waitForText(page, /too many decimals/);
     },
   },
   showSale('form-edit', 'Reptile expo buyer', '/edit', 'Save sale'),
@@ -149,7 +149,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page, account) {
       await openAnimal(page, account, 'Pebble');
-      await page.getByText('Reserved').waitFor();
+      await waitForText(page, 'Reserved');
     },
   },
   {
@@ -158,7 +158,7 @@ export const screens: ScreenState[] = [
     async open(page, account) {
       await openAnimal(page, account, 'Pebble');
       await chooseMenuItem(page, 'More', 'Share record');
-      await page.getByText('Include the sale price').waitFor();
+      await waitForText(page, 'Include the sale price');
     },
   },
 ];

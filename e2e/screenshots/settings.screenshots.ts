@@ -1,4 +1,5 @@
 import { openWithLayout } from '../support/layouts';
+import { waitForText } from '../support/locators';
 import type { ScreenState } from '../support/screen-states';
 import {
   addActiveAnimals,
@@ -13,7 +14,7 @@ function createPageState(name: string, path: string, text: string): ScreenState 
     account: 'empty',
     async open(page) {
       await page.goto(path);
-      await page.getByText(text).filter({ visible: true }).first().waitFor();
+      await waitForText(page, text);
     },
   };
 }
@@ -54,7 +55,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await page.goto('/settings/subscription');
       await redeemCode(page, 'VALID');
-      await page.getByText('Thank you').waitFor();
+      await waitForText(page, 'Thank you');
     },
   },
   {
@@ -64,7 +65,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await mockExpiredEntitlement(page);
       await page.goto('/settings/subscription');
-      await page.getByText('Your Premium ended').waitFor();
+      await waitForText(page, 'Your Premium ended');
     },
   },
   {
@@ -74,7 +75,7 @@ export const screens: ScreenState[] = [
       await addActiveAnimals(account, 10);
       await submitNewAnimal(page, 'Juniper');
       await redeemCode(page, 'GUESS');
-      await page.getByText('That code wasn’t accepted').waitFor();
+      await waitForText(page, 'That code wasn’t accepted');
     },
   },
   {
@@ -100,7 +101,7 @@ export const screens: ScreenState[] = [
     variants: ['tablet'],
     async open(page) {
       await page.goto('/management');
-      await page.getByText('Choose an animal').waitFor();
+      await waitForText(page, 'Choose an animal');
     },
   },
   {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getField } from '../support/locators';
+import { getField, waitForText } from '../support/locators';
 import type { ScreenState } from '../support/screen-states';
 import { injectSqlFault } from '../support/sql-faults';
 
@@ -18,7 +18,7 @@ export const screens: ScreenState[] = [
     account: 'empty',
     async open(page) {
       await page.goto('/no-such-screen');
-      await page.getByText('Nothing here').waitFor();
+      await waitForText(page, 'Nothing here');
     },
   },
   {
@@ -45,7 +45,7 @@ export const screens: ScreenState[] = [
       await getField(page, 'Name').fill('Juniper');
       await injectSqlFault(page, 'insert', 'error');
       await page.getByRole('button', { name: 'Save animal' }).click();
-      await page.getByText('That couldn’t be saved').waitFor();
+      await waitForText(page, 'That couldn’t be saved');
     },
   },
   {
@@ -66,7 +66,7 @@ export const screens: ScreenState[] = [
       await page.goto('/animals/new');
       await getField(page, 'Name').fill('Juniper');
       await page.getByRole('button', { name: 'Save animal' }).click();
-      await page.getByText('Juniper added').waitFor();
+      await waitForText(page, 'Juniper added');
     },
   },
   {
@@ -76,7 +76,7 @@ export const screens: ScreenState[] = [
       // Without its worker, SQLite cannot open the account's database.
       await page.addInitScript(() => Reflect.deleteProperty(window, 'Worker'));
       await page.goto('/');
-      await page.getByText('Something went wrong').waitFor();
+      await waitForText(page, 'Something went wrong');
     },
   },
 ];

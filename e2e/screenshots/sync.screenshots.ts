@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { goOffline } from '../support/device';
+import { waitForText } from '../support/locators';
 import type { ScreenState } from '../support/screen-states';
 import {
   addFirstAnimal,
@@ -47,7 +48,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await mockErrorReply(page, '/sync/pull', 401, 'unauthorized');
       await page.goto('/');
-      await page.getByText('Your session ended.').waitFor();
+      await waitForText(page, 'Your session ended.');
     },
   },
   {
@@ -75,7 +76,7 @@ export const screens: ScreenState[] = [
       // Only the first page is answered.
       await page.route(/\/sync\/pull\?since=[1-9]/, () => {});
       await page.goto('/');
-      await page.getByText(/^[1-9][\d,]*$/).waitFor();
+      await waitForText(page, /^[1-9][\d,]*$/);
     },
   },
   {
@@ -84,7 +85,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await goOffline(page);
       await page.goto('/');
-      await page.getByText('Your records haven’t arrived yet').waitFor();
+      await waitForText(page, 'Your records haven’t arrived yet');
     },
   },
   {

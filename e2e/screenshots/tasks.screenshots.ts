@@ -4,12 +4,13 @@ import { toDueAt } from '@/domain/tasks/open-task';
 import { addCalendarDays, toCalendarDate } from '@/utils/calendar-date';
 
 import { goOffline } from '../support/device';
+import { waitForText } from '../support/locators';
 import { createRouteState, type ScreenState } from '../support/screen-states';
 import { addRackCleanings } from '../support/tasks';
 
 async function openToday(page: Page): Promise<void> {
   await page.goto('/');
-  await page.getByText('Mist Mango').waitFor();
+  await waitForText(page, 'Mist Mango');
 }
 
 export const screens: ScreenState[] = [
@@ -21,9 +22,9 @@ export const screens: ScreenState[] = [
       await openToday(page);
       await goOffline(page);
       await page.getByRole('checkbox', { name: /Mist Mango/ }).click();
-      await page.getByText('Waiting to sync').waitFor();
+      await waitForText(page, 'Waiting to sync');
       await page.getByText('Show each feeding').click();
-      await page.getByText('Hide feedings').waitFor();
+      await waitForText(page, 'Hide feedings');
     },
   },
   {
@@ -33,7 +34,7 @@ export const screens: ScreenState[] = [
       await addRackCleanings(account, 6);
       await page.goto('/');
       await page.getByText('6 tasks').click();
-      await page.getByText('Clean Rack A, Tub 1').waitFor();
+      await waitForText(page, 'Clean Rack A, Tub 1');
     },
   },
   createRouteState('today-empty', 'empty', '/', 'Add your first animal'),
@@ -51,7 +52,7 @@ export const screens: ScreenState[] = [
       });
       await openToday(page);
       await page.getByRole('checkbox').click();
-      await page.getByText('All done for today').waitFor();
+      await waitForText(page, 'All done for today');
     },
   },
   {
@@ -60,7 +61,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await page.goto('/');
       await page.getByText('Feed Biscuit').click({ delay: 700 });
-      await page.getByText('Skip this time').waitFor();
+      await waitForText(page, 'Skip this time');
     },
   },
   createRouteState('schedule', 'demo', '/schedule', 'Every 7 days'),
@@ -69,7 +70,7 @@ export const screens: ScreenState[] = [
     account: 'demo',
     async open(page) {
       await page.goto(`/schedule?day=${addCalendarDays(toCalendarDate(new Date()), -1)}`);
-      await page.getByText('Done').first().waitFor();
+      await waitForText(page, 'Done');
     },
   },
   createRouteState('schedule-empty', 'empty', '/schedule', 'Nothing planned'),
@@ -83,7 +84,7 @@ export const screens: ScreenState[] = [
       await page.goto('/tasks/new');
       await page.getByRole('radio', { name: 'Set days' }).click();
       await page.getByRole('button', { name: 'Save task' }).click();
-      await page.getByText('Choose at least one.').first().waitFor();
+      await waitForText(page, 'Choose at least one.');
     },
   },
   {
@@ -92,7 +93,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await page.goto('/tasks');
       await page.getByText('Mist Rosa').click();
-      await page.getByText('End this series').waitFor();
+      await waitForText(page, 'End this series');
     },
   },
   {
@@ -101,7 +102,7 @@ export const screens: ScreenState[] = [
     async open(page) {
       await page.goto('/settings/reminders');
       await page.getByRole('switch').check();
-      await page.getByText('Next reminder').waitFor();
+      await waitForText(page, 'Next reminder');
     },
   },
   {
@@ -111,7 +112,7 @@ export const screens: ScreenState[] = [
       await page.goto('/settings/reminders');
       await page.evaluate(() => localStorage.setItem('notificationPermission', 'denied'));
       await page.getByRole('switch').check();
-      await page.getByText('Open settings').waitFor();
+      await waitForText(page, 'Open settings');
     },
   },
 ];
